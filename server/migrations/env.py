@@ -1,0 +1,16 @@
+from alembic import context
+from geoalchemy2 import alembic_helpers
+
+from app.core.database import get_engine
+from app.tables import metadata
+
+with get_engine().connect() as connection:
+    context.configure(
+        connection=connection,
+        target_metadata=metadata,
+        include_object=alembic_helpers.include_object,
+        process_revision_directives=alembic_helpers.writer,
+        render_item=alembic_helpers.render_item,
+    )
+    with context.begin_transaction():
+        context.run_migrations()
