@@ -29,6 +29,8 @@ class ImportContext:
     source: SourceInput | None = None
     # The payloads of the published records of the adapter's `record_kind`, by record ID.
     published_payloads: Mapping[str, dict[str, Any]] = field(default_factory=dict)
+    # The last `ImportedRecord.evidence` of each record, from its pending draft if it has one.
+    evidence_by_id: Mapping[str, dict[str, Any]] = field(default_factory=dict)
 
     def require_source(self) -> SourceInput:
         if self.source is None:
@@ -49,6 +51,9 @@ class ImportedRecord:
     review_note: str | None = None
     # The date as of which the values hold. By default, the date of the record's newest source.
     stated_at: date | None = None
+    # JSON that an adapter accumulates over several files. A record that has it was rebuilt from
+    # all those files, so it applies even when the current file is older than they are.
+    evidence: dict[str, Any] | None = None
 
 
 class ImportFormat:
