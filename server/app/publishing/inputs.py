@@ -190,6 +190,10 @@ class LineInput(StagedInput):
     sections: Annotated[list[SectionInput], Field(min_length=1, max_length=100)]
     nodes: Annotated[list[NodeInput], Field(max_length=200)] = []
 
+    @property
+    def subtype(self) -> Subtype:
+        return Subtype(self.mode)
+
 
 class ComplexInput(InputModel):
     record_kind: ClassVar[RecordKind] = RecordKind.COMPLEX
@@ -207,6 +211,7 @@ class ComplexInput(InputModel):
     aliases: Annotated[list[Text], Field(max_length=20)] = []
 
 
+StagedRecord = ProjectInput | LineInput
 RecordInput = ProjectInput | LineInput | ComplexInput
 
 INPUT_CLASS_BY_KIND: dict[RecordKind, type[RecordInput]] = {

@@ -1,0 +1,37 @@
+"""Statements whose count does not grow with the number of rows."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from typing import Any, cast
+
+import psycopg
+from psycopg import sql
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, ColumnElement, any_, literal
+from sqlmodel import Session, SQLModel
+
+
+def copy_rows(
+    session: Session, row_class: type[SQLModel], rows: Sequence[Mapping[str, Any]]
+) -> None:
+    """Insert `rows`, which all have the same keys, with COPY. A dict value is stored as JSON."""
+    if not rows:
+        return
+    column_names = list(rows[0])
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(str(row_class.__tablename__)),
+        sql.SQL(", ").join(map(sql.Identifier, column_names)),
+    )
+    connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row in rows:
+            copy.write_row([serialize_value(row[name]) for name in column_names])
+
+
+def serialize_value(value: Any) -> Any:
+    return to_json(value).decode() if isinstance(value, dict) else value
+
+
+def match_any(column: Any, values: Iterable[Any]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one array parameter. PostgreSQL allows only 65,535."""
+    condition: ColumnElement[bool] = column == any_(literal(list(values), ARRAY(column.type)))
+    return condition
