@@ -1,5 +1,7 @@
 import datetime
 
+from pydantic import Field
+
 from app.core.enums import ChangeKind, DatePrecision, LifecycleStatus, Precision, StageName
 from app.core.schemas import ApiModel
 
@@ -29,3 +31,9 @@ class ChangeEvent(ApiModel):
     at: datetime.date
     old_value: ChangeValue | None
     new_value: ChangeValue
+
+
+class DatasetRevision(ApiModel):
+    """The body of `/health` and each message of `/ws/changes`."""
+
+    revision: int = Field(description="Increases with each publish. 0 before the first one.")

@@ -27,3 +27,7 @@ class Page(ApiModel, Generic[ItemT]):
 class Coordinate(ApiModel):
     lat: float
     lng: float
+
+
+class ErrorMessage(ApiModel):
+    detail: str

@@ -106,3 +106,18 @@ class ProjectChange(ChangeEvent):
 
     project: Project
     region_codes: list[str] = Field(description="Every region that counts the project.")
+
+
+class TypeCounts(ApiModel):
+    transport: int
+    jobs: int
+    infra: int
+    housing: int
+
+
+class Cluster(ApiModel):
+    """The pinned projects of one 0.0625° cell. `lat` and `lng` are their centroid."""
+
+    lat: float
+    lng: float
+    counts: TypeCounts

@@ -12,6 +12,33 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS postgis")
     op.create_table(
+        "analytics_event",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("install_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "name",
+            sa.Enum(
+                "screen_viewed",
+                "filter_changed",
+                "search_submitted",
+                "favorite_added",
+                "source_opened",
+                "load_failed",
+                name="analytics_event_name_enum",
+            ),
+            nullable=False,
+        ),
+        sa.Column("screen", sa.String(), nullable=True),
+        sa.Column("region_code", sa.String(), nullable=True),
+        sa.Column(
+            "received_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "dataset_revision",
         sa.Column("number", sa.Integer(), nullable=False),
         sa.Column("record_count", sa.Integer(), nullable=False),

@@ -1,0 +1,25 @@
+from fastapi import APIRouter
+
+from app.core.clock import Today
+from app.core.database import ApiSession
+from app.core.errors import RecordNotFoundError, describe_errors
+from app.core.schemas import Page
+from app.publishing.field_types import RegionCode
+from app.regions.queries import find_region_detail, list_all_regions
+from app.regions.schemas import Region, RegionDetail
+
+router = APIRouter(tags=["regions"])
+
+
+@router.get("/regions")
+async def list_regions(session: ApiSession) -> Page[Region]:
+    """List every province, city and district by code. They fit on one page."""
+    return Page[Region](items=await list_all_regions(session), next_cursor=None)
+
+
+@router.get("/regions/{code}", responses=describe_errors(404))
+async def get_region(session: ApiSession, code: RegionCode, today: Today) -> RegionDetail:
+    region = await find_region_detail(session, code, today)
+    if region is None:
+        raise RecordNotFoundError("region", code)
+    return region
