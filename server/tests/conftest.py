@@ -11,6 +11,7 @@ from sqlmodel import Session
 from app.core.database import get_database_url, get_engine
 from app.core.migrations import apply_migrations
 from app.core.settings import get_settings
+from app.regions.loading import load_bundled_regions
 from app.tables import metadata
 
 # Tables that hold the bundled data. They are loaded once and shared by all tests.
@@ -37,6 +38,8 @@ def engine():
             get_settings.cache_clear()
             get_engine.cache_clear()
             apply_migrations()
+            with Session(get_engine()) as session, session.begin():
+                load_bundled_regions(session)
             yield get_engine()
         finally:
             get_engine().dispose()
