@@ -2,6 +2,7 @@
 
 from datetime import date
 
+from app.publishing.drafts import publish_records
 from app.publishing.inputs import ComplexInput, LineInput, ProjectInput, SourceInput
 
 TODAY = date(2027, 1, 9)
@@ -70,3 +71,22 @@ def build_complex(**overrides):
         "lng": 127.1,
     }
     return ComplexInput(**defaults | overrides)
+
+
+def build_stage_fields(current_stage):
+    """Return `current_stage` and an actual date for each stage up to it."""
+    dates = {
+        "planned": "2026-03-05",
+        "confirmed": "2026-05-12",
+        "construction": "2026-08-20",
+        "completed": "2026-11-02",
+    }
+    reached_stages = list(dates)[: list(dates).index(current_stage) + 1]
+    return {
+        "current_stage": current_stage,
+        "actual_dates": {stage: {"date": dates[stage]} for stage in reached_stages},
+    }
+
+
+def publish(session, *records):
+    return publish_records(session, records, "editor", TODAY)

@@ -1,0 +1,71 @@
+"""Creates drafts from input records."""
+
+from collections.abc import Sequence
+from datetime import date
+from typing import Any
+
+from sqlmodel import Session
+
+from app.core.enums import RecordKind
+from app.publishing.inputs import RecordInput
+from app.publishing.models import DraftRow
+from app.publishing.publish import PublishResult, publish_drafts
+from app.publishing.records import load_published_records, load_records_of_every_kind
+
+
+def build_draft(
+    record: RecordInput,
+    base_version: int,
+    author: str,
+    *,
+    reason: str | None = None,
+    review_note: str | None = None,
+    import_state: dict[str, Any] | None = None,
+) -> DraftRow:
+    """Return an unsaved draft. `base_version` is 0 for a record that was never published."""
+    return DraftRow(
+        record_kind=record.record_kind,
+        record_id=record.id,
+        payload=record.model_dump(mode="json"),
+        base_version=base_version,
+        author=author,
+        reason=reason,
+        review_note=review_note,
+        import_state=import_state,
+    )
+
+
+def build_drafts(session: Session, records: Sequence[RecordInput], author: str) -> list[DraftRow]:
+    """Return one unsaved draft per record, based on the record's current version."""
+    published_records = load_records_of_every_kind(session, [record.id for record in records])
+    versions = {key: published.version for key, published in published_records.items()}
+    return [
+        build_draft(record, versions.get((record.record_kind, record.id), 0), author)
+        for record in records
+    ]
+
+
+def create_drafts(session: Session, records: Sequence[RecordInput], author: str) -> list[DraftRow]:
+    """Insert one draft per record. The caller commits."""
+    drafts = build_drafts(session, records, author)
+    session.add_all(drafts)
+    session.flush()
+    return drafts
+
+
+def publish_records(
+    session: Session, records: Sequence[RecordInput], author: str, today: date
+) -> PublishResult:
+    """Publish `records` over their current versions."""
+    return publish_drafts(session, build_drafts(session, records, author), today)
+
+
+def withdraw_record(
+    session: Session, kind: RecordKind, record_id: str, author: str, today: date
+) -> PublishResult:
+    """Withdraw the current version of a published record."""
+    version = load_published_records(session, kind, [record_id])[record_id].version
+    draft = DraftRow(
+        record_kind=kind, record_id=record_id, payload=None, base_version=version, author=author
+    )
+    return publish_drafts(session, [draft], today)
