@@ -14,6 +14,8 @@ from app.core.settings import get_settings
 from app.regions.loading import load_bundled_regions
 from app.tables import metadata
 
+pytest_plugins = ["tests.api_fixtures"]
+
 # Tables that hold the bundled data. They are loaded once and shared by all tests.
 BUNDLED_TABLE_NAMES = {"region"}
 

@@ -17,7 +17,9 @@ from app.regions.former_names import FORMER_SHORT_NAMES, map_former_names
 # What follows a short name that is a word of its own: 서울 종로, but not 종로 12 or 세종대로.
 SHORT_NAME_END_PATTERN = re.compile(r"$|\W(?!\d)")
 # What follows a full name that is only the start of a road name: 안성시장길, 중구청로.
-ROAD_NAME_END_PATTERN = re.compile(r"[청장민]?[\d앞뒷번안대]*[로길](?![가-힣])")
+ROAD_NAME_END_PATTERN = re.compile(r"[청장민립]?[\d앞뒷번안대]*[로길](?![가-힣])")
+# A repeated city name starts any road name that it is joined to: 화성시 화성시청역로.
+LONG_ROAD_NAME_END_PATTERN = re.compile(r"\w*[로길](?![가-힣])")
 
 
 class BundledRegion(ApiModel):
@@ -116,14 +118,17 @@ class RegionDirectory:
                 break
             following_text = remainder[match.end() :]
             remainder = following_text.lstrip()
-            if name in self._short_names:
-                is_narrower = codes != previous_codes
-                is_region_name = is_narrower and bool(SHORT_NAME_END_PATTERN.match(following_text))
-            else:
-                is_region_name = not ROAD_NAME_END_PATTERN.match(following_text)
-            if is_region_name:
+            if self._can_end_prefix(name, following_text, is_repeated=codes == previous_codes):
                 prefix = RegionPrefix(codes, remainder)
         return prefix
+
+    def _can_end_prefix(self, name: str, following_text: str, *, is_repeated: bool) -> bool:
+        """False if `name` is a road or dong name, or the start of one."""
+        if name in self._short_names:
+            return not is_repeated and bool(SHORT_NAME_END_PATTERN.match(following_text))
+        if is_repeated and name.endswith("시"):
+            return not LONG_ROAD_NAME_END_PATTERN.match(following_text)
+        return not ROAD_NAME_END_PATTERN.match(following_text)
 
     def resolve_region_code(self, text: str) -> str | None:
         """Return the region that `text` starts with, or None if it is unknown or ambiguous.

@@ -12,6 +12,28 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS postgis")
     op.create_table(
+        "address_point",
+        sa.Column("street_name", sa.String(collation="C"), nullable=False),
+        sa.Column("main_number", sa.Integer(), nullable=False),
+        sa.Column("sub_number", sa.Integer(), nullable=False),
+        sa.Column("number_prefix", sa.String(), nullable=False),
+        sa.Column("district_code", sa.String(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("road_key", sa.String(collation="C"), nullable=True),
+        sa.Column("is_inferred", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "street_name", "main_number", "sub_number", "number_prefix", "district_code"
+        ),
+    )
+    op.create_index(
+        "address_point_road_key",
+        "address_point",
+        ["road_key"],
+        unique=False,
+        postgresql_where=sa.text("road_key IS NOT NULL"),
+    )
+    op.create_table(
         "analytics_event",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("install_id", sa.Uuid(), nullable=False),
