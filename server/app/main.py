@@ -26,7 +26,8 @@ from app.projects.router import router as projects_router
 from app.regions.router import router as regions_router
 
 MAX_BODY_SIZE_BYTES = 16 * 1024
-GZIP_LEVEL = 4
+# Level 9, the default, takes twice the CPU time to save 4% of the size.
+GZIP_LEVEL = 6
 
 
 @asynccontextmanager

@@ -5,10 +5,9 @@ from fastapi.testclient import TestClient
 
 from app.core.clock import get_today
 from app.main import app
+from app.publishing.drafts import publish_records
+from tests.api_helpers import INSTALL_ID_HEADERS
 from tests.factories import TODAY
-
-INSTALL_ID = "7b0f6f0e-4a53-4c0b-9d1e-2f6a8c3d5e71"
-INSTALL_ID_HEADERS = {"X-Install-Id": INSTALL_ID}
 
 
 @pytest.fixture
@@ -17,3 +16,14 @@ def client(session, monkeypatch):
     monkeypatch.setitem(app.dependency_overrides, get_today, lambda: TODAY)
     with TestClient(app, headers=INSTALL_ID_HEADERS) as client:
         yield client
+
+
+@pytest.fixture
+def publish(session):
+    """A function that publishes its arguments, which are input records, in one transaction."""
+    return lambda *records: publish_records(session, records, "editor", TODAY)
+
+
+@pytest.fixture
+def page_size_of_two(monkeypatch):
+    monkeypatch.setattr("app.core.pagination.PAGE_SIZE", 2)

@@ -7,8 +7,6 @@ from typing import Any
 from sqlalchemy import Row, Select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.raw_json import join_json_array, join_json_object
-
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
 
@@ -27,8 +25,8 @@ async def fetch_page_json(
     rows = (await connection.execute(statement.limit(PAGE_SIZE + 1))).all()
     page_rows = rows[:PAGE_SIZE]
     next_cursor = format_cursor(page_rows[-1]) if len(rows) > PAGE_SIZE else None
-    items = join_json_array(map(serialize_item, page_rows))
-    return join_json_object({"items": items, "nextCursor": json.dumps(next_cursor)})
+    items = ",".join(map(serialize_item, page_rows))
+    return f'{{"items":[{items}],"nextCursor":{json.dumps(next_cursor)}}}'
 
 
 async def fetch_page_json_by_id(

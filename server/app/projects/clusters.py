@@ -1,7 +1,7 @@
 """Project counts per grid cell, which the map shows when it is zoomed out."""
 
 from pydantic_core import to_json
-from sqlalchemy import Integer, exists, func
+from sqlalchemy import Integer, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -43,7 +43,7 @@ async def fetch_cluster_page_json(session: AsyncSession, parameters: ClusterList
     statement = select(*columns).where(
         *build_project_conditions(parameters),
         ProjectRow.precision != Precision.UNKNOWN,
-        ~exists().where(col(LineRow.id) == ProjectRow.id),
+        col(ProjectRow.id).not_in(select(LineRow.id)),
     )
     if parameters.cursor is not None:
         statement = statement.where(cell_index > int(parameters.cursor))
