@@ -1,0 +1,28 @@
+import {calculateDistanceMeters} from './distance';
+import type {Coordinate, NearbyProject, Project} from './types';
+
+/** The radius around a complex or the home. */
+export const HOME_RADIUS_M = 3000;
+
+function findNearestLocation(project: Project, origin: Coordinate): NearbyProject | undefined {
+  let nearest: NearbyProject | undefined;
+  for (const location of project.locations) {
+    const distanceM = calculateDistanceMeters(origin, location);
+    if (!nearest || distanceM < nearest.distanceM) {
+      nearest = {project, location, distanceM};
+    }
+  }
+  return nearest;
+}
+
+/** Returns the projects with a location within `radiusM` of `origin`, nearest first. */
+export function findNearbyProjects(
+  projects: Project[],
+  origin: Coordinate,
+  radiusM: number,
+): NearbyProject[] {
+  return projects
+    .flatMap(project => findNearestLocation(project, origin) ?? [])
+    .filter(({distanceM}) => distanceM <= radiusM)
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
