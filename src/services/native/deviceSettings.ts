@@ -1,0 +1,24 @@
+import {Appearance, AppState} from 'react-native';
+import {findBestLanguageTag} from 'react-native-localize';
+
+import {type Language, LANGUAGES} from '@/i18n';
+import type {ColorScheme} from '@/theme/ThemeProvider';
+
+import type {ObservableValue} from '../types';
+
+export const deviceLanguage: ObservableValue<Language> = {
+  getValue: () => findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
+  // The language changes in the system settings, so it is read again when the app state changes.
+  subscribe: onChange => {
+    const subscription = AppState.addEventListener('change', onChange);
+    return () => subscription.remove();
+  },
+};
+
+export const deviceColorScheme: ObservableValue<ColorScheme> = {
+  getValue: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
+  subscribe: onChange => {
+    const subscription = Appearance.addChangeListener(onChange);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,64 @@
+import type {ComponentType} from 'react';
+
+import type {ApiClient} from '@/api/client';
+import type {Coordinate} from '@/domain/types';
+import type {Language} from '@/i18n';
+import type {TileSource} from '@/map/tiles/types';
+import type {MapViewProps} from '@/map/types';
+import type {ColorScheme} from '@/theme/ThemeProvider';
+
+export interface KeyValueStorage {
+  getItem(key: string): string | undefined;
+  /** Throws when the value cannot be written. */
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+  getKeys(): string[];
+  clear(): void;
+}
+
+/** A device value in the form that `useSyncExternalStore` takes. */
+export interface ObservableValue<Value> {
+  getValue: () => Value;
+  subscribe: (onChange: () => void) => () => void;
+}
+
+/** A `denied` permission can be requested; a `blocked` one changes only in the system settings. */
+export type LocationPermission = 'granted' | 'denied' | 'blocked';
+
+export type PositionResult =
+  | {status: 'found'; coordinate: Coordinate; isApproximate: boolean}
+  | {status: 'disabled' | 'timeout'};
+
+export interface LocationService {
+  checkPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  getCurrentPosition(): Promise<PositionResult>;
+  openSettings(): Promise<void>;
+}
+
+export interface WebPageViewProps {
+  url: string;
+  /** `progress` runs from 0 to 1. */
+  onProgress: (progress: number) => void;
+  onError: () => void;
+}
+
+/** Everything that differs between the phone, the preview and the tests. */
+export interface Services {
+  api: ApiClient;
+  /** Home, favorites, settings and InstallId. */
+  userStorage: KeyValueStorage;
+  /** Responses, which can be evicted or discarded. */
+  cacheStorage: KeyValueStorage;
+  location: LocationService;
+  isOnline: ObservableValue<boolean>;
+  deviceLanguage: ObservableValue<Language>;
+  deviceColorScheme: ObservableValue<ColorScheme>;
+  /** Returns the current time in milliseconds since the epoch. */
+  getTimestamp: () => number;
+  shareText: (text: string) => Promise<void>;
+  openExternalUrl: (url: string) => Promise<void>;
+  tileSource: TileSource;
+  MapView: ComponentType<MapViewProps>;
+  WebPageView: ComponentType<WebPageViewProps>;
+}
