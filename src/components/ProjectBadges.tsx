@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {Project} from '@/domain/types';
+
+import {Badge} from './Badge';
+
+interface ProjectBadgesProps {
+  project: Project;
+  showsGrade?: boolean;
+}
+
+export function ProjectBadges({project, showsGrade = true}: ProjectBadgesProps): ReactNode {
+  const {t} = useTranslation();
+  const {type, subtype, workKind, grade, lifecycleStatus} = project;
+  return (
+    <View className="flex-row flex-wrap items-center gap-1.5">
+      <Badge
+        tone={type}
+        label={`${t(`project.type.${type}`)} · ${t(`project.subtype.${subtype}`)}`}
+      />
+      {workKind && <Badge label={t(`project.workKind.${workKind}`)} />}
+      {showsGrade && <Badge label={t('project.grade', {grade})} />}
+      {lifecycleStatus !== 'active' && (
+        <Badge tone="danger" label={t(`project.lifecycleStatus.${lifecycleStatus}`)} />
+      )}
+    </View>
+  );
+}

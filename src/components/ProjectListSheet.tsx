@@ -1,0 +1,51 @@
+import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import type {Project} from '@/domain/types';
+import {useBottomPadding} from '@/hooks/useBottomPadding';
+
+import {Sheet, type SheetVisibilityProps} from './Sheet';
+import {SheetContent} from './SheetContent';
+import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
+
+// A longer list is virtualized in a sheet of fixed height.
+const MAX_FITTED_ROW_COUNT = 6;
+
+interface ProjectListSheetProps extends SheetVisibilityProps, SheetHeaderProps {
+  projects: Project[];
+  renderProject: (project: Project) => ReactElement;
+}
+
+export function ProjectListSheet({
+  isOpen,
+  projects,
+  renderProject,
+  ...headerProps
+}: ProjectListSheetProps): ReactNode {
+  const paddingBottom = useBottomPadding();
+  if (projects.length <= MAX_FITTED_ROW_COUNT) {
+    return (
+      <Sheet isOpen={isOpen} onClose={headerProps.onClose}>
+        <SheetContent {...headerProps}>
+          {projects.map(project => (
+            <View key={project.id}>{renderProject(project)}</View>
+          ))}
+        </SheetContent>
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet isOpen={isOpen} onClose={headerProps.onClose} height="80%">
+      <View role="dialog" aria-modal onAccessibilityEscape={headerProps.onClose} className="flex-1">
+        <SheetHeader {...headerProps} />
+        <BottomSheetFlatList
+          data={projects}
+          keyExtractor={(project: Project) => project.id}
+          renderItem={({item}: {item: Project}) => renderProject(item)}
+          contentContainerStyle={{paddingBottom}}
+        />
+      </View>
+    </Sheet>
+  );
+}

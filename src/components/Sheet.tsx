@@ -1,0 +1,75 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  type BottomSheetModalProps,
+} from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
+import {type PropsWithChildren, type ReactNode, useEffect, useRef} from 'react';
+import {Keyboard} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useAndroidBack} from '@/hooks/useAndroidBack';
+
+import {SHEET_APPEARANCE} from './sheetAppearance';
+
+const GAP_BELOW_STATUS_BAR = 24;
+
+export interface SheetVisibilityProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface SheetProps extends PropsWithChildren, SheetVisibilityProps {
+  /** A percentage of the screen. Without it, the sheet is as tall as its content. */
+  height?: `${number}%`;
+  footerComponent?: BottomSheetModalProps['footerComponent'];
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole="none"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
+
+/**
+ * A modal bottom sheet whose child is SheetContent or a scrollable from @gorhom/bottom-sheet.
+ * An open sheet hides while another screen covers its own, and returns with it.
+ */
+export function Sheet({isOpen, onClose, height, footerComponent, children}: SheetProps): ReactNode {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const {top} = useSafeAreaInsets();
+  const isVisible = useIsFocused() && isOpen;
+  useAndroidBack(isVisible, onClose);
+
+  useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
+    const sheet = sheetRef.current;
+    Keyboard.dismiss();
+    sheet?.present();
+    return () => sheet?.dismiss();
+  }, [isVisible]);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      {...SHEET_APPEARANCE}
+      backdropComponent={Backdrop}
+      footerComponent={footerComponent}
+      enableDynamicSizing={!height}
+      snapPoints={height && [height]}
+      stackBehavior="push"
+      topInset={top + GAP_BELOW_STATUS_BAR}
+      onDismiss={isVisible ? onClose : undefined}>
+      {children}
+    </BottomSheetModal>
+  );
+}
