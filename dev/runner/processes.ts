@@ -1,0 +1,31 @@
+import {concurrently} from 'concurrently';
+
+import {POETRY_RUN} from './commands';
+import {type Environment, formatLocalUrl} from './environment';
+
+/** Starts the servers, and resolves to whether they ended without a failure. */
+export async function runServers({isTest, ports, variables}: Environment): Promise<boolean> {
+  const uvicorn = `${POETRY_RUN.join(' ')} uvicorn${isTest ? '' : ' --reload --reload-dir app'}`;
+  const commands = {
+    api: `${uvicorn} app.main:app --port ${ports.api}`,
+    preview: `webpack serve --config dev/preview/webpack.config.js --mode ${isTest ? 'production' : 'development'}`,
+    ...(isTest
+      ? {}
+      : {metro: `react-native start --host 127.0.0.1 --port ${ports.metro} --no-interactive`}),
+  };
+
+  console.log(`
+  Preview      ${formatLocalUrl(ports.preview)}
+  API          ${formatLocalUrl(ports.api)}
+  Metro        ${formatLocalUrl(ports.metro)}
+`);
+
+  const {result} = concurrently(
+    Object.entries(commands).map(([name, command]) => ({name, command, env: variables})),
+    {killOthersOn: ['failure'], prefixColors: 'auto'},
+  );
+  return result.then(
+    () => true,
+    () => false,
+  );
+}
