@@ -12,11 +12,13 @@ from typing import Any, ClassVar
 from sqlmodel import Session
 
 from app.core.enums import RecordKind
-from app.imports.errors import ImportFileError
+from app.imports.errors import MissingSourceError
+from app.imports.table.dates import parse_date
 from app.imports.table.headers import Column
 from app.imports.table.reader import read_table
 from app.imports.table.rows import Row
 from app.publishing.inputs import ProjectInput, RecordInput, SourceInput
+from app.publishing.models import RecordRow
 
 
 @dataclass(frozen=True)
@@ -27,19 +29,27 @@ class ImportContext:
     rows: Sequence[Row]
     # The dataset page that the editor gave for the whole file.
     source: SourceInput | None = None
-    # The payloads of the published records of the adapter's `record_kind`, by record ID.
-    published_payloads: Mapping[str, dict[str, Any]] = field(default_factory=dict)
     # The last `ImportedRecord.evidence` of each record, from its pending draft if it has one.
     evidence_by_id: Mapping[str, dict[str, Any]] = field(default_factory=dict)
 
     def require_source(self) -> SourceInput:
         if self.source is None:
-            raise ImportFileError("이 형식은 출처(제목, 기관, 일자, URL)가 필요합니다.")
+            raise MissingSourceError
         return self.source
 
+    def find_edition_date(self, column: str) -> date:
+        """Return the date of the source or, without one, the newest past date in `column`."""
+        if self.source:
+            return self.source.published_at
+        dates = (row.get_value(column, parse_date) for row in self.rows)
+        past_dates = [value for value in dates if value and value <= self.today]
+        if self.rows and not past_dates:
+            raise MissingSourceError
+        return max(past_dates, default=self.today)
+
     def get_published_project(self, record_id: str) -> ProjectInput | None:
-        payload = self.published_payloads.get(record_id)
-        return ProjectInput.model_validate(payload) if payload else None
+        record = self.session.get(RecordRow, (RecordKind.PROJECT, record_id))
+        return ProjectInput.model_validate(record.payload) if record else None
 
 
 @dataclass(frozen=True)
@@ -64,6 +74,8 @@ class ImportFormat:
     label: ClassVar[str]
     columns: ClassVar[Sequence[Column]]
     requires_source: ClassVar[bool] = False
+    # False for a format that cannot be filled in as a CSV file.
+    has_template: ClassVar[bool] = True
 
     @classmethod
     def read_rows(cls, content: bytes) -> list[Row]:
@@ -82,9 +94,16 @@ class Adapter(ImportFormat, ABC):
     id_prefix: ClassVar[str | None] = None
     # False if each file lists different records, so that an absent record is not reported.
     has_editions: ClassVar[bool] = True
+    # For a format that only supplements published records, the fields that it states.
+    stated_fields: ClassVar[frozenset[str] | None] = None
 
     def __init__(self, context: ImportContext) -> None:
         self.context = context
+
+    @property
+    def namespace(self) -> str:
+        """Formats that share an `id_prefix` describe the same records, and count as one."""
+        return self.id_prefix or self.name
 
     @abstractmethod
     def get_record_key(self, row: Row) -> str:
@@ -102,6 +121,14 @@ class Adapter(ImportFormat, ABC):
         if self.id_prefix is None:
             return key
         return f"{self.id_prefix}-{sha256(key.encode()).hexdigest()[:12]}"
+
+
+def reject_conflicting_rows(rows: Sequence[Row], key_column: str) -> None:
+    """Reject each row that has the key of `rows[0]` but other values."""
+    for row in rows[1:]:
+        if row.cells != rows[0].cells:
+            message = f"{rows[0].number}행과 겹치는데 내용이 달라요."
+            row.error = row.build_rejection(key_column, message)
 
 
 def join_key_parts(*parts: str) -> str:

@@ -5,6 +5,11 @@ class ImportFileError(Exception):
     """The whole file is refused, and nothing is saved."""
 
 
+class MissingSourceError(ImportFileError):
+    def __init__(self) -> None:
+        super().__init__("이 형식은 출처(제목, 기관, 일자, URL)가 필요해요.")
+
+
 class CellError(ValueError):
     """A cell's text is not a value of the expected type."""
 

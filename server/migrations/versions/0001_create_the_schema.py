@@ -97,6 +97,40 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_draft_record_id"), "draft", ["record_id"], unique=False)
     op.create_table(
+        "import_key",
+        sa.Column("format_name", sa.String(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("record_id", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("format_name", "key"),
+    )
+    op.create_table(
+        "import_run",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("format_name", sa.String(), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("author", sa.String(), nullable=False),
+        sa.Column(
+            "source", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "outcome_counts",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column(
+            "missing_titles",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "record",
         sa.Column(
             "kind", sa.Enum("project", "line", "complex", name="record_kind_enum"), nullable=False
@@ -241,6 +275,39 @@ def upgrade() -> None:
         postgresql_ops={},
     )
     op.create_index(op.f("ix_complex_region_code"), "complex", ["region_code"], unique=False)
+    op.create_table(
+        "import_result",
+        sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "created",
+                "updated",
+                "unchanged",
+                "merged",
+                "skipped",
+                "rejected",
+                name="outcome_enum",
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.String(), nullable=True),
+        sa.Column("title", sa.String(), nullable=True),
+        sa.Column("column_name", sa.String(), nullable=True),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.Column(
+            "warnings", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "cells", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("draft_id", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(["draft_id"], ["draft.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["run_id"], ["import_run.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("run_id", "row_number"),
+    )
+    op.create_index(op.f("ix_import_result_draft_id"), "import_result", ["draft_id"], unique=False)
     op.create_table(
         "project",
         sa.Column("id", sa.String(), nullable=False),

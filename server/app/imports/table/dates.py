@@ -37,23 +37,27 @@ def parse_partial_date(text: str) -> PartialDate:
     normalized_text = SHORT_YEAR_PATTERN.sub(expand_short_year, normalized_text)
     if re.fullmatch(r"\d{4}\.1", normalized_text):
         # A spreadsheet stores the typed month 2026.10 as the number 2026.1.
-        raise CellError("1월인지 10월인지 알 수 없습니다. 2026-01처럼 적어 주세요.")
+        raise CellError("1월인지 10월인지 알 수 없어요. 2026-01처럼 적어 주세요.")
     try:
         value = match_partial_date(normalized_text)
     except (ValueError, OverflowError) as error:
-        raise CellError("달력에 없는 날짜입니다.") from error
+        raise CellError("달력에 없는 날짜예요.") from error
     if value is None:
-        raise CellError("날짜로 읽을 수 없습니다. 2026-03-05처럼 네 자리 연도부터 적어 주세요.")
+        raise CellError("날짜로 읽을 수 없어요. 2026-03-05처럼 네 자리 연도부터 적어 주세요.")
     if not MIN_YEAR <= value.date.year <= MAX_YEAR:
-        raise CellError(f"연도가 {MIN_YEAR}~{MAX_YEAR}년을 벗어납니다.")
+        raise CellError(f"연도가 {MIN_YEAR}~{MAX_YEAR}년을 벗어나요.")
     return value
 
 
 def parse_date(text: str) -> date:
     value = parse_partial_date(text)
     if value.precision is not DatePrecision.DAY:
-        raise CellError("연, 월, 일이 모두 있어야 합니다.")
+        raise CellError("연, 월, 일이 모두 있어야 해요.")
     return value.date
+
+
+def parse_year(text: str) -> int:
+    return parse_partial_date(text).date.year
 
 
 def expand_short_year(match: re.Match[str]) -> str:

@@ -61,7 +61,7 @@ def read_grid(grid: Grid, columns: Sequence[Column]) -> list[Row]:
 def decode_text(content: bytes) -> str:
     match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1.0).best()
     if match is None:
-        raise ImportFileError("글자를 읽을 수 없습니다. UTF-8이나 CP949로 저장해 주세요.")
+        raise ImportFileError("글자를 읽을 수 없어요. UTF-8이나 CP949로 저장해 주세요.")
     return str(match)
 
 
@@ -86,7 +86,7 @@ def split_delimited_text(text: str, columns: Sequence[Column]) -> Grid:
             grid.append(cells)
     except csv.Error as error:
         raise ImportFileError(
-            f"{len(grid) + 1}행을 읽을 수 없습니다. 큰따옴표의 짝이 맞는지 확인해 주세요."
+            f"{len(grid) + 1}행을 읽을 수 없어요. 큰따옴표의 짝이 맞는지 확인해 주세요."
         ) from error
     return grid
 
@@ -96,7 +96,7 @@ def select_sheet(sheets: dict[str, list[list[str]]], columns: Sequence[Column]) 
     names = [name for name, header in headers.items() if not header.list_missing_names(columns)]
     if len(names) > 1:
         raise ImportFileError(
-            f"가져올 수 있는 시트가 여러 개입니다: {', '.join(names)}. 하나만 남겨 주세요."
+            f"가져올 수 있는 시트가 여러 개예요: {', '.join(names)}. 하나만 남겨 주세요."
         )
     # Without a match, the closest sheet lets `validate_header` name the missing columns.
     names = names or sorted(headers, key=lambda name: -len(headers[name].indexes_by_name))
@@ -110,16 +110,14 @@ def find_grid_header(grid: Grid, columns: Sequence[Column]) -> Header:
 def validate_header(header: Header, columns: Sequence[Column]) -> None:
     if missing_names := header.list_missing_names(columns):
         raise ImportFileError(
-            f"머리글에 필수 열이 없습니다: {', '.join(missing_names)}. 형식이 맞는지 확인해 주세요."
+            f"머리글에 필수 열이 없어요: {', '.join(missing_names)}. 형식이 맞는지 확인해 주세요."
         )
     if not header.indexes_by_name:
-        raise ImportFileError("머리글을 찾을 수 없습니다. 형식이 맞는지 확인해 주세요.")
+        raise ImportFileError("머리글을 찾을 수 없어요. 형식이 맞는지 확인해 주세요.")
     for name, indexes in header.indexes_by_name.items():
         if len(indexes) > 1:
             positions = ", ".join(str(index + 1) for index in indexes)
-            raise ImportFileError(
-                f"{name} 열이 여러 개입니다({positions}번째). 하나만 남겨 주세요."
-            )
+            raise ImportFileError(f"{name} 열이 여러 개예요({positions}번째). 하나만 남겨 주세요.")
 
 
 def clean_cells(cells: Sequence[str]) -> list[str]:
@@ -136,11 +134,11 @@ def clean_text(text: str) -> str:
 def find_layout_error(row: Row, cells: list[str], header_width: int) -> RowError | None:
     first_text = next(text for text in cells if text)
     if ANNOTATION_PATTERN.match(first_text) or not any(row.cells.values()):
-        return RowSkippedError(None, "자료가 아닌 합계나 설명 행입니다.")
+        return RowSkippedError(None, "자료가 아닌 합계나 설명 행이에요.")
     if any(cells[header_width:]):
         return RowRejectedError(
             None,
-            f"칸이 {len(cells)}개로 머리글({header_width}개)보다 많습니다. "
+            f"칸이 {len(cells)}개로 머리글({header_width}개)보다 많아요. "
             "쉼표가 든 값은 큰따옴표로 묶어 주세요.",
         )
     return None

@@ -4,11 +4,14 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 from typing import TypeVar
 
+from pydantic import ValidationError
+
 from app.imports.errors import CellError, RowError, RowRejectedError, RowSkippedError
 
 Value = TypeVar("Value")
 
 MAX_QUOTED_LENGTH = 60
+SCHEMA_MESSAGES = {"missing": "값이 비어 있어요.", "string_too_long": "너무 길어요."}
 
 
 @dataclass(slots=True, eq=False)
@@ -27,7 +30,7 @@ class Row:
     def require_text(self, column: str) -> str:
         if text := self.get_text(column):
             return text
-        raise self.build_rejection(column, "값이 비어 있습니다.")
+        raise self.build_rejection(column, "값이 비어 있어요.")
 
     def get_value(self, column: str, parse: Callable[[str], Value]) -> Value | None:
         """Parse an optional cell. An unreadable one is None and adds a warning."""
@@ -35,7 +38,7 @@ class Row:
         try:
             return parse(text) if text else None
         except CellError as error:
-            self.add_warning(column, f"{error} 이 값은 빼고 가져왔습니다.")
+            self.omit_value(column, str(error))
             return None
 
     def require_value(self, column: str, parse: Callable[[str], Value]) -> Value:
@@ -45,20 +48,37 @@ class Row:
         except CellError as error:
             raise self.build_rejection(column, str(error)) from error
 
+    def omit_value(self, column: str, reason: str) -> None:
+        """Warn that the row is imported without the value of `column`."""
+        self.add_warning(column, f"{reason} 이 값은 빼고 가져왔어요.")
+
     def add_warning(self, column: str, message: str) -> None:
-        warning = self.format_message(column, message)
+        warning = format_message(column, self.get_text(column), message)
         if warning not in self.warnings:
             self.warnings.append(warning)
 
     def build_rejection(self, column: str, message: str) -> RowRejectedError:
-        return RowRejectedError(column, self.format_message(column, message))
+        return RowRejectedError(column, format_message(column, self.get_text(column), message))
 
     def build_skip(self, column: str, message: str) -> RowSkippedError:
-        return RowSkippedError(column, self.format_message(column, message))
+        return RowSkippedError(column, format_message(column, self.get_text(column), message))
 
-    def format_message(self, column: str, message: str) -> str:
-        """Prefix `message` with the name and the value of `column`."""
-        text = self.get_text(column)
-        if len(text) > MAX_QUOTED_LENGTH:
-            text = f"{text[:MAX_QUOTED_LENGTH]}…"
-        return f"{column} ‘{text}’: {message}" if text else f"{column}: {message}"
+
+def format_message(column: str, text: str, message: str) -> str:
+    """Prefix `message` with the name of a column and the text of its cell."""
+    if len(text) > MAX_QUOTED_LENGTH:
+        text = f"{text[:MAX_QUOTED_LENGTH]}…"
+    return f"{column} ‘{text}’: {message}" if text else f"{column}: {message}"
+
+
+def build_schema_rejection(
+    error: ValidationError, get_column: Callable[[str], str] = str
+) -> RowRejectedError:
+    """Describe the first problem of `error`. `get_column` names the dotted path of its field."""
+    problem = error.errors()[0]
+    column = get_column(".".join(map(str, problem["loc"])))
+    value = problem["input"]
+    # PostgreSQL cannot store a NUL character in the reason.
+    text = str(value).replace("\x00", "") if isinstance(value, str | int | float) else ""
+    message = SCHEMA_MESSAGES.get(problem["type"], "쓸 수 없는 값이에요.")
+    return RowRejectedError(column, format_message(column, text, message))

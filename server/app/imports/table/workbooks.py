@@ -51,7 +51,7 @@ def read_sheets(content: bytes) -> dict[str, list[list[str]]]:
         OSError,
     ) as error:
         raise ImportFileError(
-            "엑셀 파일로 열 수 없습니다. 손상되었거나 암호가 걸려 있는지 확인해 주세요."
+            "엑셀 파일로 열 수 없어요. 손상되었거나 암호가 걸려 있는지 확인해 주세요."
         ) from error
 
 

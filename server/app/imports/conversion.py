@@ -1,0 +1,80 @@
+"""Runs an adapter over the rows of a file, and gives each row exactly one outcome."""
+
+from collections.abc import Iterator, Sequence
+
+from pydantic import ValidationError
+
+from app.imports.adapter import Adapter, ImportedRecord
+from app.imports.errors import RowError
+from app.imports.field_values import get_field_label
+from app.imports.models import Outcome
+from app.imports.reconciliation import reconcile_record
+from app.imports.record_ids import group_rows_by_record_id
+from app.imports.results import RowResult
+from app.imports.stored_records import delete_drafts, load_pending_drafts, save_import_states
+from app.imports.table.rows import Row, build_schema_rejection
+from app.publishing.inputs import ComplexInput
+from app.publishing.records import load_published_records
+
+# Bounds the number of published records in memory.
+BATCH_SIZE = 5_000
+
+
+def convert_rows(adapter: Adapter, author: str) -> Iterator[RowResult]:
+    rows = adapter.context.rows
+    groups = list(group_rows_by_record_id(adapter, rows).items())
+    yield from (RowResult.from_error(row, row.error) for row in rows if row.error)
+    for start in range(0, len(groups), BATCH_SIZE):
+        yield from convert_batch(adapter, dict(groups[start : start + BATCH_SIZE]), author)
+
+
+def convert_batch(
+    adapter: Adapter, rows_by_id: dict[str, list[Row]], author: str
+) -> Iterator[RowResult]:
+    session = adapter.context.session
+    published_records = load_published_records(session, adapter.record_kind, rows_by_id)
+    pending_drafts = load_pending_drafts(session, adapter.namespace, rows_by_id)
+    obsolete_drafts = []
+    import_states = {}
+
+    for record_id, rows in rows_by_id.items():
+        first_row, pending = rows[0], pending_drafts.get(record_id)
+        try:
+            imported = build_record(adapter, record_id, rows)
+            published = published_records.get(record_id)
+            decision = reconcile_record(adapter, first_row, imported, published, pending, author)
+        except RowError as error:
+            yield from (RowResult.from_error(row, row.error or error, record_id) for row in rows)
+            continue
+
+        if pending and decision.draft is not pending and not decision.is_outdated:
+            obsolete_drafts.append(pending)
+        if decision.import_state:
+            import_states[record_id] = decision.import_state
+        record = imported.record
+        title = record.name if isinstance(record, ComplexInput) else record.title
+        yield RowResult(
+            first_row,
+            decision.outcome,
+            record_id,
+            title,
+            reason=decision.reason,
+            draft=decision.draft,
+        )
+        for row in rows[1:]:
+            if row.error:
+                yield RowResult.from_error(row, row.error, record_id)
+            else:
+                reason = f"{first_row.number}행과 같은 항목이에요."
+                yield RowResult(row, Outcome.MERGED, record_id, title, reason=reason)
+
+    delete_drafts(session, obsolete_drafts)
+    save_import_states(session, adapter.record_kind, import_states)
+
+
+def build_record(adapter: Adapter, record_id: str, rows: Sequence[Row]) -> ImportedRecord:
+    """Call the adapter. A value that its input schema refuses rejects the rows."""
+    try:
+        return adapter.build_record(record_id, rows)
+    except ValidationError as error:
+        raise build_schema_rejection(error, get_field_label) from error

@@ -1,0 +1,54 @@
+"""서울시 공동주택 아파트 정보 (OA-15818). Its codes are those of the `complexes` format."""
+
+from collections.abc import Sequence
+
+from app.core.enums import RecordKind
+from app.imports.adapter import Adapter, ImportContext, ImportedRecord, reject_conflicting_rows
+from app.imports.formats.location_cells import LocationColumns, read_building_location
+from app.imports.table.dates import parse_year
+from app.imports.table.headers import Column
+from app.imports.table.numbers import parse_count
+from app.imports.table.rows import Row
+from app.imports.table.texts import parse_record_id
+from app.publishing.inputs import ComplexInput
+
+CODE = "k-아파트코드"
+NAME = "k-아파트명"
+DISTRICT = "주소(시군구)"
+DONG = "주소(읍면동)"
+HOUSEHOLDS = "k-전체세대수"
+APPROVAL_DATE = "k-사용검사일-사용승인일"
+MODIFICATION_DATE = "k-수정일자"
+LOCATION_COLUMNS = LocationColumns(address="kapt도로명주소", lat="좌표Y", lng="좌표X")
+
+
+class SeoulApartmentsAdapter(Adapter):
+    name = "seoul-apartments"
+    label = "서울시 공동주택 아파트 정보"
+    record_kind = RecordKind.COMPLEX
+    columns = (
+        *(Column(name, is_required=True) for name in (CODE, NAME, LOCATION_COLUMNS.address)),
+        *map(Column, (DISTRICT, DONG, HOUSEHOLDS, APPROVAL_DATE, MODIFICATION_DATE)),
+        *map(Column, (LOCATION_COLUMNS.lng, LOCATION_COLUMNS.lat)),
+    )
+
+    def __init__(self, context: ImportContext) -> None:
+        super().__init__(context)
+        self.edition_date = context.find_edition_date(MODIFICATION_DATE)
+
+    def get_record_key(self, row: Row) -> str:
+        return row.require_value(CODE, parse_record_id)
+
+    def build_record(self, record_id: str, rows: Sequence[Row]) -> ImportedRecord:
+        reject_conflicting_rows(rows, CODE)
+        row = rows[0]
+        dong_address = f"서울특별시 {row.get_text(DISTRICT)} {row.get_text(DONG)}"
+        address = row.get_text(LOCATION_COLUMNS.address) or dong_address
+        record = ComplexInput(
+            id=record_id,
+            name=row.require_text(NAME),
+            households=row.get_value(HOUSEHOLDS, parse_count),
+            completion_year=row.get_value(APPROVAL_DATE, parse_year),
+            **read_building_location(self.context.session, row, address, LOCATION_COLUMNS),
+        )
+        return ImportedRecord(record, stated_at=self.edition_date)

@@ -1,0 +1,35 @@
+"""Turns the names in official files into titles that residents can read."""
+
+import re
+from typing import TypedDict
+
+PROVISIONAL_MARK_PATTERN = re.compile(r"\(?가칭\) ?")
+FORMER_NAME_PATTERN = re.compile(r" ?[\[(]구 ?[:.] ?(.+)[\])]$")
+RENEWAL_KIND_PATTERN = re.compile(r"(도시정비형|주택)?(재개발|재건축)(정비)?(사업|구역)?$")
+LOT_AREA_PATTERN = re.compile(r"([동가]) ?(\d+(?:-\d+)?(?:번지)?) ?(일[대원]) ?")
+
+
+class TitleFields(TypedDict):
+    title: str
+    is_provisional_name: bool
+    aliases: list[str]
+
+
+def split_title(name: str) -> TitleFields:
+    """Separate "(가칭)" and a former name, as in "한빛산업단지[구:솔빛]", from the title."""
+    title, mark_count = PROVISIONAL_MARK_PATTERN.subn("", name)
+    return TitleFields(
+        title=FORMER_NAME_PATTERN.sub("", title),
+        is_provisional_name=mark_count > 0,
+        aliases=FORMER_NAME_PATTERN.findall(title),
+    )
+
+
+def build_zone_title(zone_name: str, kind_label: str) -> str:
+    """Return "한빛3구역 재개발" for the zone name "한빛3", which alone means little."""
+    name = RENEWAL_KIND_PATTERN.sub("", zone_name)
+    name = LOT_AREA_PATTERN.sub(r"\1 \2 \3 ", name).replace("(재촉)", "재정비촉진구역").strip()
+    # In a reconstruction, a final number can be that of an apartment complex.
+    if kind_label != "재건축" and name[-1:].isdigit() and not re.search("구역|지구", name):
+        name += "구역"
+    return name if kind_label in name else f"{name} {kind_label}"

@@ -1,0 +1,69 @@
+"""Reads the history of imports."""
+
+from collections.abc import Collection, Sequence
+
+from sqlmodel import Session, col, func, or_, select
+
+from app.imports.models import ImportResultRow, ImportRunRow, Outcome
+from app.publishing.models import DraftRow
+
+COMPARED_RUN_COUNT = 10
+
+
+def list_results(
+    session: Session,
+    run_id: int,
+    *,
+    outcomes: Collection[Outcome] = tuple(Outcome),
+    offset: int = 0,
+    limit: int | None = None,
+) -> Sequence[ImportResultRow]:
+    statement = (
+        select(ImportResultRow)
+        .where(ImportResultRow.run_id == run_id, col(ImportResultRow.outcome).in_(outcomes))
+        .order_by(col(ImportResultRow.row_number))
+    )
+    return session.exec(statement.offset(offset).limit(limit)).all()
+
+
+def list_problem_results(session: Session, run_id: int) -> Sequence[ImportResultRow]:
+    """Return the rejected rows, then the other rows that have a warning."""
+    is_rejected = col(ImportResultRow.outcome) == Outcome.REJECTED
+    has_warnings = func.jsonb_array_length(ImportResultRow.warnings) > 0
+    statement = (
+        select(ImportResultRow)
+        .where(ImportResultRow.run_id == run_id, or_(is_rejected, has_warnings))
+        .order_by(is_rejected.desc(), col(ImportResultRow.row_number))
+    )
+    return session.exec(statement).all()
+
+
+def list_run_drafts(
+    session: Session, run_id: int, row_numbers: Collection[int] | None = None
+) -> Sequence[DraftRow]:
+    """Return the unpublished drafts of an import, or only those of `row_numbers`."""
+    statement = select(DraftRow).join(ImportResultRow).where(ImportResultRow.run_id == run_id)
+    if row_numbers is not None:
+        statement = statement.where(col(ImportResultRow.row_number).in_(row_numbers))
+    return session.exec(statement.order_by(col(ImportResultRow.row_number))).all()
+
+
+def count_run_drafts(session: Session, run_id: int) -> int:
+    statement = select(func.count(col(ImportResultRow.draft_id)))
+    return session.exec(statement.where(ImportResultRow.run_id == run_id)).one()
+
+
+def list_recent_record_ids(session: Session, format_name: str) -> list[set[str]]:
+    """Return the IDs of the records that each recent import of a format listed."""
+    recent_run_ids = (
+        select(ImportRunRow.id)
+        .where(ImportRunRow.format_name == format_name)
+        .order_by(col(ImportRunRow.id).desc())
+        .limit(COMPARED_RUN_COUNT)
+    )
+    statement = (
+        select(func.array_agg(ImportResultRow.record_id))
+        .where(col(ImportResultRow.run_id).in_(recent_run_ids))
+        .group_by(col(ImportResultRow.run_id))
+    )
+    return [set(filter(None, record_ids)) for record_ids in session.exec(statement)]

@@ -1,0 +1,205 @@
+"""Decides what an imported record changes, given its published version and its pending draft."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from pydantic import ValidationError
+
+from app.core.enums import StageName
+from app.imports.adapter import Adapter, ImportedRecord
+from app.imports.errors import RowRejectedError, RowSkippedError
+from app.imports.field_values import (
+    FieldValues,
+    Payload,
+    flatten_payload,
+    get_field_label,
+    join_field_labels,
+    list_changed_paths,
+    unflatten_values,
+)
+from app.imports.merging import (
+    ImportState,
+    MergeResult,
+    Statement,
+    is_repeated_by_new_edition,
+    merge_statement,
+    retain_known_dates,
+)
+from app.imports.models import Outcome
+from app.imports.table.rows import Row
+from app.publishing.drafts import build_draft
+from app.publishing.inputs import RecordInput, StagedInput
+from app.publishing.models import DraftRow
+from app.publishing.records import PublishedRecord
+from app.publishing.validation import find_record_problems
+
+COMPLETED_RETENTION_YEARS = 3
+STAGE_REGRESSION_NOTE = "가져온 파일의 단계가 게시된 단계보다 앞 단계예요."
+CORRECTED_STAGE_NOTE = (
+    "편집자가 고친 단계나 절차가 파일에서도 바뀌었어요. 서로 맞는지 확인해 주세요."
+)
+
+
+@dataclass(frozen=True)
+class Decision:
+    outcome: Outcome
+    reason: str | None = None
+    # A new draft, or the pending one if it stays. Any other pending draft is obsolete.
+    draft: DraftRow | None = None
+    # The new `import_state` of a published record whose payload does not change.
+    import_state: Payload | None = None
+    is_outdated: bool = False
+
+
+def reconcile_record(
+    adapter: Adapter,
+    row: Row,
+    imported: ImportedRecord,
+    published: PublishedRecord | None,
+    pending: DraftRow | None,
+    author: str,
+) -> Decision:
+    """Raises RowError if the record is out of scope or invalid."""
+    validate_scope(imported.record, published, adapter.context.today)
+    version = published.version if published else 0
+    if pending and (pending.base_version != version or pending.payload is None):
+        pending = None
+    # An editor can correct a draft before publishing it, so a pending draft is the merge base.
+    base = pending or published
+    state = ImportState.model_validate((base and base.import_state) or {})
+    current_values = flatten_payload((base and base.payload) or {})
+
+    statement = build_statement(adapter, row, imported, state, current_values)
+    known_at = get_known_date(state, adapter.namespace, current_values)
+    if imported.evidence is None and statement.stated_at < known_at:
+        reason = f"더 새로운 자료({known_at:%Y.%m.%d})가 이미 반영되어 있어요."
+        return Decision(Outcome.UNCHANGED, reason, is_outdated=True)
+
+    record, review_note = imported.record, imported.review_note
+    if base:
+        merge_result = merge_statement(current_values, state, adapter.namespace, statement)
+        record = build_merged_record(row, type(record), merge_result)
+        if {"current_stage", "procedure_steps"}.intersection(merge_result.corrected_paths):
+            review_note = review_note or CORRECTED_STAGE_NOTE
+
+    new_state = ImportState(
+        namespace=adapter.namespace,
+        statements=state.statements | {adapter.namespace: statement},
+        evidence=imported.evidence or state.evidence,
+    )
+    regression_note = STAGE_REGRESSION_NOTE if is_stage_regression(record, published) else None
+    draft = build_draft(
+        record,
+        version,
+        author,
+        reason=regression_note,
+        review_note=review_note or regression_note,
+        import_state=new_state.model_dump(mode="json"),
+    )
+    decision = compare_draft(draft, published, pending)
+    if decision.draft:
+        validate_record(record, adapter.context.today)
+    return decision
+
+
+def validate_scope(record: RecordInput, published: PublishedRecord | None, today: date) -> None:
+    if published and published.is_withdrawn:
+        raise RowSkippedError(None, "편집자가 게시를 철회한 항목이에요.")
+    if published or not isinstance(record, StagedInput):
+        return
+    if completion := record.actual_dates.get(StageName.COMPLETED):
+        end = completion.date
+        if (end.year + COMPLETED_RETENTION_YEARS, end.month, end.day) < (
+            today.year,
+            today.month,
+            today.day,
+        ):
+            raise RowSkippedError("완료일", f"완료일 ‘{end.year}년’: 완료된 지 3년이 넘었어요.")
+
+
+def validate_record(record: RecordInput, today: date) -> None:
+    if problems := find_record_problems(record, today):
+        label = get_field_label(problems[0].field)
+        raise RowRejectedError(label, f"{label}: {problems[0].message}")
+
+
+def build_statement(
+    adapter: Adapter,
+    row: Row,
+    imported: ImportedRecord,
+    state: ImportState,
+    current_values: FieldValues,
+) -> Statement:
+    fields = adapter.stated_fields or imported.record.model_fields_set
+    values = flatten_payload(imported.record.model_dump(mode="json"), fields)
+    previous = state.statements.get(adapter.namespace)
+    values = retain_known_dates(values, previous.values if previous else current_values)
+    stated_at = imported.stated_at or get_source_date(values)
+    if stated_at is None and adapter.context.source:
+        stated_at = adapter.context.source.published_at
+
+    if previous and imported.evidence is None:
+        # An emptied cell retracts a value. A dropped column or an unreadable cell does not.
+        if row.warnings or len(row.cells) < len(adapter.columns):
+            values = previous.values | values
+        if is_repeated_by_new_edition(previous.values, values):
+            values = previous.values
+        if values == previous.values:
+            stated_at = stated_at or previous.stated_at
+    return Statement(stated_at=stated_at or adapter.context.today, values=values)
+
+
+def get_source_date(values: FieldValues) -> date | None:
+    sources = values.get("sources", [])
+    return max((date.fromisoformat(source["published_at"]) for source in sources), default=None)
+
+
+def get_known_date(state: ImportState, namespace: str, current_values: FieldValues) -> date:
+    """Return the date of the newest edition that the record reflects."""
+    if previous := state.statements.get(namespace):
+        return previous.stated_at
+    return get_source_date(current_values) or date.min
+
+
+def build_merged_record(
+    row: Row, record_class: type[RecordInput], result: MergeResult
+) -> RecordInput:
+    if labels := join_field_labels(result.corrected_paths):
+        row.warnings.append(f"{labels}: 파일의 값이 바뀌었지만 편집자가 고친 값을 그대로 뒀어요.")
+    if labels := join_field_labels(result.outdated_paths):
+        row.warnings.append(f"{labels}: 더 새로운 자료의 값을 그대로 뒀어요.")
+    try:
+        return record_class.model_validate(unflatten_values(result.values))
+    except ValidationError as error:
+        reason = "파일의 단계나 날짜가 편집자가 고친 값과 맞지 않아요. 직접 고쳐 주세요."
+        raise RowRejectedError(get_field_label("current_stage"), reason) from error
+
+
+def is_stage_regression(record: RecordInput, published: PublishedRecord | None) -> bool:
+    return (
+        isinstance(record, StagedInput)
+        and published is not None
+        and record.current_stage.order < StageName(published.payload["current_stage"]).order
+    )
+
+
+def compare_draft(
+    draft: DraftRow, published: PublishedRecord | None, pending: DraftRow | None
+) -> Decision:
+    if pending and (pending.payload, pending.import_state) == (draft.payload, draft.import_state):
+        if pending.review_note:
+            return Decision(Outcome.UNCHANGED, pending.review_note, pending)
+        draft = pending
+    if published is None:
+        return Decision(Outcome.CREATED, draft.review_note, draft)
+
+    changed_paths = list_changed_paths(
+        flatten_payload(published.payload), flatten_payload(draft.payload or {})
+    )
+    if changed_paths:
+        reason = draft.review_note or f"바뀐 항목: {join_field_labels(changed_paths)}"
+        return Decision(Outcome.UPDATED, reason, draft)
+    if draft.import_state == published.import_state:
+        return Decision(Outcome.UNCHANGED)
+    held_draft = draft if draft.review_note else None
+    return Decision(Outcome.UNCHANGED, draft.review_note, held_draft, draft.import_state)

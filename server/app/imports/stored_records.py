@@ -1,0 +1,49 @@
+"""Loads and saves what a re-import compares a file with: published records and pending drafts."""
+
+from collections.abc import Collection, Sequence
+from typing import Any
+
+from sqlmodel import Session, col, delete, func, select, update
+
+from app.core.bulk import match_any
+from app.core.enums import RecordKind
+from app.imports.field_values import Payload
+from app.publishing.models import DraftRow, RecordRow
+
+
+def load_pending_drafts(
+    session: Session, namespace: str, record_ids: Collection[str]
+) -> dict[str, DraftRow]:
+    """Return the drafts that earlier imports of `namespace` left unpublished, by record ID."""
+    statement = select(DraftRow).where(
+        match_any(DraftRow.record_id, record_ids),
+        col(DraftRow.import_state)["namespace"].astext == namespace,
+    )
+    return {draft.record_id: draft for draft in session.exec(statement)}
+
+
+def load_evidence(session: Session, id_prefix: str) -> dict[str, dict[str, Any]]:
+    evidence_by_id = {}
+    for record_id, state in (
+        (col(RecordRow.id), col(RecordRow.import_state)),
+        (col(DraftRow.record_id), col(DraftRow.import_state)),
+    ):
+        statement = select(record_id, state["evidence"]).where(
+            record_id.startswith(id_prefix), func.jsonb_typeof(state["evidence"]) == "object"
+        )
+        evidence_by_id.update(dict(session.exec(statement).all()))
+    return evidence_by_id
+
+
+def save_import_states(session: Session, kind: RecordKind, states: dict[str, Payload]) -> None:
+    """Record what a file stated about records that it leaves unchanged."""
+    parameters = [
+        {"kind": kind, "id": record_id, "import_state": state}
+        for record_id, state in states.items()
+    ]
+    if parameters:
+        session.exec(update(RecordRow), params=parameters)
+
+
+def delete_drafts(session: Session, drafts: Sequence[DraftRow]) -> None:
+    session.exec(delete(DraftRow).where(match_any(DraftRow.id, [draft.id for draft in drafts])))

@@ -1,0 +1,77 @@
+"""Shows the progress and the report of an import in a terminal."""
+
+from collections.abc import Iterable, Iterator
+from datetime import date
+from time import perf_counter
+
+from rich.console import Console
+from rich.progress import BarColumn, Progress, TaskProgressColumn, TextColumn, TimeElapsedColumn
+from sqlmodel import Session
+
+from app.imports.models import ImportRunRow, Outcome
+from app.imports.pipeline import ImportRequest, import_file
+from app.imports.queries import count_run_drafts, list_problem_results
+from app.imports.results import RowResult
+
+# File names and cells are printed as they are, never as Rich markup.
+console = Console(markup=False, emoji=False, highlight=False, soft_wrap=True)
+error_console = Console(stderr=True, markup=False, emoji=False, highlight=False, soft_wrap=True)
+
+
+def run_import(
+    session: Session, request: ImportRequest, today: date, *, publish: bool, max_line_count: int
+) -> ImportRunRow:
+    """Import a file behind a progress bar, then print at most `max_line_count` of its rows."""
+    started_at = perf_counter()
+    with create_progress() as progress:
+        task_id = progress.add_task(f"Reading {request.file_name}", total=None)
+
+        def track_progress(results: Iterable[RowResult], row_count: int) -> Iterator[RowResult]:
+            progress.update(task_id, description=f"Checking {request.file_name}")
+            yield from progress.track(results, total=row_count, task_id=task_id)
+            progress.add_task("Publishing" if publish else "Saving drafts", total=None)
+
+        run = import_file(session, request, today, publish=publish, track_progress=track_progress)
+
+    counts = ", ".join(
+        f"{count:,} {outcome}" for outcome in Outcome if (count := run.outcome_counts[outcome])
+    )
+    duration_s = perf_counter() - started_at
+    console.print(
+        f"Import {run.id}, {run.file_name}: {counts or 'no rows'} ({duration_s:.1f} s)",
+        style="bold",
+    )
+    print_problems(session, run, max_line_count)
+    if draft_count := count_run_drafts(session, run.id):
+        action = "Review them in the back office." if publish else f"Run `dongne publish {run.id}`."
+        console.print(f"  Unpublished drafts: {draft_count:,}. {action}")
+    return run
+
+
+def create_progress() -> Progress:
+    return Progress(
+        TextColumn("{task.description}", markup=False),
+        BarColumn(),
+        TaskProgressColumn(),
+        TimeElapsedColumn(),
+        console=error_console,
+        transient=True,
+        disable=not error_console.is_terminal,
+    )
+
+
+def print_problems(session: Session, run: ImportRunRow, max_line_count: int) -> None:
+    lines = []
+    for result in list_problem_results(session, run.id):
+        if result.outcome is Outcome.REJECTED:
+            lines.append(f"row {result.row_number} rejected: {result.reason}")
+        lines += [f"row {result.row_number} warning: {warning}" for warning in result.warnings]
+    lines += [
+        f"no longer listed: {title} ({record_id})"
+        for record_id, title in run.missing_titles.items()
+    ]
+    for line in lines[:max_line_count]:
+        console.print(f"  {line}")
+    if len(lines) > max_line_count:
+        hidden_count = len(lines) - max_line_count
+        console.print(f"  {hidden_count:,} more. Run `dongne report {run.id} report.csv`.")

@@ -1,0 +1,108 @@
+"""The three formats that describe complexes, alone and together."""
+
+import pytest
+
+from tests.imports.files import COMPLEX_ROW, correct_only_record, get_only_record, import_rows
+
+APARTMENT_ROW = {
+    "k-아파트코드": "A00000001",
+    "k-아파트명": "옛나루마을",
+    "kapt도로명주소": "서울특별시 송파구 예시로 99",
+    "k-전체세대수": "1100",
+    "k-수정일자": "2024-07-14 15:02:23.0",
+    "좌표X": "127.081",
+    "좌표Y": "37.511",
+}
+REGISTER_ROW = {
+    "대지위치": "서울특별시 송파구 잠실동 900번지",
+    "도로명대지위치": "서울특별시 송파구 예시로 99 (잠실동)",
+    "건폐율(%)": "20.23",
+    "용적률(%)": "223.2",
+    "주용도코드명": "공동주택",
+    "세대수(세대)": "1200",
+    "생성일자": "20260204",
+}
+
+
+def test_a_zero_ratio_is_missing(session):
+    import_rows(session, "complexes", COMPLEX_ROW | {"용적률": "276%", "건폐율": "0"})
+
+    record = get_only_record(session)
+    assert (record.floor_area_ratio, record.coverage_ratio) == (276, None)
+
+
+def test_a_complex_without_an_exact_location_is_rejected(session):
+    row = COMPLEX_ROW | {"주소": "서울 송파구 잠실동", "위도": "", "경도": ""}
+
+    [result] = import_rows(session, "complexes", row)
+
+    assert (result.outcome, result.column_name) == ("rejected", "주소")
+
+
+def test_the_x_coordinate_of_seoul_apartments_is_the_longitude(session):
+    import_rows(session, "seoul-apartments", APARTMENT_ROW)
+
+    record = get_only_record(session)
+    assert (record.lat, record.lng) == (37.511, 127.081)
+
+
+def test_an_older_file_of_another_format_only_fills_missing_values(session):
+    import_rows(session, "complexes", COMPLEX_ROW | {"세대수": ""})
+
+    import_rows(session, "seoul-apartments", APARTMENT_ROW)
+
+    record = get_only_record(session)
+    assert (record.name, record.households) == ("나루마을", 1100)
+
+
+def test_the_register_adds_ratios_to_the_complex_at_its_address(session):
+    import_rows(session, "complexes", COMPLEX_ROW)
+
+    import_rows(session, "building-register", REGISTER_ROW)
+
+    record = get_only_record(session)
+    assert (record.floor_area_ratio, record.coverage_ratio) == (223.2, 20.2)
+
+
+def test_of_two_register_rows_the_one_of_the_same_size_applies(session):
+    import_rows(session, "complexes", COMPLEX_ROW)
+    annex_row = REGISTER_ROW | {"세대수(세대)": "90", "용적률(%)": "15"}
+
+    import_rows(session, "building-register", annex_row, REGISTER_ROW)
+
+    assert get_only_record(session).floor_area_ratio == 223.2
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"도로명대지위치": "서울특별시 송파구 예시로 9-9"},
+        {"주용도코드명": "제1종근린생활시설", "세대수(세대)": "0"},
+        {"건폐율(%)": "0", "용적률(%)": "0"},
+    ],
+)
+def test_a_register_row_without_ratios_of_a_complex_is_skipped(session, cells):
+    import_rows(session, "complexes", COMPLEX_ROW)
+
+    [result] = import_rows(session, "building-register", REGISTER_ROW | cells)
+
+    assert result.outcome == "skipped"
+
+
+def test_reimporting_complexes_keeps_the_ratios_of_the_register(session):
+    import_rows(session, "complexes", COMPLEX_ROW)
+    import_rows(session, "building-register", REGISTER_ROW)
+
+    [result] = import_rows(session, "complexes", COMPLEX_ROW)
+
+    assert result.outcome == "unchanged"
+
+
+def test_a_correction_stays_one_after_the_register_is_imported(session):
+    import_rows(session, "complexes", COMPLEX_ROW)
+    correct_only_record(session, name="나루마을 1단지")
+    import_rows(session, "building-register", REGISTER_ROW)
+
+    import_rows(session, "complexes", COMPLEX_ROW | {"단지명": "나루"})
+
+    assert get_only_record(session).name == "나루마을 1단지"

@@ -1,0 +1,65 @@
+from tests.factories import build_source
+from tests.imports.files import format_dates, get_only_record, import_rows
+
+ZONE = {
+    "시군명": "안양시",
+    "사업단계": "정비구역",
+    "사업유형": "재건축",
+    "정비구역명": "한빛아파트",
+    "위치": "경기도 안양시 호계동 9000 일원",
+    "사업시행세대수총계": "",
+    "정비예정구역고시일자": "20140106",
+    "안전진단일자": "20160415",
+    "정비구역지정일자(최초지정)": "20181227",
+    "이전고시일자": "",
+}
+
+
+def import_zones(session, *rows):
+    return import_rows(session, "gyeonggi-renewal", *rows, source=build_source())
+
+
+def test_a_proposed_zone_is_planned_and_has_no_current_step(session):
+    import_zones(session, ZONE | {"사업단계": "예정구역", "정비구역지정일자(최초지정)": ""})
+
+    project = get_only_record(session)
+    assert format_dates(project.actual_dates) == {"planned": "2014-01-06 day"}
+    assert not any(step.is_current for step in project.procedure_steps)
+
+
+def test_the_dong_determines_the_district_of_a_city(session):
+    import_zones(session, ZONE)
+
+    assert get_only_record(session).region_code == "4117300000"
+
+
+def test_a_diagnosis_before_june_2025_has_its_former_name(session):
+    import_zones(session, ZONE)
+
+    assert get_only_record(session).procedure_steps[0].name == "안전진단"
+
+
+def test_an_improvement_zone_is_a_redevelopment_with_its_official_kind(session):
+    import_zones(session, ZONE | {"사업유형": "주거환경개선"})
+
+    project = get_only_record(session)
+    assert (project.subtype, project.facts.official_kind) == ("redevelopment", "주거환경개선")
+
+
+def test_a_duplicate_row_fills_empty_cells(session):
+    results = import_zones(session, ZONE, ZONE | {"사업시행세대수총계": "663.00"})
+
+    assert results[1].outcome == "merged"
+    assert get_only_record(session).facts.household_count == 663
+
+
+def test_a_duplicate_row_that_contradicts_the_first_is_rejected(session):
+    results = import_zones(session, ZONE, ZONE | {"사업단계": "착공"})
+
+    assert (results[1].outcome, results[1].column_name) == ("rejected", "사업단계")
+
+
+def test_an_old_transfer_notice_skips_a_zone_without_a_completion_date(session):
+    [result] = import_zones(session, ZONE | {"사업단계": "청산", "이전고시일자": "20230330"})
+
+    assert result.outcome == "skipped"

@@ -1,0 +1,67 @@
+import json
+
+import pytest
+
+from app.imports.errors import ImportFileError
+from app.imports.queries import list_results
+from tests.imports.files import format_dates, get_only_record, import_content
+
+SECTION = {"name": "1단계", "from": "솔빛", "to": "가온", "stage": "construction"}
+PROPERTIES = {
+    "code": "L-1",
+    "name": "한빛선",
+    "mode": "rail",
+    "precision": "approximate",
+    "stage": "construction",
+    "targetDates": {"completed": "2027 상반기"},
+    "sections": [SECTION],
+    "sources": [
+        {
+            "title": "고시",
+            "issuer": "예시 기관",
+            "publishedAt": "2026-03-05",
+            "url": "https://example.org",
+        }
+    ],
+}
+
+
+def build_feature(**properties):
+    geometry = {"type": "MultiLineString", "coordinates": [[[127.05, 37.5], [127.11, 37.5, 12]]]}
+    return {"type": "Feature", "geometry": geometry, "properties": PROPERTIES | properties}
+
+
+def import_features(session, *features):
+    content = json.dumps({"type": "FeatureCollection", "features": features}).encode()
+    return list_results(session, import_content(session, "lines", content).id)
+
+
+def test_each_part_of_the_geometry_is_a_section(session):
+    import_features(session, build_feature())
+
+    [section] = get_only_record(session).sections
+    assert (section.from_name, section.coordinates) == ("솔빛", [(127.05, 37.5), (127.11, 37.5)])
+
+
+def test_a_target_keeps_its_precision(session):
+    import_features(session, build_feature())
+
+    assert format_dates(get_only_record(session).target_dates) == {"completed": "2027-06-30 half"}
+
+
+@pytest.mark.parametrize(
+    ("properties", "column"),
+    [({"mode": "ferry"}, "properties.mode"), ({"sections": [SECTION, SECTION]}, "sections")],
+)
+def test_an_invalid_feature_rejects_only_its_row(session, properties, column):
+    results = import_features(session, build_feature(**properties), build_feature(code="L-2"))
+
+    assert [(result.outcome, result.column_name) for result in results] == [
+        ("rejected", column),
+        ("created", None),
+    ]
+
+
+def test_a_file_that_is_not_geojson_is_refused(session):
+    with pytest.raises(ImportFileError, match="GeoJSON"):
+        import_content(session, "lines", b"code,name")
