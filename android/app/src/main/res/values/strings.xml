@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DongneYejeong</string>
+    <string name="app_name">Dongne Yejeong</string>
 </resources>

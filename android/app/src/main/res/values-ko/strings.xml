@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">동네예정</string>
+</resources>
