@@ -8,4 +8,8 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   transformer: {unstable_allowRequireContext: true},
 });
 
-module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
