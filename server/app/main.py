@@ -24,6 +24,7 @@ from app.core.request_logging import RequestLoggingMiddleware, configure_logging
 from app.lines.router import router as lines_router
 from app.projects.router import router as projects_router
 from app.regions.router import router as regions_router
+from app.search.router import router as search_router
 
 MAX_BODY_SIZE_BYTES = 16 * 1024
 # Level 9, the default, takes twice the CPU time to save 4% of the size.
@@ -52,6 +53,7 @@ data_router.include_router(projects_router)
 data_router.include_router(lines_router)
 data_router.include_router(complexes_router)
 data_router.include_router(regions_router)
+data_router.include_router(search_router)
 data_router.include_router(changes_router)
 data_router.include_router(analytics_router)
 

@@ -14,6 +14,7 @@ from app.publishing.models import DraftRow
 from app.publishing.region_counts import rebuild_region_counts
 from app.publishing.table_writer import write_published_rows, write_record_rows
 from app.publishing.validation import RecordProblem
+from app.search.indexing import update_search_entries
 
 # Bounds the memory of a large publish. All batches share one transaction.
 BATCH_SIZE = 5_000
@@ -69,6 +70,9 @@ def write_drafts(session: Session, drafts: Sequence[DraftRow], today: date) -> P
         reimported = [review for review in reviews if review.changes_only_import_state]
         write_record_rows(session, changed + reimported)
         change_event_count += write_published_rows(session, changed, today)
+        update_search_entries(
+            session, [review.new_record for review in changed if review.new_record]
+        )
         record_count += len(changed)
     if problems:
         raise PublishError(problems)

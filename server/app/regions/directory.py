@@ -37,6 +37,12 @@ class BundledRegion(ApiModel):
     east: float
     north: float
 
+    def list_spellings(self) -> list[str]:
+        """Return the current names: 서울특별시 and 서울, and for a province also 서울시."""
+        if self.level is RegionLevel.PROVINCE:
+            return [self.name, self.short_name, self.short_name + self.name[-1]]
+        return [self.name, self.short_name]
+
 
 class RegionPrefix(NamedTuple):
     """The districts that the names at the start of a text can denote, and the text after them."""
@@ -69,10 +75,7 @@ class RegionDirectory:
         }
         codes_by_name = defaultdict(frozenset, map_former_names(codes_by_label))
         for region in self.regions:
-            spellings = [region.name, region.short_name]
-            if region.level is RegionLevel.PROVINCE:
-                spellings.append(region.short_name + region.name[-1])  # 서울시
-            for name in spellings:
+            for name in region.list_spellings():
                 codes_by_name[name] |= self.get_district_codes(region.code)
         return dict(codes_by_name)
 

@@ -22,7 +22,16 @@ CURRENT_LABELS_BY_FORMER_NAME = {
 
 FORMER_SHORT_NAMES = {"광주", "전남"}
 MERGED_PROVINCE_LABEL = "전남광주통합특별시"
+GWANGJU_NAMES = ("광주광역시", "광주")
+JEONNAM_NAMES = ("전라남도", "전남")
 GWANGJU_DISTRICT_NAMES = ("동구", "서구", "남구", "북구", "광산구")
+
+
+def list_former_names(label: str) -> list[str]:
+    """Return the names of the former regions that the region called `label` succeeds."""
+    if label == MERGED_PROVINCE_LABEL:
+        return [*GWANGJU_NAMES, *JEONNAM_NAMES]
+    return [name for name, labels in CURRENT_LABELS_BY_FORMER_NAME.items() if label in labels]
 
 
 def map_former_names(
@@ -37,8 +46,8 @@ def map_former_names(
     jeonnam_codes = district_codes_by_label[MERGED_PROVINCE_LABEL] - gwangju_codes
     return {
         **{name: collect_codes(labels) for name, labels in CURRENT_LABELS_BY_FORMER_NAME.items()},
-        **dict.fromkeys(("광주광역시", "광주"), gwangju_codes),
-        **dict.fromkeys(("전라남도", "전남"), jeonnam_codes),
+        **dict.fromkeys(GWANGJU_NAMES, gwangju_codes),
+        **dict.fromkeys(JEONNAM_NAMES, jeonnam_codes),
         # 광주시 alone is the city in 경기도.
         **{
             f"광주시 {name}": collect_codes([f"전남광주 {name}"]) for name in GWANGJU_DISTRICT_NAMES

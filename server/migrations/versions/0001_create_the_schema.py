@@ -559,3 +559,36 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_project_region_project_id"), "project_region", ["project_id"], unique=False
     )
+    op.create_table(
+        "search_entry",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("project_id", sa.String(), nullable=True),
+        sa.Column("complex_id", sa.String(), nullable=True),
+        sa.Column("size_order", sa.Integer(), nullable=False),
+        sa.Column("matched_name", sa.String(), nullable=True),
+        sa.Column("normalized_name", sa.String(), nullable=False),
+        sa.Column("name_key", sa.String(), nullable=False),
+        sa.Column("name_initials", sa.String(), nullable=False),
+        sa.Column("context_key", sa.String(), nullable=False),
+        sa.Column("bigrams", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(project_id, complex_id) = 1", name="search_entry_one_record"
+        ),
+        sa.ForeignKeyConstraint(["complex_id"], ["complex.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["project_id"], ["project.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_search_entry_complex_id"), "search_entry", ["complex_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_search_entry_project_id"), "search_entry", ["project_id"], unique=False
+    )
+    op.create_index(
+        "search_entry_bigrams",
+        "search_entry",
+        ["bigrams"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )

@@ -1,0 +1,118 @@
+"""Searches buildings, lots, roads and dongs."""
+
+import sys
+from collections.abc import Iterator
+from itertools import islice
+from typing import NamedTuple
+
+from sqlmodel import Session, col, select
+
+from app.addresses.geocoder import (
+    GeocodeResult,
+    list_closest_points,
+    locate_address,
+    locate_in_dong,
+    locate_on_road,
+)
+from app.addresses.models import AddressPointRow
+from app.addresses.parser import ParsedAddress, find_stated_dongs, parse_address
+from app.core.bulk import match_any
+from app.core.enums import Precision
+from app.regions.directory import get_region_directory
+from app.search.name_index import NameEntry
+from app.search.normalization import normalize_name
+from app.search.query import MatchRank, SearchQuery, Term
+from app.search.regions import get_dong_name_index
+from app.search.schemas import AddressResult
+
+MAX_ADDRESS_COUNT = 6
+LAST_CODE_POINT = chr(sys.maxunicode)
+
+
+class AddressMatch(NamedTuple):
+    rank: MatchRank
+    label: str
+    location: GeocodeResult
+
+
+def search_addresses(session: Session, text: str, query: SearchQuery) -> list[AddressResult]:
+    address_text = move_region_names_first(text)
+    parsed = parse_address(address_text)
+    is_complete = parsed.number or (parsed.dong_name and not parsed.remainder)
+    matches = (
+        list(islice(match_parsed_address(session, parsed), MAX_ADDRESS_COUNT))
+        if is_complete
+        else []
+    )
+    if not any(match.location.precision is Precision.EXACT for match in matches):
+        matches += islice(match_dongs(query), MAX_ADDRESS_COUNT)
+        matches += match_roads(session, address_text)
+
+    result_by_key: dict[tuple[str, str], AddressResult] = {}
+    for _, label, location in sorted(matches, key=lambda match: match.rank):
+        region_label = get_region_directory().get_label(location.region_code)
+        result = AddressResult(label=label, region_label=region_label, **vars(location))
+        result_by_key.setdefault((label, region_label), result)
+    return list(result_by_key.values())[:MAX_ADDRESS_COUNT]
+
+
+def move_region_names_first(text: str) -> str:
+    """Reorder "올림픽로 99 송파구" to the order that the address parser reads."""
+    region_names = get_region_directory().district_codes_by_name
+    return " ".join(sorted(text.split(), key=lambda word: word not in region_names))
+
+
+def match_parsed_address(session: Session, address: ParsedAddress) -> Iterator[AddressMatch]:
+    """Geocode `address` in each district that has it or, if none does, that has its street.
+
+    The label of an approximate match omits the number, which is not known to exist.
+    """
+    points = list_closest_points(session, address)
+    dongs = find_stated_dongs(address)
+    exact_codes = [point.district_code for point in points if point.number == address.number]
+    dong_codes = [dong.district_code for dong in dongs]
+    neighbors_first = sorted(points, key=lambda point: point.main_number == 0)
+    for code in exact_codes or dong_codes or [point.district_code for point in neighbors_first]:
+        district_points = [point for point in points if point.district_code == code]
+        district_dongs = [dong for dong in dongs if dong.district_code == code]
+        location = locate_address(address, district_points, district_dongs)
+        if location is None:
+            continue
+        if location.precision is Precision.EXACT:
+            label = f"{address.street_name} {address.number}"
+        elif address.road_name and district_points:
+            label = address.road_name
+        else:
+            label = district_dongs[0].name
+        yield AddressMatch(MatchRank.EXACT, label, location)
+
+
+def match_dongs(query: SearchQuery) -> Iterator[AddressMatch]:
+    for rank, dong in get_dong_name_index().find_matches(query):
+        if location := locate_in_dong([dong]):
+            yield AddressMatch(rank, dong.name, location)
+
+
+def match_roads(session: Session, text: str) -> Iterator[AddressMatch]:
+    """Find the roads whose name starts with the text after the region names."""
+    district_codes, road_text = get_region_directory().split_region_prefix(text)
+    if not road_text:
+        # A region name alone can be a road name too (종로), or the start of one.
+        district_codes, road_text = frozenset(), text
+    road_term = Term(normalize_name(road_text))
+    key = road_term.key
+    if not key:
+        return
+    road_key = col(AddressPointRow.road_key)
+    statement = (
+        select(AddressPointRow)
+        .where(road_key >= key, road_key < key + LAST_CODE_POINT)
+        .order_by(road_key, AddressPointRow.district_code)
+        .limit(MAX_ADDRESS_COUNT)
+    )
+    if district_codes:
+        statement = statement.where(match_any(AddressPointRow.district_code, district_codes))
+    for point in session.exec(statement):
+        if location := locate_on_road([point], stated_dongs=[]):
+            rank = NameEntry(point, point.street_name, "").calculate_rank(road_term, [])
+            yield AddressMatch(rank, point.street_name, location)

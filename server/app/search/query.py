@@ -1,0 +1,80 @@
+"""A user's text, prepared for matching."""
+
+import re
+from dataclasses import dataclass
+from enum import IntEnum, auto
+from functools import cached_property
+
+from app.search.hangul import convert_to_initials, convert_to_keystrokes
+from app.search.normalization import APARTMENT_SUFFIX, split_tokens
+
+INITIALS_PATTERN = re.compile(r"[^가-힣ㅏ-ㅣ]*[ㄱ-ㅎ][^가-힣ㅏ-ㅣ]*")
+TRAILING_JAMO_PATTERN = re.compile(r"[ㄱ-ㅣ]+$")
+MIN_SPLIT_TOKEN_LENGTH = 2
+MAX_SPLIT_COUNT = 6
+
+
+class MatchRank(IntEnum):
+    """How well a name matches, best first. A composing match needs the last syllable to change."""
+
+    EXACT = auto()
+    PREFIX = auto()
+    SUBSTRING = auto()
+    COMPOSING_PREFIX = auto()
+    COMPOSING_SUBSTRING = auto()
+    # The remaining ranks match token by token, each in the name or in its context.
+    NAME_IS_TOKEN = auto()
+    NAME_HAS_TOKEN = auto()
+    CONTEXT_ONLY = auto()
+
+
+@dataclass(frozen=True)
+class Term:
+    """Normalized text: one token, or all tokens joined."""
+
+    text: str
+
+    @cached_property
+    def is_initials(self) -> bool:
+        return INITIALS_PATTERN.fullmatch(self.text) is not None
+
+    @cached_property
+    def key(self) -> str:
+        """Compare this with a name's initials if `is_initials`, else with its keystrokes."""
+        return convert_to_keystrokes(self.text)
+
+    @cached_property
+    def initials(self) -> str:
+        # A trailing consonant can be the final of the previous syllable instead of an initial.
+        text = self.text if self.is_initials else TRAILING_JAMO_PATTERN.sub("", self.text)
+        return convert_to_initials(text)
+
+
+@dataclass(frozen=True)
+class SearchQuery:
+    phrase: Term
+    # A name matches when all the tokens of any one list do.
+    token_lists: list[list[Term]]
+
+
+def parse_query(text: str) -> SearchQuery | None:
+    """Return None if `text` has only spaces and punctuation."""
+    words = split_tokens(text)
+    if not words:
+        return None
+    stems = [word.removesuffix(APARTMENT_SUFFIX) for word in words]
+    tokens = [Term(stem) for stem in dict.fromkeys(stems) if stem]
+    phrase = Term("".join(words).removesuffix(APARTMENT_SUFFIX) or APARTMENT_SUFFIX)
+    return SearchQuery(phrase, [tokens or [phrase]])
+
+
+def split_joined_tokens(query: SearchQuery) -> SearchQuery | None:
+    """Read the phrase as two tokens typed without a space (송파래미안), if it is long enough."""
+    text = query.phrase.text
+    split_indexes = range(MIN_SPLIT_TOKEN_LENGTH, len(text) - MIN_SPLIT_TOKEN_LENGTH + 1)
+    token_lists = [
+        [Term(text[:index]), Term(text[index:])]
+        for index in split_indexes[:MAX_SPLIT_COUNT]
+        if text[index - 1].isalpha() or text[index].isalpha()
+    ]
+    return SearchQuery(query.phrase, token_lists) if token_lists else None
