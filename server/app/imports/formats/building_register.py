@@ -70,10 +70,13 @@ class BuildingRegisterAdapter(Adapter):
         if not any(read_ratios(row).values()):
             raise row.build_skip(FLOOR_AREA_RATIO, "용적률과 건폐율이 없어요.")
         # The sold and the rented part of a site can be two complexes with one address.
-        return min(
+        complex_id = min(
             sorted(complex_ids),
-            key=lambda complex_id: abs(self.household_counts[complex_id] - households),
+            key=lambda candidate: abs(self.household_counts[candidate] - households),
         )
+        if 0 < households < self.household_counts[complex_id] / 2:
+            raise row.build_skip(HOUSEHOLDS, "단지의 일부만 담은 대장이에요.")
+        return complex_id
 
     def find_complex_ids(self, row: Row, column: str) -> list[str]:
         parsed = parse_address(row.get_text(column))

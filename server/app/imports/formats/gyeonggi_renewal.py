@@ -1,10 +1,12 @@
 """경기도 일반 정비사업 추진현황."""
 
+import re
 from collections.abc import Sequence
+from datetime import date
 
 from app.core.enums import DatePrecision, StageName
 from app.core.partial_date import PartialDate
-from app.imports.adapter import Adapter, ImportedRecord, join_key_parts
+from app.imports.adapter import Adapter, ImportContext, ImportedRecord, join_key_parts
 from app.imports.formats import renewal
 from app.imports.formats.location_cells import geocode_site, qualify_address
 from app.imports.formats.stage_cells import build_stage_fields
@@ -37,6 +39,9 @@ NEWS_COLUMNS = (
     "일반분양일자",
     TRANSFER_DATE,
 )
+GENERIC_NAME_PATTERN = re.compile(r"\d|[A-Z]구역|주공")
+# Neighboring zones have a few consecutive lot numbers, but never this many.
+MIN_SERIES_LENGTH = 10
 
 
 class GyeonggiRenewalAdapter(Adapter):
@@ -52,6 +57,12 @@ class GyeonggiRenewalAdapter(Adapter):
         *map(Column, (AREA, HOUSEHOLDS, COMPLETION_TARGET, *STEP_COLUMNS.values(), *NEWS_COLUMNS)),
     )
 
+    def __init__(self, context: ImportContext) -> None:
+        super().__init__(context)
+        self.autofilled_addresses = find_autofilled_addresses(
+            {row.get_text("위치") for row in context.rows}
+        )
+
     def get_record_key(self, row: Row) -> str:
         return join_key_parts(
             row.require_text("시군명"), row.require_text("정비구역명"), row.get_text("위치")
@@ -60,8 +71,7 @@ class GyeonggiRenewalAdapter(Adapter):
     def build_record(self, record_id: str, rows: Sequence[Row]) -> ImportedRecord:
         row, source = merge_duplicate_rows(rows), self.context.require_source()
         kind = row.require_value("사업유형", renewal.parse_zone_kind)
-        is_proposed = row.get_text("사업단계").replace(" ", "").endswith("예정구역")
-        current_step = None if is_proposed else row.require_value("사업단계", renewal.parse_step)
+        current_step = read_current_step(row, kind, source.published_at)
         steps = renewal.read_procedure(
             self.context, record_id, row, kind, current_step, STEP_COLUMNS
         )
@@ -75,11 +85,10 @@ class GyeonggiRenewalAdapter(Adapter):
             upper_bound = PartialDate(date=latest_date, precision=DatePrecision.UPPER_BOUND)
             stage_dates.setdefault(StageName.COMPLETED, upper_bound)
 
-        address = qualify_address(row.get_text("위치"), "경기도", row.get_text("시군명"))
         target_columns = {StageName.COMPLETED: COMPLETION_TARGET}
         project = ProjectInput(
             id=record_id,
-            title=build_zone_title(row.get_text("정비구역명"), kind.label),
+            title=build_zone_title(qualify_zone_name(row), kind.label),
             subtype=kind.subtype,
             sources=[source],
             facts=FactsInput(
@@ -89,10 +98,43 @@ class GyeonggiRenewalAdapter(Adapter):
             ),
             procedure_steps=steps,
             other_news_at=renewal.read_latest_date(row, NEWS_COLUMNS, source.published_at),
-            **geocode_site(self.context.session, row, "위치", [address]),
+            **geocode_site(self.context.session, row, "위치", [self.read_address(row)]),
             **build_stage_fields(row, stage, stage_dates, target_columns, source.published_at),
         )
         return ImportedRecord(project)
+
+    def read_address(self, row: Row) -> str:
+        # The publisher's export writes a missing lot as "nan".
+        address = row.get_text("위치").removesuffix(" nan")
+        if address in self.autofilled_addresses:
+            row.omit_value("위치", "여러 구역의 지번이 1씩 이어져 있어 자동 채우기 오류로 보여요.")
+            address = ""
+        return qualify_address(address, "경기도", row.get_text("시군명"))
+
+
+def read_current_step(row: Row, kind: renewal.ZoneKind, source_date: date) -> str | None:
+    """A proposed zone (예정구역) has begun no step, unless it has passed its diagnosis."""
+    if not row.get_text("사업단계").replace(" ", "").endswith("예정구역"):
+        return row.require_value("사업단계", renewal.parse_step)
+    diagnosed_at = renewal.read_past_date(row, STEP_COLUMNS[renewal.DIAGNOSIS], source_date)
+    return renewal.DIAGNOSIS if diagnosed_at and kind is renewal.RECONSTRUCTION else None
+
+
+def qualify_zone_name(row: Row) -> str:
+    """Prefix the city to a name that has no place name, such as "115-9" or "주공4단지"."""
+    name, city = row.get_text("정비구역명"), row.get_text("시군명")
+    return f"{city.removesuffix('시')} {name}" if GENERIC_NAME_PATTERN.match(name) else name
+
+
+def find_autofilled_addresses(addresses: set[str]) -> set[str]:
+    """Return the addresses that form a series, as when one cell is dragged down a spreadsheet."""
+    autofilled_addresses = set()
+    for address in addresses:
+        if match := re.fullmatch(r"(.+) ([0-9]{1,5})", address):
+            series = {f"{match[1]} {int(match[2]) + step}" for step in range(MIN_SERIES_LENGTH)}
+            if series <= addresses:
+                autofilled_addresses |= series
+    return autofilled_addresses
 
 
 def merge_duplicate_rows(rows: Sequence[Row]) -> Row:

@@ -92,7 +92,9 @@ def geocode_site(session: Session, row: Row, column: str, addresses: Sequence[st
 
 def qualify_address(address: str, province: str, district: str) -> str:
     """Prefix `address` with the names of its province and district, unless it starts with them."""
-    remainder = re.sub(rf"^({province[:2]}(특별시|시|도)? ?)?{re.escape(district)} ?", "", address)
+    remainder = re.sub(
+        rf"^({province[:2]}(특별시|시|도)? ?)?({re.escape(district)} ?)+", "", address
+    )
     # "한빛동12-3번지일대" becomes "한빛동 12-3번지 일대".
     remainder = re.sub(
         r"(?<=[동가리로길])(?=산?\d+(?:-\d+)?(?:$|\W|번지|일[대원]))", " ", remainder, count=1

@@ -113,14 +113,7 @@ def read_procedure(
     columns = {name: column for name, column in step_columns.items() if name in template}
     dates = read_step_dates(context, record_id, row, columns)
 
-    optional_steps = set(IMPROVEMENT_OPTIONAL_STEPS if kind is IMPROVEMENT else ())
-    if current_step:
-        optional_steps |= set(OPTIONAL_STEPS).intersection(template[: template.index(current_step)])
-    names = [
-        name
-        for name in template
-        if name in dates or name == current_step or name not in optional_steps
-    ]
+    names = list_step_names(kind, current_step, dates)
     # The stated stage wins over the date of a step that would begin a later stage.
     usable_dates = {
         name: value
@@ -135,6 +128,24 @@ def read_procedure(
         if step.name == DIAGNOSIS and step.started_at and step.started_at < DIAGNOSIS_RENAMED_AT:
             step.name = FORMER_DIAGNOSIS
     return steps
+
+
+def list_step_names(
+    kind: ZoneKind, current_step: str | None, dates: Mapping[str, date]
+) -> list[str]:
+    """Return the template of `kind` without the optional steps that the zone has not passed."""
+    template = PROCEDURE_TEMPLATES[kind.subtype]
+    optional_steps = set(IMPROVEMENT_OPTIONAL_STEPS if kind is IMPROVEMENT else ())
+    if current_step:
+        optional_steps |= set(OPTIONAL_STEPS).intersection(template[: template.index(current_step)])
+    if COMMITTEE in dates:
+        # A committee exists only to found the association.
+        optional_steps.discard(ASSOCIATION)
+    return [
+        name
+        for name in template
+        if name in dates or name == current_step or name not in optional_steps
+    ]
 
 
 def read_step_dates(

@@ -24,7 +24,11 @@ STEP_COLUMNS = {
     renewal.DISPOSAL: "관리처분계획인가 최초",
     renewal.CONSTRUCTION: "착공",
 }
-AMENDMENT_COLUMNS = ("구역지정 변경", "사업시행인가 변경", "관리처분계획인가 변경")
+AMENDMENT_COLUMNS = {
+    renewal.DESIGNATION: "구역지정 변경",
+    renewal.IMPLEMENTATION: "사업시행인가 변경",
+    renewal.DISPOSAL: "관리처분계획인가 변경",
+}
 RELOCATION_START = "이주시작일"
 RELOCATION_END = "이주종료일"
 
@@ -43,7 +47,7 @@ class SeoulRenewalAdapter(Adapter):
         Column("사업유형", is_required=True),
         Column("사업추진단계", is_required=True),
         *(Column(name, aliases=(name.removesuffix(" 최초"),)) for name in STEP_COLUMNS.values()),
-        *map(Column, (*AMENDMENT_COLUMNS, RELOCATION_START, RELOCATION_END)),
+        *map(Column, (*AMENDMENT_COLUMNS.values(), RELOCATION_START, RELOCATION_END)),
         Column(HOUSEHOLDS, aliases=("총합계",)),
     )
 
@@ -61,7 +65,7 @@ class SeoulRenewalAdapter(Adapter):
         reject_conflicting_rows(rows, "CODE" if row.get_text("CODE") else "구역명")
         kind = row.require_value("사업유형", renewal.parse_zone_kind)
         current_step = row.require_value("사업추진단계", renewal.parse_step)
-        step_columns, news_columns = dict(STEP_COLUMNS), list(AMENDMENT_COLUMNS)
+        step_columns, news_columns = dict(STEP_COLUMNS), list_amended_columns(row)
         if current_step == renewal.DISPOSAL:
             # The file keeps a zone at 관리처분 while its residents move out.
             news_columns += [RELOCATION_START, RELOCATION_END]
@@ -90,3 +94,12 @@ class SeoulRenewalAdapter(Adapter):
             **build_stage_fields(row, stage, stage_dates, {}, source.published_at),
         )
         return ImportedRecord(project)
+
+
+def list_amended_columns(row: Row) -> list[str]:
+    """An amendment column repeats the first date when there was no amendment."""
+    return [
+        column
+        for step, column in AMENDMENT_COLUMNS.items()
+        if row.get_text(column) != row.get_text(STEP_COLUMNS[step])
+    ]

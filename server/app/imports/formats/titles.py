@@ -1,11 +1,14 @@
 """Turns the names in official files into titles that residents can read."""
 
+import html
 import re
 from typing import TypedDict
 
 PROVISIONAL_MARK_PATTERN = re.compile(r"\(?가칭\) ?")
-FORMER_NAME_PATTERN = re.compile(r" ?[\[(]구 ?[:.] ?(.+)[\])]$")
+FORMER_NAME_PATTERN = re.compile(r" ?[\[({]구 ?[:.] ?(.+)[\])]$")
 RENEWAL_KIND_PATTERN = re.compile(r"(도시정비형|주택)?(재개발|재건축)(정비)?(사업|구역)?$")
+# CP949 lacks some middle dots, which then become question marks.
+MIDDLE_DOT_PATTERN = re.compile(r"(?<=[가-힣])[.?](?=[가-힣])")
 LOT_AREA_PATTERN = re.compile(r"([동가]) ?(\d+(?:-\d+)?(?:번지)?) ?(일[대원]) ?")
 
 
@@ -17,7 +20,7 @@ class TitleFields(TypedDict):
 
 def split_title(name: str) -> TitleFields:
     """Separate "(가칭)" and a former name, as in "한빛산업단지[구:솔빛]", from the title."""
-    title, mark_count = PROVISIONAL_MARK_PATTERN.subn("", name)
+    title, mark_count = PROVISIONAL_MARK_PATTERN.subn("", html.unescape(name))
     return TitleFields(
         title=FORMER_NAME_PATTERN.sub("", title),
         is_provisional_name=mark_count > 0,
@@ -27,7 +30,7 @@ def split_title(name: str) -> TitleFields:
 
 def build_zone_title(zone_name: str, kind_label: str) -> str:
     """Return "한빛3구역 재개발" for the zone name "한빛3", which alone means little."""
-    name = RENEWAL_KIND_PATTERN.sub("", zone_name)
+    name = MIDDLE_DOT_PATTERN.sub("·", RENEWAL_KIND_PATTERN.sub("", zone_name))
     name = LOT_AREA_PATTERN.sub(r"\1 \2 \3 ", name).replace("(재촉)", "재정비촉진구역").strip()
     # In a reconstruction, a final number can be that of an apartment complex.
     if kind_label != "재건축" and name[-1:].isdigit() and not re.search("구역|지구", name):

@@ -1,3 +1,7 @@
+import pytest
+from sqlmodel import select
+
+from app.projects.models import ProjectRow
 from tests.factories import build_source
 from tests.imports.files import format_dates, get_only_record, import_rows
 
@@ -20,7 +24,10 @@ def import_zones(session, *rows):
 
 
 def test_a_proposed_zone_is_planned_and_has_no_current_step(session):
-    import_zones(session, ZONE | {"사업단계": "예정구역", "정비구역지정일자(최초지정)": ""})
+    import_zones(
+        session,
+        ZONE | {"사업단계": "예정구역", "안전진단일자": "", "정비구역지정일자(최초지정)": ""},
+    )
 
     project = get_only_record(session)
     assert format_dates(project.actual_dates) == {"planned": "2014-01-06 day"}
@@ -63,3 +70,30 @@ def test_an_old_transfer_notice_skips_a_zone_without_a_completion_date(session):
     [result] = import_zones(session, ZONE | {"사업단계": "청산", "이전고시일자": "20230330"})
 
     assert result.outcome == "skipped"
+
+
+def test_a_proposed_zone_that_passed_its_diagnosis_is_at_that_step(session):
+    import_zones(session, ZONE | {"사업단계": "예정구역", "정비구역지정일자(최초지정)": ""})
+
+    assert get_only_record(session).procedure_steps[0].is_current
+
+
+@pytest.mark.parametrize(("zone_count", "precision"), [(9, "approximate"), (10, "unknown")])
+def test_a_long_series_of_lot_numbers_locates_no_zone(session, zone_count, precision):
+    addresses = [f"경기도 안양시 호계동 {9000 + index}" for index in range(zone_count)]
+
+    import_zones(session, *(ZONE | {"위치": address} for address in addresses))
+
+    assert set(session.exec(select(ProjectRow.precision))) == {precision}
+
+
+def test_a_zone_named_by_a_number_gets_the_name_of_its_city(session):
+    import_zones(session, ZONE | {"정비구역명": "115-9", "사업유형": "재개발"})
+
+    assert get_only_record(session).title == "안양 115-9구역 재개발"
+
+
+def test_a_missing_lot_is_not_shown_in_the_address(session):
+    import_zones(session, ZONE | {"위치": "경기도 안양시 nan"})
+
+    assert get_only_record(session).address == "경기도 안양시"

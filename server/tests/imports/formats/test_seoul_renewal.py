@@ -134,3 +134,9 @@ def test_an_unchanged_edition_still_outdates_the_editions_before_it(session):
     [result] = import_zones(session, ZONE | {"총합계": "500"}, published_at="2026-09-30")
 
     assert result.outcome == "unchanged"
+
+
+def test_a_date_that_was_left_out_is_not_news_through_its_amendment_column(session):
+    row = ZONE | {"구역지정 최초": "2026-04-02", "구역지정 변경": "2026-04-02"}
+
+    assert import_zone(session, row).other_news_at is None
