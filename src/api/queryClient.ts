@@ -1,5 +1,11 @@
 import {experimental_createQueryPersister as createQueryPersister} from '@tanstack/query-persist-client-core';
-import {hashKey, onlineManager, QueryCache, QueryClient} from '@tanstack/react-query';
+import {
+  hashKey,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type {createStore} from 'jotai';
 
 import {trackEventAtom} from '@/atoms/analytics';
@@ -23,6 +29,11 @@ const STORAGE_KEY_PREFIX = 'query';
 
 type Store = ReturnType<typeof createStore>;
 
+/** Returns the key under which the query's result is persisted in the cache storage. */
+export function getQueryStorageKey(queryKey: QueryKey): string {
+  return `${STORAGE_KEY_PREFIX}-${hashKey(queryKey)}`;
+}
+
 /** Returns the storage keys of the favorites' and the home's data. */
 function getPinnedKeys(store: Store): Set<string> {
   const home = store.get(homeAtom);
@@ -39,7 +50,7 @@ function getPinnedKeys(store: Store): Set<string> {
       .filter(({kind}) => kind === 'region')
       .map(({refId}) => getRegionProjectsQueryKey(refId)),
   ];
-  return new Set(queryKeys.map(queryKey => `${STORAGE_KEY_PREFIX}-${hashKey(queryKey)}`));
+  return new Set(queryKeys.map(getQueryStorageKey));
 }
 
 export function createQueryClient(cacheStorage: KeyValueStorage, store: Store): QueryClient {

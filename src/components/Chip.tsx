@@ -51,7 +51,10 @@ export function Chip({
       onPress={onPress}
       className={clsx('min-w-touch py-1 active:opacity-70', isFlexible && 'grow')}>
       <View
-        className="min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3"
+        className={clsx(
+          'min-h-9 flex-row items-center justify-center gap-1 rounded-full border',
+          isFlexible ? 'px-2' : 'px-3',
+        )}
         style={isSelected ? getSelectedStyle(colors, type) : {borderColor: colors.border}}>
         {icon && <Icon icon={icon} size={16} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1}>

@@ -2,7 +2,6 @@ import {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
-import type {Project} from '@/domain/types';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 
 import {Sheet, type SheetVisibilityProps} from './Sheet';
@@ -12,22 +11,26 @@ import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
 // A longer list is virtualized in a sheet of fixed height.
 const MAX_FITTED_ROW_COUNT = 6;
 
-interface ProjectListSheetProps extends SheetVisibilityProps, SheetHeaderProps {
-  projects: Project[];
-  renderProject: (project: Project) => ReactElement;
+interface ProjectListSheetProps<Item> extends SheetVisibilityProps, SheetHeaderProps {
+  projects: Item[];
+  renderProject: (project: Item) => ReactElement;
+  /** Shown while `projects` is empty. */
+  emptyState?: ReactNode;
 }
 
-export function ProjectListSheet({
+export function ProjectListSheet<Item extends {id: string}>({
   isOpen,
   projects,
   renderProject,
+  emptyState,
   ...headerProps
-}: ProjectListSheetProps): ReactNode {
+}: ProjectListSheetProps<Item>): ReactNode {
   const paddingBottom = useBottomPadding();
   if (projects.length <= MAX_FITTED_ROW_COUNT) {
     return (
       <Sheet isOpen={isOpen} onClose={headerProps.onClose}>
         <SheetContent {...headerProps}>
+          {projects.length === 0 && emptyState}
           {projects.map(project => (
             <View key={project.id}>{renderProject(project)}</View>
           ))}
@@ -41,8 +44,8 @@ export function ProjectListSheet({
         <SheetHeader {...headerProps} />
         <BottomSheetFlatList
           data={projects}
-          keyExtractor={(project: Project) => project.id}
-          renderItem={({item}: {item: Project}) => renderProject(item)}
+          keyExtractor={(project: Item) => project.id}
+          renderItem={({item}: {item: Item}) => renderProject(item)}
           contentContainerStyle={{paddingBottom}}
         />
       </View>

@@ -24,6 +24,8 @@ interface SheetProps extends PropsWithChildren, SheetVisibilityProps {
   /** A percentage of the screen. Without it, the sheet is as tall as its content. */
   height?: `${number}%`;
   footerComponent?: BottomSheetModalProps['footerComponent'];
+  /** When false there is no backdrop, and the screen behind the sheet still takes touches. */
+  isModal?: boolean;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -39,10 +41,17 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 /**
- * A modal bottom sheet whose child is SheetContent or a scrollable from @gorhom/bottom-sheet.
+ * A bottom sheet whose child is SheetContent or a scrollable from @gorhom/bottom-sheet.
  * An open sheet hides while another screen covers its own, and returns with it.
  */
-export function Sheet({isOpen, onClose, height, footerComponent, children}: SheetProps): ReactNode {
+export function Sheet({
+  isOpen,
+  onClose,
+  height,
+  footerComponent,
+  isModal = true,
+  children,
+}: SheetProps): ReactNode {
   const sheetRef = useRef<BottomSheetModal>(null);
   const {top} = useSafeAreaInsets();
   const isVisible = useIsFocused() && isOpen;
@@ -62,7 +71,7 @@ export function Sheet({isOpen, onClose, height, footerComponent, children}: Shee
     <BottomSheetModal
       ref={sheetRef}
       {...SHEET_APPEARANCE}
-      backdropComponent={Backdrop}
+      backdropComponent={isModal ? Backdrop : undefined}
       footerComponent={footerComponent}
       enableDynamicSizing={!height}
       snapPoints={height && [height]}

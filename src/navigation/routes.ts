@@ -8,13 +8,14 @@ import type {Home} from '@/domain/userData';
 /** What another screen asks the map to show. */
 export type MapFocus =
   | {kind: 'project'; project: Project}
-  | {kind: 'bounds'; bounds: Bounds}
+  /** The line of `lineId` is shown even if the map's filters exclude it. */
+  | {kind: 'bounds'; bounds: Bounds; lineId?: string}
   | {kind: 'complex'; id: string; coordinate: Coordinate}
   /** `address` has the shape of a home because it can be set as one. */
   | {kind: 'address'; address: Home; isApproximate: boolean};
 
 export type TabParamList = {
-  Map: {focus: MapFocus} | undefined;
+  Map: {focus?: MapFocus} | undefined;
   Regions: undefined;
   Updates: undefined;
   My: undefined;

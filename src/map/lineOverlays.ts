@@ -1,0 +1,32 @@
+import type {Line} from '@/domain/types';
+import {formatNodeName} from '@/i18n/formatProject';
+
+import type {LineNodeMarker, MapLine} from './types';
+
+/** A section is dashed until its construction begins. */
+export function createMapLine({id, geometry, sections}: Line, label?: string): MapLine {
+  return {
+    id,
+    label,
+    sections: sections.map(({stage}, index) => ({
+      coordinates: geometry.coordinates[index].map(([lng, lat]) => ({lat, lng})),
+      isDashed: stage === 'planned' || stage === 'confirmed',
+    })),
+  };
+}
+
+/** Returns a marker for each station or interchange that has a location. */
+export function createLineNodeMarkers(line: Line): LineNodeMarker[] {
+  return line.nodes.flatMap(({name, kind, lat, lng, precision}, index) =>
+    precision === 'unknown' || lat === null || lng === null
+      ? []
+      : {
+          kind,
+          id: `${line.id}-${index}`,
+          lineId: line.id,
+          coordinate: {lat, lng},
+          precision,
+          label: formatNodeName(name, kind),
+        },
+  );
+}
