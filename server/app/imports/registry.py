@@ -11,6 +11,9 @@ from app.imports.formats.logistics_complexes import LogisticsComplexesAdapter
 from app.imports.formats.projects import ProjectsAdapter
 from app.imports.formats.seoul_apartments import SeoulApartmentsAdapter
 from app.imports.formats.seoul_renewal import SeoulRenewalAdapter
+from app.imports.infrastructure.investment_review import InvestmentReviewAdapter
+from app.imports.infrastructure.neis_schools import NeisSchoolsAdapter
+from app.imports.infrastructure.seoul_construction import SeoulConstructionAdapter
 
 FORMAT_CLASSES: tuple[type[ImportFormat], ...] = (
     ProjectsAdapter,
@@ -19,6 +22,9 @@ FORMAT_CLASSES: tuple[type[ImportFormat], ...] = (
     AddressPointsFormat,
     SeoulRenewalAdapter,
     GyeonggiRenewalAdapter,
+    SeoulConstructionAdapter,
+    InvestmentReviewAdapter,
+    NeisSchoolsAdapter,
     LogisticsComplexesAdapter,
     SeoulApartmentsAdapter,
     BuildingRegisterAdapter,

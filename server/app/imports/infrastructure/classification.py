@@ -15,7 +15,8 @@ NAME_END = r"(?=(?:[신본별분]관|제?\d+관|\d+단계|독립원사|부지|�
 NAME_SEPARATOR = re.compile(r" 및 |·")
 # What a name without a proper noun consists of, besides its head noun.
 GENERIC_MODIFIERS = r"(?:[국도시군구공]립|공공|국민|종합|복합|실내|생활|생태|제\d+|신)*"
-UNMATCHED_REASON = "학교, 공원, 병원, 문화시설, 공공청사에 해당하지 않습니다."
+ALIAS_PREFIX = re.compile("^(?:가칭|구|舊)[.: ]+")
+UNMATCHED_REASON = "학교, 공원, 병원, 문화시설, 공공청사에 해당하지 않아요."
 
 
 @dataclass(frozen=True)
@@ -67,17 +68,19 @@ def match_head_noun(pattern: str, name: str) -> re.Match[str] | None:
 def find_facility(name: str) -> Facility | None:
     for rule in rules.FACILITY_RULES:
         if match := match_head_noun(rule.pattern, name):
-            return Facility(rule.subtype, rule.official_kind or match.group())
+            kind = rule.official_kind or match.group()
+            # "공원" and "병원" only repeat the subtype.
+            return Facility(rule.subtype, None if kind == SUBTYPE_LABELS[rule.subtype] else kind)
     return None
 
 
 def find_work_doubt(title: ParsedTitle) -> str | None:
     """Return a review note if the works at a recognized facility may be mere maintenance."""
     if not title.work_words and "공사" in title.text:
-        return "공사명에 신축, 증축 같은 공사 종류가 없습니다. 유지보수가 아닌지 확인해 주세요."
+        return "공사명에 신축, 증축 같은 공사 종류가 없어요. 유지보수가 아닌지 확인해 주세요."
     for word in title.work_words.values():
         if word in rules.DOUBTFUL_WORK_WORDS:
-            return f"‘{word}’ 사업입니다. 유지보수가 아닌지 확인해 주세요."
+            return f"‘{word}’ 사업이에요. 유지보수가 아닌지 확인해 주세요."
     return None
 
 
@@ -85,7 +88,7 @@ def guess_facility(doubtful_rules: Sequence[rules.FacilityRule], text: str) -> F
     for rule in doubtful_rules:
         if match := search_text(rule.pattern, text):
             note = (
-                f"‘{match.group().upper()}’ 표현만 보고 세부유형을 추정했습니다. "
+                f"‘{match.group().upper()}’ 표현만 보고 세부유형을 추정했어요. "
                 f"{SUBTYPE_LABELS[rule.subtype]} 사업이 맞는지 확인해 주세요."
             )
             return Facility(rule.subtype, review_note=note)
@@ -102,5 +105,6 @@ def is_generic_name(name: str) -> bool:
 
 def list_aliases(title: ParsedTitle) -> list[str]:
     """Return the remarks that are another name of the facility."""
-    names = [parse_title(remark).name for remark in title.remarks if remark != title.qualifier]
-    return [name for name in names if find_facility(name) and not is_generic_name(name)]
+    remarks = [ALIAS_PREFIX.sub("", text) for text in title.remarks if text != title.qualifier]
+    names = {parse_title(remark).name for remark in remarks} - {title.name}
+    return sorted(name for name in names if find_facility(name) and not is_generic_name(name))

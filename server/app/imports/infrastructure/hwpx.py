@@ -28,7 +28,7 @@ def read_hwpx_grid(content: bytes) -> list[list[str]]:
     """Return the rows of all tables in document order. Raises ImportFileError."""
     validate_file_size(len(content))
     if content.startswith(HWP_SIGNATURE):
-        raise ImportFileError("HWP 파일은 읽을 수 없습니다. 한글에서 HWPX로 저장해 주세요.")
+        raise ImportFileError("HWP 파일은 읽을 수 없어요. 한글에서 HWPX로 저장해 주세요.")
     try:
         tables = list(read_tables(content))
         sizes = [get_table_size(table) for table in tables]
@@ -36,9 +36,9 @@ def read_hwpx_grid(content: bytes) -> list[list[str]]:
         validate_cell_count(sum(row_count * column_count for row_count, column_count in sizes))
         grid = [cells for table in tables for cells in build_grid(table)]
     except READ_ERRORS as error:
-        raise ImportFileError("HWPX 문서가 손상되었거나 암호가 걸려 있습니다.") from error
+        raise ImportFileError("HWPX 문서가 손상되었거나 암호가 걸려 있어요.") from error
     if not grid:
-        raise ImportFileError("문서에 표가 없습니다. HWPX 파일이 맞는지 확인해 주세요.")
+        raise ImportFileError("문서에 표가 없어요. HWPX 파일이 맞는지 확인해 주세요.")
     return grid
 
 

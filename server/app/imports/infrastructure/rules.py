@@ -24,26 +24,26 @@ class FacilityRule(NamedTuple):
 # Matches anywhere in the title.
 MAINTENANCE_RULE = SkipRule(
     "(?<!개)보수|유지관리|단가|교체|개량|보강|환경개선|성능개선|복원|철거|준설",
-    "유지보수 공사입니다.",
+    "유지보수 공사예요.",
 )
 # Matches anywhere in the title or the description, because cemeteries are named like parks.
-FUNERAL_RULE = SkipRule("추모공원|묘원|장사시설|화장시설|화장로|봉안|자연장지", "장사시설입니다.")
+FUNERAL_RULE = SkipRule("추모공원|묘원|장사시설|화장시설|화장로|봉안|자연장지", "장사시설이에요.")
 
 SKIPPED_NAME_RULES = (
     SkipRule(
         r"도로(개설|진입)?|확포장|터널|대교|교량|교차로|나들목|IC|철도|환승센터|역|\d호선",
-        "도로·교통 사업입니다.",
+        "도로·교통 사업이에요.",
     ),
-    SkipRule("주차장(지하화)?|주차타워|차고지", "주차장·차고지입니다."),
-    SkipRule("축제|박람회|엑스포|대회|행사|개최", "행사입니다."),
-    SkipRule(r"펀드(\d+[호차])?|지원|운영|운용|육성|정원도시", "지원·운영 사업입니다."),
-    SkipRule("복지관|복지회관|요양원|경로당|어린이집|케어센터|가족센터", "복지·보육 시설입니다."),
-    SkipRule("주택|아파트|기숙사", "주거 시설입니다."),
-    SkipRule("산업단지|농공단지|지식산업센터|스타트업파크|스마트팜", "산업 시설입니다."),
+    SkipRule("주차장(지하화)?|주차타워|차고지", "주차장·차고지예요."),
+    SkipRule("축제|박람회|엑스포|대회|행사|개최", "행사예요."),
+    SkipRule(r"펀드(\d+[호차])?|지원|운영|운용|육성|정원도시", "지원·운영 사업이에요."),
+    SkipRule("복지관|복지회관|요양원|경로당|어린이집|케어센터|가족센터", "복지·보육 시설이에요."),
+    SkipRule("주택|아파트|기숙사", "주거 시설이에요."),
+    SkipRule("산업단지|농공단지|지식산업센터|스타트업파크|스마트팜", "산업 시설이에요."),
     SkipRule(
-        "소각장|(소각|저류|저감|처리|회수|매립)(시설|센터)|[배급]수관", "환경·방재 시설입니다."
+        "소각장|(소각|저류|저감|처리|회수|매립)(시설|센터)|[배급]수관", "환경·방재 시설이에요."
     ),
-    SkipRule("놀이터|화장실|산책로|무장애길|곤돌라|케이블카", "기존 시설의 부대시설입니다."),
+    SkipRule("놀이터|화장실|산책로|무장애길|곤돌라|케이블카", "기존 시설의 부대시설이에요."),
 )
 
 FACILITY_RULES = (
@@ -59,11 +59,8 @@ FACILITY_RULES = (
     FacilityRule(Subtype.CULTURAL_FACILITY, "도서관|박물관|미술관|과학관|문학관|기념관|전시관"),
     FacilityRule(Subtype.CULTURAL_FACILITY, "뮤지엄(파크)?|수장고|문화관|컨벤션센터", "전시시설"),
     FacilityRule(Subtype.CULTURAL_FACILITY, "체험관|체험센터|어린이회관", "체험시설"),
-    FacilityRule(
-        Subtype.CULTURAL_FACILITY,
-        "공연장|극장|아트센터|아트홀|예술의전당|(예술|문예|문화|[시군구]민)회관",
-        "공연장",
-    ),
+    FacilityRule(Subtype.CULTURAL_FACILITY, "공연장|극장|아트센터|아트홀|[시군구]민회관"),
+    FacilityRule(Subtype.CULTURAL_FACILITY, "(예술|문예|문화)회관|예술의전당", "문화예술회관"),
     FacilityRule(
         Subtype.CULTURAL_FACILITY,
         "체육(관|센터|시설|단지)|스포츠(센터|타운|파크)|(수영|운동|경기|야구|축구|빙상|파크골프)장",
@@ -84,7 +81,7 @@ DOUBTFUL_TITLE_RULES = (
     FacilityRule(Subtype.HOSPITAL, "병원|의료원|의료기관"),
     FacilityRule(
         Subtype.CULTURAL_FACILITY,
-        "도서관|박물관|미술관|공연|예술|체육|[스레]포츠|체험|커뮤니티|생활SOC|복합화?(시설|센터)"
+        "도서관|박물관|미술관|공연|예술|아트|체육|[스레]포츠|체험|커뮤니티|생활SOC|복합화?(시설|센터)"
         "|문화(?!도시|공원|(선도)?산단)",
     ),
     FacilityRule(Subtype.PARK, "공원|정원|(도시바람길)?숲|수변|생태공간|(에코|테마)파크"),

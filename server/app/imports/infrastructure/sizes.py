@@ -17,7 +17,7 @@ SQUARE_METERS_BY_UNIT = {
     "㎢": 1_000_000,
 }
 SITE_AREA_LABEL = "부지|(?:부지|대지|사업|공원|조성) ?면적"
-FLOOR_AREA_LABEL = "연면적"
+FLOOR_AREA_LABEL = "연면적?|시설면적"
 # A footnote runs to the next bullet. It gives context, such as the size before the works.
 FOOTNOTE = re.compile("※[^ㆍ]*")
 

@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 
 from app.core.enums import WorkKind
+from app.imports.formats.titles import PROVISIONAL_MARK_PATTERN
 
 # A title that names several kinds takes the first of them in this order.
 WORK_WORDS_BY_KIND = {
@@ -22,16 +23,16 @@ SUFFIX_WORD = re.compile("|".join([*WORK_WORDS_BY_KIND.values(), TRADE_WORDS, FI
 # The atomic group keeps the match polynomial, although two alternatives match "건축".
 SUFFIX = re.compile(rf"(?>(?:{SUFFIX_WORD.pattern})[\W_]*)*$")
 
-PROVISIONAL_MARK = re.compile(r"\(?가칭\)|^가칭")
 TAG_OR_QUOTE = re.compile(r"\[[^\]]*\]|[「」｢｣『』“”\"]")
 LIST_SEPARATOR = re.compile(r" ?[/·･‧∙ㆍ] ?")
 REMARK = re.compile(r"\(([^()]*)\)")
 # A remark that distinguishes two projects of one name: a section, a phase or a closed school.
-QUALIFIER = re.compile(r".+(?:구간|지구|단계)|구[.: ].+(?:[초중고]|학교|분교)")
+# "(2단계)" is excluded, because it is the second stage of an investment review.
+QUALIFIER = re.compile(r"(?!2 ?단계).+(?:구간|지구|단계)|구[.: ].+(?:[초중고]|학교|분교)")
 # Authors break lines to fit the cell, which leaves a space inside a compound noun.
 SPACE_IN_COMPOUND = re.compile(
     r"(?<=복합|국민|시립|안전|역사|문화) (?=문화|체육|안전|체험|박물|미술|커뮤니티)"
-    r"|(?<=[가-힣]) (?=(?:센터|공간|의료원|초등학교)\b)"
+    r"|(?<=[가-힣]) (?=(?:센터|공간|초등학교)\b)"
     r"|(?<=\b학교) (?=복합시설)"
 )
 
@@ -59,7 +60,7 @@ class ParsedTitle:
 
 def parse_title(cell_text: str) -> ParsedTitle:
     text = SPACE_IN_COMPOUND.sub("", cell_text.partition("※")[0])
-    unmarked = PROVISIONAL_MARK.sub(" ", TAG_OR_QUOTE.sub(" ", text)).replace("(구)", "옛 ")
+    unmarked = PROVISIONAL_MARK_PATTERN.sub(" ", TAG_OR_QUOTE.sub(" ", text)).replace("(구)", "옛 ")
     body = " ".join(REMARK.sub(" ", unmarked).split())
     name = SUFFIX.sub("", body)
     remarks = [remark.strip() for remark in REMARK.findall(unmarked)]
@@ -72,7 +73,7 @@ def parse_title(cell_text: str) -> ParsedTitle:
         work_words=find_work_words(suffix_text),
         trades=frozenset(SUFFIX_WORD.findall(suffix_text)).intersection(TRADE_WORDS.split("|")),
         remarks=[remark for remark in remarks if remark not in suffixes],
-        is_provisional=PROVISIONAL_MARK.search(text) is not None,
+        is_provisional=PROVISIONAL_MARK_PATTERN.search(text) is not None,
     )
 
 

@@ -66,7 +66,7 @@ def test_tells_the_editor_to_convert_a_binary_hwp_file():
 
 
 def test_refuses_a_document_without_a_table():
-    with pytest.raises(ImportFileError, match="표가 없습니다"):
+    with pytest.raises(ImportFileError, match="표가 없어요"):
         read_hwpx_grid(build_document("<hp:p/>"))
 
 
@@ -87,7 +87,7 @@ def test_refuses_a_cell_outside_its_table():
 def test_refuses_a_declared_row_count_over_the_limit():
     table = build_table([[build_cell(0, 0, "나루")]], column_count=1, row_count=10**9)
 
-    with pytest.raises(ImportFileError, match="행을 넘습니다"):
+    with pytest.raises(ImportFileError, match="행을 넘어요"):
         read_hwpx_grid(build_document(table))
 
 

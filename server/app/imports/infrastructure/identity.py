@@ -1,0 +1,60 @@
+"""Recognizes a facility that an earlier import reported, in any of the formats."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable
+
+from app.imports.adapter import join_key_parts
+from app.imports.infrastructure.classification import is_generic_name
+from app.imports.infrastructure.reports import Evidence, Report
+from app.imports.table.headers import normalize_label
+from app.regions.directory import get_region_directory
+
+
+def list_enclosing_codes(region_code: str) -> list[str]:
+    return [region_code, *get_region_directory().list_ancestor_codes(region_code)]
+
+
+def build_facility_key(region_code: str, name: str) -> str:
+    return join_key_parts(region_code, remove_region_names(region_code, name))
+
+
+def remove_region_names(region_code: str, name: str) -> str:
+    """Return "나루도서관" for "송파구립 나루도서관" in 송파구."""
+    key_name = normalize_label(name)
+    for code in reversed(list_enclosing_codes(region_code)):
+        if region := get_region_directory().get_region(code):
+            prefix = f"{region.name}|{region.short_name}{region.name[-1]}?"
+            key_name = re.sub(f"^(?:{prefix})", "", key_name)
+    return re.sub("^[시군구도]?립", "", key_name)
+
+
+class FacilityIndex:
+    def __init__(self, evidence_items: Iterable[Evidence]) -> None:
+        self._entries_by_key: dict[str, list[tuple[str, Report]]] = defaultdict(list)
+        for evidence in evidence_items:
+            for report in evidence.reports:
+                for code in list_enclosing_codes(report.key_region_code):
+                    for name in (report.description.name, *report.description.aliases):
+                        entry = (evidence.record_key, report)
+                        self._entries_by_key[build_facility_key(code, name)].append(entry)
+
+    def get_record_key(self, region_code: str, name: str, *, is_review: bool = False) -> str:
+        """Return the key of the known facility that `name` denotes, or else a new key.
+
+        A province applies for the review of a facility that another file lists under its
+        district, so a distinctive name also matches in a nested region. Two reviews with
+        different applicants are always different projects.
+        """
+        nested_keys = set()
+        for code in list_enclosing_codes(region_code):
+            for record_key, report in self._entries_by_key.get(build_facility_key(code, name), []):
+                if report.key_region_code == region_code:
+                    return record_key
+                is_nested = code in (region_code, report.key_region_code)
+                is_distinctive = not is_generic_name(remove_region_names(code, name))
+                if is_nested and is_distinctive and not (is_review and report.investment_review):
+                    nested_keys.add(record_key)
+        if len(nested_keys) == 1:
+            return nested_keys.pop()
+        return build_facility_key(region_code, name)
