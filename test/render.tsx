@@ -34,6 +34,7 @@ function createTestServices(server: FakeServer, overrides: Partial<Services>): S
   const userStorage = overrides.userStorage ?? createMemoryStorage();
   return {
     api: createApiClient('http://api.test', userStorage, server.fetch),
+    openChangeSocket: jest.fn(),
     userStorage,
     cacheStorage: createMemoryStorage(),
     location: {

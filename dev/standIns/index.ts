@@ -1,3 +1,4 @@
+import {createChangeSocket} from '@/api/changeSubscription';
 import {createApiClient} from '@/api/client';
 import type {Services} from '@/services/types';
 
@@ -9,10 +10,12 @@ import {fetchFromSimulatedNetwork} from './network';
 import {createBrowserStorage} from './storage';
 
 export function createPreviewServices(): Services {
+  const apiUrl = `${location.origin}/api`;
   const userStorage = createBrowserStorage('user');
   return {
     ...mapServices,
-    api: createApiClient(`${location.origin}/api`, userStorage, fetchFromSimulatedNetwork),
+    api: createApiClient(apiUrl, userStorage, fetchFromSimulatedNetwork),
+    openChangeSocket: () => createChangeSocket(apiUrl),
     userStorage,
     cacheStorage: createBrowserStorage('cache'),
     location: simulatedLocation,

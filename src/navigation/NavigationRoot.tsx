@@ -7,6 +7,7 @@ import {
 import type {ReactNode} from 'react';
 
 import {useEventUpload} from '@/api/useEventUpload';
+import {useLiveChanges} from '@/api/useLiveChanges';
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {ToastHost} from '@/components/ToastHost';
 import {useTheme} from '@/theme/ThemeProvider';
@@ -21,6 +22,7 @@ export function NavigationRoot(): ReactNode {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const trackScreen = useTrackScreen(navigationRef);
   useEventUpload();
+  useLiveChanges();
 
   const theme = {
     ...DefaultTheme,

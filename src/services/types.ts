@@ -46,6 +46,7 @@ export interface WebPageViewProps {
 /** Everything that differs between the phone, the preview and the tests. */
 export interface Services {
   api: ApiClient;
+  openChangeSocket: () => WebSocket;
   /** Home, favorites, settings and InstallId. */
   userStorage: KeyValueStorage;
   /** Responses, which can be evicted or discarded. */
