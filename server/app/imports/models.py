@@ -42,6 +42,8 @@ class ImportRunRow(SQLModel, table=True):
     outcome_counts: dict[str, int] = define_json_field()
     # The titles, by record ID, of the published records that only an earlier edition lists.
     missing_titles: dict[str, str] = define_json_field()
+    # The optional columns of the format that the header lacks, or names in another way.
+    absent_columns: list[str] = define_json_field()
     created_at: datetime = define_creation_time_field()
 
 

@@ -41,6 +41,8 @@ def run_import(
         f"Import {run.id}, {run.file_name}: {counts or 'no rows'} ({duration_s:.1f} s)",
         style="bold",
     )
+    if run.absent_columns:
+        console.print(f"  Optional columns not in the header: {', '.join(run.absent_columns)}")
     print_problems(session, run, max_line_count)
     if draft_count := count_run_drafts(session, run.id):
         action = "Review them in the back office." if publish else f"Run `dongne publish {run.id}`."

@@ -123,6 +123,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column(
+            "absent_columns",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
             server_default=sa.text("now()"),

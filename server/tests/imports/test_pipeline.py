@@ -6,6 +6,7 @@ from app.publishing.models import DraftRow, RecordRow
 from tests.factories import TODAY
 from tests.imports.files import (
     PROJECT_ROW,
+    build_csv,
     count_rows,
     get_only_record,
     import_content,
@@ -107,3 +108,9 @@ def test_discard_import_deletes_the_drafts(session):
 def test_an_official_format_requires_a_source(session):
     with pytest.raises(MissingSourceError):
         import_content(session, "seoul-renewal", b"")
+
+
+def test_an_optional_column_that_the_header_lacks_is_reported(session):
+    content = build_csv(PROJECT_ROW).replace("완료목표".encode(), "준공예정".encode())
+
+    assert import_content(session, "projects", content).absent_columns == ["완료목표"]

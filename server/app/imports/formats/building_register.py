@@ -68,6 +68,8 @@ class BuildingRegisterAdapter(Adapter):
         if not complex_ids:
             raise row.build_skip(LOT_ADDRESS, "이 주소에 게시된 단지가 없어요.")
         if not any(read_ratios(row).values()):
+            row.validate_value(FLOOR_AREA_RATIO, parse_floor_area_ratio)
+            row.validate_value(COVERAGE_RATIO, parse_coverage_ratio)
             raise row.build_skip(FLOOR_AREA_RATIO, "용적률과 건폐율이 없어요.")
         # The sold and the rented part of a site can be two complexes with one address.
         complex_id = min(

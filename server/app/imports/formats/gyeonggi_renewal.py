@@ -78,10 +78,13 @@ class GyeonggiRenewalAdapter(Adapter):
 
         stage = renewal.get_stage(current_step)
         proposed_at = renewal.read_past_date(row, PROPOSAL_DATE, source.published_at)
-        stage_dates = renewal.get_stage_dates(steps, proposed_at)
+        periods = renewal.read_stage_periods(row, STEP_COLUMNS, source.published_at)
+        stage_dates = renewal.get_stage_dates(steps, periods, proposed_at)
         # Ownership is transferred after completion, so its notice bounds a missing 준공일자.
         if transferred_at := renewal.read_past_date(row, TRANSFER_DATE, source.published_at):
-            latest_date = max([transferred_at, *(value.date for value in stage_dates.values())])
+            latest_date = max(
+                [transferred_at, *(value.earliest_date for value in stage_dates.values())]
+            )
             upper_bound = PartialDate(date=latest_date, precision=DatePrecision.UPPER_BOUND)
             stage_dates.setdefault(StageName.COMPLETED, upper_bound)
 

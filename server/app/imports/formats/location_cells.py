@@ -76,6 +76,8 @@ def read_building_location(
     """A complex has no precision, so a row without an exact location is rejected."""
     result = read_stated_point(row, address, columns) or geocode_address(session, address)
     if not (result and result.precision is Precision.EXACT and result.lat and result.lng):
+        row.validate_value(columns.lat, parse_latitude)
+        row.validate_value(columns.lng, parse_longitude)
         message = (
             f"주소만으로는 위치를 찾지 못했어요. {columns.lat}, {columns.lng} 값을 넣어 주세요."
         )

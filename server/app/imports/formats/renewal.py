@@ -8,7 +8,7 @@ from app.core.enums import DatePrecision, StageName, Subtype
 from app.core.partial_date import PartialDate
 from app.imports.adapter import ImportContext
 from app.imports.errors import CellError
-from app.imports.table.dates import parse_date
+from app.imports.table.dates import parse_partial_date
 from app.imports.table.rows import Row
 from app.imports.table.texts import create_choice_parser
 from app.publishing.inputs import ProcedureStepInput
@@ -88,11 +88,14 @@ def parse_zone_kind(text: str) -> ZoneKind:
 
 
 def read_past_date(row: Row, column: str, source_date: date) -> date | None:
-    value = row.get_value(column, parse_date)
-    if value and value > source_date:
+    value = row.get_value(column, parse_partial_date)
+    if value and value.earliest_date > source_date:
         row.omit_value(column, "출처 일자보다 늦은 날짜예요.")
-        return None
-    return value
+    elif value and value.precision is not DatePrecision.DAY:
+        row.add_warning(column, "며칠인지 없어서 절차나 소식의 날짜로는 쓰지 않았어요.")
+    elif value:
+        return value.date
+    return None
 
 
 def read_latest_date(row: Row, columns: Iterable[str], source_date: date) -> date | None:
@@ -173,20 +176,48 @@ def get_stage(step_name: str | None) -> StageName:
     return stages[-1] if stages else StageName.PLANNED
 
 
+def read_stage_periods(
+    row: Row, step_columns: Mapping[str, str], source_date: date
+) -> dict[StageName, PartialDate]:
+    """Return the stage dates that lack a day. A stage can have such a date, but a step cannot."""
+    periods = {}
+    for name, stage in STAGE_BY_FIRST_STEP.items():
+        value = (
+            row.get_value(step_columns[name], parse_partial_date) if name in step_columns else None
+        )
+        if (
+            value
+            and value.precision is not DatePrecision.DAY
+            and value.earliest_date <= source_date
+        ):
+            periods[stage] = value
+    return periods
+
+
 def get_stage_dates(
-    steps: Sequence[ProcedureStepInput], proposed_at: date | None = None
+    steps: Sequence[ProcedureStepInput],
+    periods: Mapping[StageName, PartialDate],
+    proposed_at: date | None = None,
 ) -> dict[StageName, PartialDate]:
     """Return the dates on which stages began. `proposed_at` is that of 정비예정구역 고시."""
     step_dates = {step.name: step.started_at for step in steps if step.started_at}
-    stage_dates: dict[StageName, PartialDate] = {}
-    for name, stage in reversed(STAGE_BY_FIRST_STEP.items()):
-        if name in step_dates and all(
-            step_dates[name] <= later.date for later in stage_dates.values()
-        ):
-            stage_dates[stage] = PartialDate(date=step_dates[name])
+    candidates = dict(periods) | {
+        stage: PartialDate(date=step_dates[name])
+        for name, stage in STAGE_BY_FIRST_STEP.items()
+        if name in step_dates
+    }
     if first_date := min(filter(None, [proposed_at, *step_dates.values()]), default=None):
         # Without a designation date, planning began at some time before the first dated step.
         is_known = proposed_at is not None or DESIGNATION in step_dates
         precision = DatePrecision.DAY if is_known else DatePrecision.UPPER_BOUND
-        stage_dates[StageName.PLANNED] = PartialDate(date=first_date, precision=precision)
-    return stage_dates
+        candidates[StageName.PLANNED] = PartialDate(date=first_date, precision=precision)
+    # As with steps, a stage that is dated after a later one loses its date.
+    return {
+        stage: value
+        for stage, value in candidates.items()
+        if all(
+            value.earliest_date <= candidates[later].date
+            for later in candidates
+            if later.order > stage.order
+        )
+    }

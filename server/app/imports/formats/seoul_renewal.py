@@ -74,7 +74,11 @@ class SeoulRenewalAdapter(Adapter):
         steps = renewal.read_procedure(
             self.context, record_id, row, kind, current_step, step_columns
         )
-        stage, stage_dates = renewal.get_stage(current_step), renewal.get_stage_dates(steps)
+        periods = renewal.read_stage_periods(row, STEP_COLUMNS, source.published_at)
+        stage, stage_dates = (
+            renewal.get_stage(current_step),
+            renewal.get_stage_dates(steps, periods),
+        )
         addresses = [
             qualify_address(row.get_text(column), "서울특별시", row.get_text("자치구"))
             for column in (LOT_ADDRESS, ROAD_ADDRESS)

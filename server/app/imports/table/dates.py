@@ -28,6 +28,8 @@ YEAR_PATTERN = re.compile(r"(\d{4}) ?(?:년도?|\.0?)?")
 # Serial numbers below 22000 (1960) are excluded: 20263 is more likely a mistyped month.
 EXCEL_SERIAL_PATTERN = re.compile(r"(2[2-9]\d{3}|[3-6]\d{4})(?:\.\d+)?")
 ZONED_TIME_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}[T ][\d:.]+(?:Z|[+-]\d{2}:?\d{2})")
+# A spreadsheet that takes 20260305 or 2026 for a number can save it with thousands separators.
+GROUPED_DIGITS_PATTERN = re.compile(r"\d,\d{3}|\d{2},\d{3},\d{3}")
 SHORT_YEAR_PATTERN = re.compile(r"^['‘’`](\d{2})(?!\d)")
 
 
@@ -35,6 +37,8 @@ def parse_partial_date(text: str) -> PartialDate:
     """Parse a day, month, quarter, half or year. The year must come first."""
     normalized_text = " ".join(unicodedata.normalize("NFKC", text).upper().split())
     normalized_text = SHORT_YEAR_PATTERN.sub(expand_short_year, normalized_text)
+    if GROUPED_DIGITS_PATTERN.fullmatch(normalized_text):
+        normalized_text = normalized_text.replace(",", "")
     if re.fullmatch(r"\d{4}\.1", normalized_text):
         # A spreadsheet stores the typed month 2026.10 as the number 2026.1.
         raise CellError("1월인지 10월인지 알 수 없어요. 2026-01처럼 적어 주세요.")

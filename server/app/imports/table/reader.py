@@ -23,7 +23,8 @@ HEADER_SEARCH_ROW_COUNT = 30
 HEADER_SEARCH_LENGTH = 100_000
 # What offices and their export tools write in a cell that has no value.
 EMPTY_MARKERS = {"-", "–", "—", "//", "-//", "n/a", "#n/a", "na", "nan", "null", "없음", "해당없음"}
-INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1b\u00ad\u200b-\u200f\u2060\ufeff]")
+UNIT_LABELS = {"", "%", "(%)", "㎡", "(㎡)", "세대", "(세대)"}
+INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1b\u00ad\u200b\u200e\u200f\u2060\ufeff]")
 ANNOTATION_PATTERN = re.compile(
     r"※|[*#] |주\)|(주|자료|출처) ?:|([합총소] ?계|total)$", re.IGNORECASE
 )
@@ -40,18 +41,21 @@ def read_table(content: bytes, columns: Sequence[Column]) -> list[Row]:
 def read_grid(grid: Grid, columns: Sequence[Column]) -> list[Row]:
     """Return the rows below the header of `grid`, without empty rows and repeated headers."""
     validate_row_count(len(grid))
+    if not grid:
+        raise ImportFileError("파일이 비어 있어요.")
     header = find_grid_header(grid, columns)
     validate_header(header, columns)
     header_rows = [clean_cells(cells) for cells in grid[: header.row_count]]
     header_width = max(len(cells) for cells in header_rows)
     index_by_name = {name: indexes[0] for name, indexes in header.indexes_by_name.items()}
+    last_index = max(index_by_name.values())
 
     rows = []
     for number, raw_cells in enumerate(grid[header.row_count :], start=header.row_count + 1):
         cells = clean_cells(raw_cells)
         if not any(cells) or cells in header_rows:
             continue
-        cells += [""] * (header_width - len(cells))
+        cells += [""] * (last_index + 1 - len(cells))
         row = Row(number, {name: cells[index] for name, index in index_by_name.items()})
         row.error = find_layout_error(row, cells, header_width)
         rows.append(row)
@@ -133,7 +137,7 @@ def clean_text(text: str) -> str:
 
 def find_layout_error(row: Row, cells: list[str], header_width: int) -> RowError | None:
     first_text = next(text for text in cells if text)
-    if ANNOTATION_PATTERN.match(first_text) or not any(row.cells.values()):
+    if ANNOTATION_PATTERN.match(first_text) or UNIT_LABELS.issuperset(row.cells.values()):
         return RowSkippedError(None, "자료가 아닌 합계나 설명 행이에요.")
     if any(cells[header_width:]):
         return RowRejectedError(

@@ -48,6 +48,11 @@ class Row:
         except CellError as error:
             raise self.build_rejection(column, str(error)) from error
 
+    def validate_value(self, column: str, parse: Callable[[str], object]) -> None:
+        """Reject the row if the cell is unreadable. It may be empty."""
+        if self.get_text(column):
+            self.require_value(column, parse)
+
     def omit_value(self, column: str, reason: str) -> None:
         """Warn that the row is imported without the value of `column`."""
         self.add_warning(column, f"{reason} 이 값은 빼고 가져왔어요.")

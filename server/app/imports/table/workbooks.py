@@ -58,6 +58,9 @@ def read_sheets(content: bytes) -> dict[str, list[list[str]]]:
 def validate_sheet_extents(content: bytes) -> None:
     """Calamine allocates the whole rectangle of a sheet, so one distant cell can exhaust memory."""
     with open_archive(content) as archive:
+        # Calamine also opens ods and xlsb, whose extents this function cannot check.
+        if "xl/workbook.xml" not in archive.namelist():
+            raise ImportFileError("CSV, xlsx, xls 파일만 읽을 수 있어요.")
         for name in archive.namelist():
             # Reading every member also verifies the size that the archive declares for it.
             xml = archive.read(name)
@@ -78,6 +81,8 @@ def parse_column_number(letters: bytes) -> int:
 
 
 def read_sheet(sheet: CalamineSheet) -> list[list[str]]:
+    last_row_index, last_column_index = sheet.end or (0, 0)
+    validate_cell_count((last_row_index + 1) * (last_column_index + 1))
     values = sheet.to_python(skip_empty_area=False, preserve_errors=True)
     rows = [[format_cell(value) for value in row] for row in values]
     # A cell that is merged over several rows applies to each of them.

@@ -106,3 +106,12 @@ def test_a_correction_stays_one_after_the_register_is_imported(session):
     import_rows(session, "complexes", COMPLEX_ROW | {"단지명": "나루"})
 
     assert get_only_record(session).name == "나루마을 1단지"
+
+
+def test_a_register_row_with_only_unreadable_ratios_is_rejected(session):
+    import_rows(session, "complexes", COMPLEX_ROW)
+    row = REGISTER_ROW | {"건폐율(%)": "20,23", "용적률(%)": "223,2"}
+
+    [result] = import_rows(session, "building-register", row)
+
+    assert (result.outcome, result.column_name) == ("rejected", "용적률(%)")

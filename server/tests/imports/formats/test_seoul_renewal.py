@@ -140,3 +140,10 @@ def test_a_date_that_was_left_out_is_not_news_through_its_amendment_column(sessi
     row = ZONE | {"구역지정 최초": "2026-04-02", "구역지정 변경": "2026-04-02"}
 
     assert import_zone(session, row).other_news_at is None
+
+
+def test_a_month_dates_the_stage_but_not_its_step(session):
+    project = import_zone(session, ZONE | {"사업시행인가 최초": "2020년 9월"})
+
+    assert format_dates(project.actual_dates)["confirmed"] == "2020-09-30 month"
+    assert project.procedure_steps[4].started_at is None

@@ -64,7 +64,7 @@ def test_reads_a_missing_value_marker_as_empty():
     assert read_cells("구역명,CODE\n한빛3,-".encode()) == [{"구역명": "한빛3", "CODE": ""}]
 
 
-@pytest.mark.parametrize("line", ["합계,1200,", "※ 6월 말 기준"])
+@pytest.mark.parametrize("line", ["합계,1200,", "※ 6월 말 기준", ",(㎡),"])
 def test_skips_a_total_or_a_note(line):
     rows = read_table((TEXT + line).encode(), COLUMNS)
 
