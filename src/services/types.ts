@@ -22,8 +22,13 @@ export interface ObservableValue<Value> {
   subscribe: (onChange: () => void) => () => void;
 }
 
-/** A `denied` permission can be requested; a `blocked` one changes only in the system settings. */
-export type LocationPermission = 'granted' | 'denied' | 'blocked';
+/**
+ * A `denied` permission can be requested; a `blocked` one changes only in the system settings.
+ * `disabled` means that location services are off for the whole phone.
+ */
+export type LocationPermission = 'granted' | 'denied' | 'blocked' | 'disabled';
+
+export type SettingsPage = 'app' | 'locationServices';
 
 export type PositionResult =
   | {status: 'found'; coordinate: Coordinate; isApproximate: boolean}
@@ -33,7 +38,7 @@ export interface LocationService {
   checkPermission(): Promise<LocationPermission>;
   requestPermission(): Promise<LocationPermission>;
   getCurrentPosition(): Promise<PositionResult>;
-  openSettings(): Promise<void>;
+  openSettings(page: SettingsPage): Promise<void>;
 }
 
 export interface WebPageViewProps {
