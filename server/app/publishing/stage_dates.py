@@ -1,10 +1,12 @@
-"""Actual dates of the stages that a source reports as reached without a date."""
+"""Keeps the stage dates of a record consistent with its current stage."""
 
 from collections.abc import Mapping
 from datetime import date
+from typing import Any
 
 from app.core.enums import STAGE_NAMES, DatePrecision, StageName
 from app.core.partial_date import PartialDate
+from app.publishing.inputs import StagedInput
 
 
 def fill_missing_actual_dates(
@@ -23,3 +25,21 @@ def fill_missing_actual_dates(
         )
         upper_bound = actual_dates[stage].date
     return dict(reversed(actual_dates.items()))
+
+
+def build_stage_change(
+    record: StagedInput, stage: StageName, actual_date: PartialDate | None, source_date: date
+) -> dict[str, Any]:
+    """Return the fields of `record` that change when `stage` becomes its current stage."""
+    known_dates = record.actual_dates | ({stage: actual_date} if actual_date else {})
+    future_stages = STAGE_NAMES[stage.order + 1 :]
+    return {
+        "current_stage": stage,
+        "actual_dates": fill_missing_actual_dates(stage, known_dates, source_date),
+        "target_dates": {
+            name: target for name, target in record.target_dates.items() if name in future_stages
+        },
+        "target_texts": {
+            name: text for name, text in record.target_texts.items() if name in future_stages
+        },
+    }
