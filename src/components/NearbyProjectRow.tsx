@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {NearbyProject} from '@/domain/types';
 import {formatDistance} from '@/i18n/formatNumbers';
-import {formatNodeName, formatProjectTitle} from '@/i18n/formatProject';
+import {formatNearbyTitle} from '@/i18n/formatProject';
 
 import {ProjectRow} from './ProjectRow';
 
@@ -15,13 +15,11 @@ export const NearbyProjectRow = memo(function NearbyProjectRow({
 }): ReactNode {
   const {t} = useTranslation();
   const {project, location, distanceM} = item;
-  const nodeName = location.name && formatNodeName(location.name, location.kind);
-  const locationName = location.kind === 'route' ? t('project.toRoute') : nodeName;
   const stage = location.stage ?? project.currentStage;
   return (
     <ProjectRow
       project={project}
-      title={[formatProjectTitle(t, project), locationName].filter(Boolean).join(' · ')}
+      title={formatNearbyTitle(t, item)}
       stage={stage}
       // The line's targets do not describe a section that is at another stage.
       detail={stage === project.currentStage ? undefined : t('project.sectionStage')}

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type {TFunction} from 'i18next';
 import {match} from 'ts-pattern';
 
@@ -19,5 +20,18 @@ export function formatPartialDate(t: TFunction, date: IsoDate, precision: DatePr
     )
     .with('year', () => t('project.date.year', {year}))
     .with('upper_bound', () => t('project.date.unpublished'))
+    .exhaustive();
+}
+
+/** Prints the known part of `date` within its year, to the month at most: 3월, 하반기 or 연내. */
+export function formatPeriodOfYear(t: TFunction, date: IsoDate, precision: DatePrecision): string {
+  const month = dayjs(date).month() + 1;
+  return match(precision)
+    .with('day', 'month', () =>
+      t('project.period.month', {month, monthName: dayjs(date).format('MMM')}),
+    )
+    .with('quarter', () => t('project.period.quarter', {quarter: Math.ceil(month / 3)}))
+    .with('half', () => t(month <= 6 ? 'project.period.firstHalf' : 'project.period.secondHalf'))
+    .with('year', 'upper_bound', () => t('project.period.year'))
     .exhaustive();
 }

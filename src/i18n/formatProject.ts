@@ -2,7 +2,15 @@ import type {TFunction} from 'i18next';
 
 import {countMonthsBetween} from '@/domain/dates';
 import {findNextTarget, getStage, isTargetPassed} from '@/domain/stages';
-import type {IsoDate, Project, ProjectLocation, Stage, StageName, Subtype} from '@/domain/types';
+import type {
+  IsoDate,
+  NearbyProject,
+  Project,
+  ProjectLocation,
+  Stage,
+  StageName,
+  Subtype,
+} from '@/domain/types';
 
 import {formatPartialDate} from './formatDates';
 import {formatRadius} from './formatNumbers';
@@ -17,6 +25,13 @@ export function formatNodeName(name: string, kind: ProjectLocation['kind']): str
   const isBare =
     kind === 'station' && /[가-힣]$/.test(baseName) && !/(역|정거장|정류장)$/.test(baseName);
   return isBare ? `${baseName}역${note ?? ''}` : name;
+}
+
+/** The title of a line is followed by its nearest station, or says that the route is nearest. */
+export function formatNearbyTitle(t: TFunction, {project, location}: NearbyProject): string {
+  const nodeName = location.name && formatNodeName(location.name, location.kind);
+  const locationName = location.kind === 'route' ? t('project.toRoute') : nodeName;
+  return [formatProjectTitle(t, project), locationName].filter(Boolean).join(' · ');
 }
 
 /** Returns the event that begins `stage`, such as 착공, or the subtype's own word for opening. */

@@ -2,6 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {NearbyRadiusKm} from '@/domain/nearbyProjects';
 import type {Bounds, Coordinate, Project} from '@/domain/types';
 import type {Home} from '@/domain/userData';
 
@@ -29,7 +30,7 @@ export type RootStackParamList = {
   RegionDetail: {code: string};
   RegionCompare: {firstCode: string; secondCode: string};
   /** Without `origin`, distances are measured from the user's position. */
-  Nearby: {origin: Coordinate & {label: string}; radiusKm?: 1 | 3 | 5 | 10} | undefined;
+  Nearby: {origin: Coordinate & {label: string}; radiusKm?: NearbyRadiusKm} | undefined;
   /** With `purpose`, pressing a complex or an address sets it as the home. */
   UnifiedSearch: {purpose: 'home'} | undefined;
   SourceBrowser: {url: string; title: string};

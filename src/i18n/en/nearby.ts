@@ -1,1 +1,63 @@
-export const nearby = {};
+export const nearby = {
+  title: 'Near me',
+  titleAround: 'Near {{label}}',
+  radius: 'Radius',
+  refreshPosition: 'Update my location',
+  usePosition: 'Use my location',
+  useHome: 'Use my home instead',
+  setHome: 'Set my home',
+  allow: 'Allow location',
+  openSettings: 'Open settings',
+  settingsFailed: 'Could not open settings. Use the Settings app on your phone',
+  locating: 'Finding your location',
+  approximatePosition: 'Your location is approximate, so distances may be off by a few km',
+  widen: 'Widen to {{radius}}',
+  browseRegions: 'Browse by region',
+  emptyHint: 'This covers a {{radius}} radius.\nThere may be projects that are not listed yet.',
+  position: {
+    requesting: {
+      title: 'Allow location access',
+      description:
+        'Your location is used only to find projects near you. Your precise position never leaves the phone.',
+    },
+    denied: {
+      title: 'Location permission is needed',
+      description: '$t(nearby.position.requesting.description)',
+    },
+    blocked: {
+      title: 'Location permission is off',
+      description: '$t(nearby.position.requesting.description)',
+    },
+    disabled: {
+      title: 'Location services are off',
+      description: 'Turn on location services in your phone’s settings, then come back here.',
+    },
+    timeout: {
+      title: 'Could not find your location',
+      description: 'The signal can be weak indoors or underground. Try near a window or outside.',
+    },
+    outsideKorea: {
+      title: 'You are outside Korea',
+      description:
+        'Only projects in Korea are listed. You can look around your home from anywhere.',
+    },
+  },
+  list: {
+    view: {distance: 'Distance', schedule: 'Schedule'},
+    noneListed: 'none listed',
+    subtypeLabel: '{{subtype}} {{count}}, nearest {{distance}}',
+    emptyType: 'No projects are listed under {{type}}',
+    showAll: 'Show all projects',
+    schoolNote: 'The nearest school may not be the assigned one.',
+  },
+  schedule: {
+    entryCount: '{{count}} items',
+    entryCount_one: '{{count}} item',
+    undated: 'No date set',
+    passed: 'Target passed',
+    unpublished: 'No target published',
+    suspended: 'Suspended',
+    completed: 'Completed',
+    note: 'Targets are as their sources state them. A project appears once for each of its targets.',
+  },
+};

@@ -68,6 +68,14 @@ export const project = {
     secondHalf: 'H2 {{year}}',
     unpublished: 'date not published',
   },
+  period: {
+    month: '{{monthName}}',
+    quarter: 'Q{{quarter}}',
+    firstHalf: 'H1',
+    secondHalf: 'H2',
+    year: 'In year',
+    undated: 'TBD',
+  },
   target: {
     date: 'target {{date}}',
     event: '{{event}} target {{date}}',

@@ -54,6 +54,14 @@ export const project = {
     secondHalf: '{{year}} 하반기',
     unpublished: '날짜 미공개',
   },
+  period: {
+    month: '{{month}}월',
+    quarter: '{{quarter}}분기',
+    firstHalf: '상반기',
+    secondHalf: '하반기',
+    year: '연내',
+    undated: '미정',
+  },
   target: {
     date: '{{date}} 목표',
     event: '{{date}} {{event}} 목표',

@@ -1,0 +1,19 @@
+import Info from 'lucide-react-native/icons/info';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+
+export function ListNote({text}: {text: string}): ReactNode {
+  return (
+    <View className="flex-row gap-1.5 px-gutter pt-2">
+      <View className="pt-0.5">
+        <Icon icon={Info} size={14} color="secondary" />
+      </View>
+      <AppText variant="caption" color="secondary" className="flex-1">
+        {text}
+      </AppText>
+    </View>
+  );
+}

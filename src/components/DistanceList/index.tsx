@@ -1,0 +1,160 @@
+import {FlashList, type FlashListProps, type ListRenderItemInfo} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {match} from 'ts-pattern';
+
+import {type DistanceFilter, filterNearbyProjects, NO_FILTER} from '@/domain/distanceFilter';
+import type {NearbyProject} from '@/domain/types';
+import {useToday} from '@/hooks/useToday';
+import {formatDistance} from '@/i18n/formatNumbers';
+import {formatNearbyTitle} from '@/i18n/formatProject';
+import {TYPE_ICONS} from '@/theme/icons';
+
+import {Button} from '../Button';
+import {NearbyProjectRow} from '../NearbyProjectRow';
+import {StateMessage} from '../StateMessage';
+import {TargetRow} from '../TargetRow';
+import {
+  buildDistanceGroups,
+  buildRows,
+  buildScheduleGroups,
+  formatFilterName,
+  type ListView,
+  type Row,
+} from './buildRows';
+import {GroupHeading} from './GroupHeading';
+import {ListNote} from './ListNote';
+import {SubtypeSummary} from './SubtypeSummary';
+import {TypeTabs} from './TypeTabs';
+import {useStickyTabs} from './useStickyTabs';
+import {ViewSwitch} from './ViewSwitch';
+
+const STICKY_INDICES = [0];
+
+interface DistanceListProps extends Pick<
+  FlashListProps<Row>,
+  'onScroll' | 'onRefresh' | 'refreshing'
+> {
+  /** Every project in the radius, nearest first. */
+  items: NearbyProject[];
+  filter: DistanceFilter;
+  onFilterChange: (filter: DistanceFilter) => void;
+  /** Whether the tab of all types has one group per type. */
+  groupsByType?: boolean;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+/** A virtualized list of projects by distance or by schedule, under sticky type tabs. */
+export function DistanceList({
+  items,
+  filter,
+  onFilterChange,
+  groupsByType = false,
+  header,
+  footer,
+  ...listProps
+}: DistanceListProps): ReactNode {
+  const {t} = useTranslation();
+  const today = useToday();
+  const [view, setView] = useState<ListView>('distance');
+  const [areTabsSticky, setAreTabsSticky] = useState(false);
+  const {listRef, minContentHeight, onHeaderLayout, onViewportLayout, scrollToFirstRow} =
+    useStickyTabs();
+
+  const rows = useMemo(() => {
+    const groups =
+      view === 'distance'
+        ? buildDistanceGroups(t, items, filter, groupsByType)
+        : buildScheduleGroups(t, items, filter, today);
+    return buildRows(groups, filter.type);
+  }, [t, items, filter, groupsByType, view, today]);
+  const visibleItems = filterNearbyProjects(items, filter);
+
+  function changeFilter(nextFilter: DistanceFilter): void {
+    scrollToFirstRow();
+    onFilterChange(nextFilter);
+  }
+
+  function renderRow({item: row, target: renderTarget}: ListRenderItemInfo<Row>): ReactElement {
+    return match(row)
+      .with({kind: 'tabs'}, () => (
+        // FlashList renders a second copy of a sticky row. Screen readers get only one of them.
+        <View aria-hidden={areTabsSticky && renderTarget !== 'StickyHeader'}>
+          <TypeTabs
+            items={items}
+            selectedType={filter.type}
+            onSelect={type => changeFilter({type, subtype: null})}
+          />
+        </View>
+      ))
+      .with({kind: 'summary'}, ({type}) => (
+        <SubtypeSummary
+          items={items}
+          type={type}
+          selectedSubtype={filter.subtype}
+          onSelect={subtype => changeFilter({type, subtype})}
+        />
+      ))
+      .with({kind: 'toolbar'}, ({heading}) => (
+        <GroupHeading {...heading}>
+          <ViewSwitch selectedView={view} onSelect={setView} />
+        </GroupHeading>
+      ))
+      .with({kind: 'heading'}, ({heading}) => <GroupHeading {...heading} />)
+      .with({kind: 'project'}, ({item}) => <NearbyProjectRow item={item} />)
+      .with({kind: 'target'}, ({item, target}) => (
+        <TargetRow
+          project={item.project}
+          target={target}
+          title={formatNearbyTitle(t, item)}
+          distance={formatDistance(item.distanceM, item.location.precision)}
+        />
+      ))
+      .exhaustive();
+  }
+
+  return (
+    <View className="flex-1" onLayout={onViewportLayout}>
+      <FlashList
+        ref={listRef}
+        testID="distance-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        stickyHeaderIndices={STICKY_INDICES}
+        onChangeStickyIndex={index => setAreTabsSticky(index === 0)}
+        // A row that two tabs share must not pull the scroll position along with it.
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={{minHeight: minContentHeight}}
+        ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
+        ListFooterComponent={
+          <>
+            {filter.type && visibleItems.length === 0 && (
+              <StateMessage
+                isInline
+                icon={TYPE_ICONS[filter.type]}
+                title={t('nearby.list.emptyType', {type: formatFilterName(t, filter)})}>
+                <Button
+                  variant="secondary"
+                  label={t('nearby.list.showAll')}
+                  onPress={() => changeFilter(NO_FILTER)}
+                />
+              </StateMessage>
+            )}
+            {rows.some(({kind}) => kind === 'target') && (
+              <ListNote text={t('nearby.schedule.note')} />
+            )}
+            {visibleItems.some(({project}) => project.subtype === 'school') && (
+              <ListNote text={t('nearby.list.schoolNote')} />
+            )}
+            {footer}
+          </>
+        }
+        {...listProps}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import {isTargetPassed, listPublishedTargets} from './stages';
+import type {IsoDate, NearbyProject, Stage} from './types';
+
+/** The groups that follow the years, in order. An `undated` target is text instead of a date. */
+const STATUS_GROUPS = ['undated', 'passed', 'unpublished', 'suspended', 'completed'] as const;
+
+/** A target year, or the reason that there is none. */
+export type ScheduleGroupKey = number | (typeof STATUS_GROUPS)[number];
+
+export interface ScheduleEntry {
+  groupKey: ScheduleGroupKey;
+  item: NearbyProject;
+  target?: Stage;
+}
+
+export interface ScheduleGroup {
+  key: ScheduleGroupKey;
+  entries: ScheduleEntry[];
+}
+
+function getTargetGroupKey(target: Stage, today: IsoDate): ScheduleGroupKey {
+  if (target.targetDate === null) {
+    return 'undated';
+  }
+  return isTargetPassed(target, today) ? 'passed' : Number(target.targetDate.slice(0, 4));
+}
+
+function listEntries(item: NearbyProject, today: IsoDate): ScheduleEntry[] {
+  const {project, location} = item;
+  const stage = location.stage ?? project.currentStage;
+  if (stage === 'completed') {
+    return [{groupKey: 'completed', item}];
+  }
+  if (project.lifecycleStatus === 'suspended') {
+    return [{groupKey: 'suspended', item}];
+  }
+  // A line's targets do not describe a section that is at another stage.
+  const targets = stage === project.currentStage ? listPublishedTargets(project) : [];
+  if (targets.length === 0) {
+    return [{groupKey: 'unpublished', item}];
+  }
+  return targets.map(target => ({groupKey: getTargetGroupKey(target, today), item, target}));
+}
+
+function getTargetTimestamp({target}: ScheduleEntry): number {
+  return target?.targetDate ? Date.parse(target.targetDate) : 0;
+}
+
+/**
+ * Lists each project once per published target, and once if it has none.
+ * Entries with the same target date keep the order of `items`.
+ */
+export function buildSchedule(items: NearbyProject[], today: IsoDate): ScheduleGroup[] {
+  const entries = items
+    .flatMap(item => listEntries(item, today))
+    .sort((first, second) => getTargetTimestamp(first) - getTargetTimestamp(second));
+  const years = entries.map(({groupKey}) => groupKey).filter(key => typeof key === 'number');
+  return [...new Set(years), ...STATUS_GROUPS]
+    .map(key => ({key, entries: entries.filter(({groupKey}) => groupKey === key)}))
+    .filter(group => group.entries.length > 0);
+}
