@@ -15,7 +15,7 @@ const CONTROLS: Controls = {
       'Seoul City Hall': {lat: 37.5663, lng: 126.9779},
       'Seomyeon, Busan': {lat: 35.1578, lng: 129.0592},
       'Bonghwa County': {lat: 36.8931, lng: 128.7325},
-      Tokyo: {lat: 35.6812, lng: 139.7671},
+      Fukuoka: {lat: 33.5902, lng: 130.4017},
     },
   },
   permission: {
