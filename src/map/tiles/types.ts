@@ -7,14 +7,26 @@ export interface TileAddress {
   y: number;
 }
 
+/** The boundary map's district fills. Neighboring districts are in different layers. */
+export const DISTRICT_LAYERS = [
+  'district0',
+  'district1',
+  'district2',
+  'district3',
+  'district4',
+  'district5',
+] as const;
+
 export type TileLayerName =
+  | 'unmappedLand'
   | 'land'
-  | `district${0 | 1 | 2 | 3 | 4 | 5}`
+  | (typeof DISTRICT_LAYERS)[number]
+  | 'forest'
   | 'green'
   | 'water'
   | 'waterway'
-  | 'schematicRiver'
   | 'building'
+  | 'serviceRoad'
   | 'minorRoad'
   | 'secondaryRoad'
   | 'primaryRoad'
@@ -24,7 +36,8 @@ export type TileLayerName =
   | 'districtBorder'
   | 'provinceBorder';
 
-export type TileLabelKind = 'province' | 'district' | 'station' | 'dong' | 'village' | 'road';
+export type TileLabelKind =
+  'province' | 'city' | 'district' | 'island' | 'station' | 'dong' | 'village' | 'road';
 
 export interface TileLabel {
   kind: TileLabelKind;
