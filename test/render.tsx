@@ -10,6 +10,8 @@ import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {ToastHost} from '@/components/ToastHost';
 import type {ObservableValue, Services} from '@/services/types';
 
+import {emptyTileSource} from '../dev/map/emptyTileSource';
+import {FakeMapView} from '../dev/map/FakeMapView';
 import {TODAY} from './factories';
 import {createFakeServer, type FakeServer} from './fakeServer';
 import {createMemoryStorage} from './memoryStorage';
@@ -49,8 +51,8 @@ function createTestServices(server: FakeServer, overrides: Partial<Services>): S
     getTimestamp: () => Date.parse(`${TODAY}T12:00:00+09:00`),
     shareText: jest.fn(async () => undefined),
     openExternalUrl: jest.fn(async () => undefined),
-    tileSource: {loadManifest: async () => ({name: 'boundary', tileKeys: []}), loadTile: jest.fn()},
-    MapView: () => null,
+    tileSource: emptyTileSource,
+    MapView: FakeMapView,
     WebPageView: () => null,
     ...overrides,
   };

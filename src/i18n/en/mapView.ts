@@ -1,1 +1,6 @@
-export const mapView = {};
+export const mapView = {
+  attribution: {
+    streets: '© OpenStreetMap contributors',
+    boundary: 'Schematic district map',
+  },
+};

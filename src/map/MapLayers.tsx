@@ -1,0 +1,43 @@
+import type {ComponentType, ReactNode} from 'react';
+
+import type {MapLayerProps} from './camera/mapLayout';
+import {Attribution} from './overlays/Attribution';
+import {CircleShape} from './overlays/CircleShape';
+import {LayoutSvg} from './overlays/LayoutSvg';
+import {LineShapes} from './overlays/LineShapes';
+import {SymbolLayer} from './overlays/SymbolLayer';
+import type {MapSymbol} from './symbols/types';
+import type {TileSet} from './tiles/TileSet';
+import type {MapScene} from './useMapScene';
+
+export interface BaseMapProps extends MapLayerProps {
+  tileSet: TileSet;
+}
+
+export type BaseMapComponent = ComponentType<BaseMapProps>;
+
+interface MapLayersProps extends Pick<MapLayerProps, 'liveCamera'> {
+  BaseMap: BaseMapComponent;
+  scene: MapScene;
+  onSymbolPress?: (symbol: MapSymbol) => void;
+}
+
+export function MapLayers({BaseMap, scene, liveCamera, onSymbolPress}: MapLayersProps): ReactNode {
+  const {layout, tileSet, polylines, circles, symbols} = scene;
+  const hasShapes = polylines.length > 0 || circles.length > 0;
+  return (
+    <>
+      {tileSet && <BaseMap tileSet={tileSet} layout={layout} liveCamera={liveCamera} />}
+      {hasShapes && (
+        <LayoutSvg layout={layout} liveCamera={liveCamera}>
+          {circles.map(circle => (
+            <CircleShape key={`${circle.kind}-${circle.id}`} circle={circle} layout={layout} />
+          ))}
+          <LineShapes polylines={polylines} layout={layout} />
+        </LayoutSvg>
+      )}
+      <SymbolLayer symbols={symbols} liveCamera={liveCamera} onSymbolPress={onSymbolPress} />
+      {tileSet && <Attribution tileSetName={tileSet.name} />}
+    </>
+  );
+}
