@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {existsSync, mkdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {existsSync, mkdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {getTileKey} from '@/map/tiles/tileAddress';
@@ -26,8 +26,7 @@ export interface TileSetStatistics {
 export function calculateFingerprint(inputPaths: string[]): string {
   const hash = createHash('sha256');
   for (const inputPath of inputPaths) {
-    const stats = statSync(inputPath, {throwIfNoEntry: false});
-    hash.update(`${inputPath} ${stats?.size} ${stats?.mtimeMs}\n`);
+    hash.update(existsSync(inputPath) ? readFileSync(inputPath) : 'missing');
   }
   return hash.digest('hex');
 }
