@@ -1,7 +1,14 @@
 import * as v from 'valibot';
 
-import {getSubtypes, GRADES, PROJECT_TYPES, STAGE_NAMES, SUBTYPES} from './classification';
-import type {Line, Project, ProjectType} from './types';
+import {
+  getSubtypes,
+  GRADES,
+  PROJECT_TYPES,
+  STAGE_NAMES,
+  SUBTYPES,
+  TYPE_BY_SUBTYPE,
+} from './classification';
+import type {Line, Project, ProjectType, Subtype} from './types';
 
 /** Each list holds the values that the map shows, in the order of its classification list. */
 export const mapFiltersSchema = v.object({
@@ -59,6 +66,13 @@ export function countActiveFilters(filters: MapFilters): number {
   ].filter(Boolean).length;
 }
 
+export function hidesProjects(filters: MapFilters): boolean {
+  return (
+    filters.types.length < PROJECT_TYPES.length ||
+    countActiveFilters({...filters, showsComplexes: true}) > 0
+  );
+}
+
 /** Adds `option` to `selection` or removes it. The result is in the order of `options`. */
 export function toggleOption<Option>(
   options: Option[],
@@ -84,4 +98,15 @@ export function toggleGroupOption<Option>(
   }
   const nextSelection = toggleOption(options, selection, option);
   return nextSelection.length > 0 ? nextSelection : options;
+}
+
+/** Returns `filters.subtypes` with those of `type` replaced by `selection`. */
+export function replaceSubtypes(
+  filters: MapFilters,
+  type: ProjectType,
+  selection: Subtype[],
+): Subtype[] {
+  return SUBTYPES.filter(subtype =>
+    (TYPE_BY_SUBTYPE[subtype] === type ? selection : filters.subtypes).includes(subtype),
+  );
 }
