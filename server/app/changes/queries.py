@@ -1,7 +1,8 @@
 from datetime import date
+from itertools import chain
+from typing import Any
 
-from pydantic_core import to_json
-from sqlalchemy import func, tuple_
+from sqlalchemy import JSON, ColumnElement, Text, cast, func, tuple_
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -10,27 +11,38 @@ from app.changes.models import ChangeEventRow, DatasetRevisionRow
 from app.changes.schemas import ChangeEvent
 from app.core.enums import ChangeKind
 from app.core.pagination import AnyRow, fetch_page_json
-from app.core.raw_json import join_json_object, merge_json_objects
 from app.projects.models import ProjectRegionRow, ProjectRow
 
 # The ordinal of an event's date, then its ID.
 CHANGE_CURSOR_PATTERN = r"^[1-9][0-9]{0,5}-[0-9]{1,9}$"
 
 SELECT_REVISION = select(func.coalesce(func.max(DatasetRevisionRow.number), 0))
-SELECT_CHANGES_NEWEST_FIRST = select(
-    *(getattr(ChangeEventRow, name) for name in ChangeEvent.model_fields)
-).order_by(col(ChangeEventRow.at).desc(), col(ChangeEventRow.id).desc())
+NEWEST_FIRST = (col(ChangeEventRow.at).desc(), col(ChangeEventRow.id).desc())
+
+CHANGE_EVENT_FIELDS = {
+    "id": cast(ChangeEventRow.id, Text),
+    "projectId": ChangeEventRow.project_id,
+    "regionCode": ChangeEventRow.region_code,
+    "kind": ChangeEventRow.kind,
+    "text": ChangeEventRow.text,
+    "at": ChangeEventRow.at,
+    "oldValue": ChangeEventRow.old_value,
+    "newValue": ChangeEventRow.new_value,
+}
 
 
-def build_change_event(row: AnyRow) -> ChangeEvent:
-    return ChangeEvent.model_validate(row._asdict() | {"id": str(row.id)})
+def build_json_text(fields: dict[str, Any]) -> ColumnElement[str]:
+    """Build an expression with which PostgreSQL serializes `fields` as one JSON object."""
+    return cast(func.json_build_object(*chain.from_iterable(fields.items())), Text)
 
 
 async def list_project_changes(session: AsyncSession, project_id: str) -> list[ChangeEvent]:
-    rows = await session.exec(
-        SELECT_CHANGES_NEWEST_FIRST.where(ChangeEventRow.project_id == project_id)
+    events = await session.exec(
+        select(build_json_text(CHANGE_EVENT_FIELDS))
+        .where(ChangeEventRow.project_id == project_id)
+        .order_by(*NEWEST_FIRST)
     )
-    return [build_change_event(row) for row in rows]
+    return [ChangeEvent.model_validate_json(event_json) for event_json in events]
 
 
 def format_change_cursor(row: AnyRow) -> str:
@@ -42,28 +54,25 @@ def parse_change_cursor(cursor: str) -> tuple[date, int]:
     return date.fromordinal(ordinal), event_id
 
 
-def serialize_project_change(row: AnyRow) -> str:
-    return merge_json_objects(
-        build_change_event(row).model_dump_json(),
-        join_json_object(
-            {"project": row.summary_json, "regionCodes": to_json(row.region_codes).decode()}
-        ),
-    )
-
-
 async def fetch_change_page_json(session: AsyncSession, since: date, cursor: str | None) -> str:
     region_code = col(ProjectRegionRow.region_code)
-    region_codes = (
-        select(func.array_agg(aggregate_order_by(region_code, region_code)))
-        .where(ProjectRegionRow.project_id == ProjectRow.id)
-        .label("region_codes")
+    region_codes = select(func.array_agg(aggregate_order_by(region_code, region_code))).where(
+        ProjectRegionRow.project_id == ProjectRow.id
     )
+    fields = CHANGE_EVENT_FIELDS | {
+        "project": cast(ProjectRow.summary_json, JSON),
+        "regionCodes": region_codes.scalar_subquery(),
+    }
+    change_json = build_json_text(fields).label("change_json")
     statement = (
-        SELECT_CHANGES_NEWEST_FIRST.add_columns(ProjectRow.summary_json, region_codes)
-        .join(ProjectRow, ProjectRow.id == ChangeEventRow.project_id)
+        select(col(ChangeEventRow.at), col(ChangeEventRow.id), change_json)
+        .join(ProjectRow, col(ProjectRow.id) == ChangeEventRow.project_id)
         .where(ChangeEventRow.at >= since, ChangeEventRow.kind != ChangeKind.SOURCE)
+        .order_by(*NEWEST_FIRST)
     )
     if cursor is not None:
         sort_key = tuple_(col(ChangeEventRow.at), col(ChangeEventRow.id))
         statement = statement.where(sort_key < parse_change_cursor(cursor))
-    return await fetch_page_json(session, statement, serialize_project_change, format_change_cursor)
+    return await fetch_page_json(
+        session, statement, lambda row: row.change_json, format_change_cursor
+    )

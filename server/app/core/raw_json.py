@@ -16,8 +16,3 @@ def join_json_array(items: Iterable[str]) -> str:
 def join_json_object(members: dict[str, str]) -> str:
     """Each key of `members` is a field name, and each value is serialized JSON."""
     return "{" + ",".join(f'"{name}":{value}' for name, value in members.items()) + "}"
-
-
-def merge_json_objects(first: str, second: str) -> str:
-    """Merge two serialized objects that are not empty and share no field."""
-    return f"{first[:-1]},{second[1:]}"

@@ -1,7 +1,7 @@
 """Project counts per grid cell, which the map shows when it is zoomed out."""
 
 from pydantic_core import to_json
-from sqlalchemy import Integer, func
+from sqlalchemy import func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,14 +12,7 @@ from app.projects.models import ProjectRow
 from app.projects.parameters import ClusterListParameters
 from app.projects.queries import build_project_conditions
 
-CELLS_PER_DEGREE = 16
-CELLS_PER_GRID_ROW = 360 * CELLS_PER_DEGREE
 CENTROID_DECIMAL_COUNT = 5
-
-CELL_INDEX = (
-    func.floor(col(ProjectRow.lat) * CELLS_PER_DEGREE) * CELLS_PER_GRID_ROW
-    + func.floor(col(ProjectRow.lng) * CELLS_PER_DEGREE)
-).cast(Integer)
 
 
 def serialize_cluster(row: AnyRow) -> str:
@@ -33,9 +26,9 @@ def serialize_cluster(row: AnyRow) -> str:
 
 
 async def fetch_cluster_page_json(session: AsyncSession, parameters: ClusterListParameters) -> str:
-    cell_index = CELL_INDEX.label("cell_index")
+    cell = col(ProjectRow.cluster_cell)
     columns = [
-        cell_index,
+        cell,
         func.avg(ProjectRow.lat),
         func.avg(ProjectRow.lng),
         *(func.count().filter(col(ProjectRow.type) == member) for member in ProjectType),
@@ -46,8 +39,8 @@ async def fetch_cluster_page_json(session: AsyncSession, parameters: ClusterList
         col(ProjectRow.id).not_in(select(LineRow.id)),
     )
     if parameters.cursor is not None:
-        statement = statement.where(cell_index > int(parameters.cursor))
-    statement = statement.group_by(cell_index).order_by(cell_index)
+        statement = statement.where(cell > int(parameters.cursor))
+    statement = statement.group_by(cell).order_by(cell)
     return await fetch_page_json(
-        session, statement, serialize_cluster, lambda row: str(row.cell_index)
+        session, statement, serialize_cluster, lambda row: str(row.cluster_cell)
     )

@@ -1,7 +1,7 @@
 from datetime import date
 from typing import Any
 
-from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy import CheckConstraint, Column, Computed, Index, Integer, text
 from sqlmodel import Field, SQLModel
 
 from app.core.columns import define_enum_field, define_json_field, define_point_field
@@ -40,6 +40,27 @@ class ProjectRow(SQLModel, table=True):
     __table_args__ = (
         CheckConstraint(PRECISION_RULE, name="project_precision"),
         *(define_stage_constraint(stage) for stage in STAGE_NAMES),
+        Index(
+            "project_unknown_location",
+            "region_code",
+            postgresql_where=text("precision = 'unknown'"),
+        ),
+        # Holds every column that /clusters reads, so that it needs no table scan and no sort.
+        Index(
+            "project_cluster",
+            "cluster_cell",
+            postgresql_include=[
+                "id",
+                "lat",
+                "lng",
+                "type",
+                "subtype",
+                "grade",
+                "precision",
+                "current_stage",
+                "lifecycle_status",
+            ],
+        ),
     )
 
     id: str = Field(primary_key=True)
@@ -55,6 +76,13 @@ class ProjectRow(SQLModel, table=True):
     lat: float | None
     lng: float | None
     radius_m: int | None
+    # The row-major index of the project's cell, on a grid of 16 cells per degree.
+    cluster_cell: int | None = Field(
+        default=None,
+        sa_column=Column(
+            Integer, Computed("floor(lat * 16) * 360 * 16 + floor(lng * 16)", persisted=True)
+        ),
+    )
     current_stage: StageName = define_enum_field(StageName)
     planned_date: date | None
     planned_date_precision: DatePrecision | None = define_enum_field(DatePrecision, nullable=True)

@@ -363,6 +363,12 @@ def upgrade() -> None:
         sa.Column("lng", sa.Float(), nullable=True),
         sa.Column("radius_m", sa.Integer(), nullable=True),
         sa.Column(
+            "cluster_cell",
+            sa.Integer(),
+            sa.Computed("floor(lat * 16) * 360 * 16 + floor(lng * 16)", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
             "current_stage",
             sa.Enum("planned", "confirmed", "construction", "completed", name="stage_name_enum"),
             nullable=False,
@@ -437,6 +443,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_project_region_code"), "project", ["region_code"], unique=False)
+    op.create_index(
+        "project_cluster",
+        "project",
+        ["cluster_cell"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "lat",
+            "lng",
+            "type",
+            "subtype",
+            "grade",
+            "precision",
+            "current_stage",
+            "lifecycle_status",
+        ],
+    )
+    op.create_index(
+        "project_unknown_location",
+        "project",
+        ["region_code"],
+        unique=False,
+        postgresql_where=sa.text("precision = 'unknown'"),
+    )
     op.create_table(
         "region_count",
         sa.Column("region_code", sa.String(), nullable=False),

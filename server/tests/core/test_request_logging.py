@@ -2,7 +2,7 @@
 
 import re
 
-import httpx
+import httpx2
 import pytest
 from sqlalchemy import text
 from websockets.sync.client import connect
@@ -32,10 +32,11 @@ def log(engine, tmp_path_factory):
     log_path = tmp_path_factory.mktemp("logs") / "api.log"
     with (
         run_uvicorn(log_path) as server,
-        httpx.Client(base_url=server.url, headers=INSTALL_ID_HEADERS, trust_env=False) as client,
+        httpx2.Client(base_url=server.url, headers=INSTALL_ID_HEADERS, trust_env=False) as client,
     ):
         client.get("/projects?bbox=127.1234,37.5,127.2,37.6")
         client.get("/complexes/A13572468/projects")
+        client.get("/search?q=A13572468")
         client.get("/unknown/A13572468")
         with connect(
             f"{server.url.replace('http', 'ws')}/ws/changes?id=A13572468", proxy=None
