@@ -81,6 +81,10 @@ class ImportFormat:
     def read_rows(cls, content: bytes) -> list[Row]:
         return read_table(content, cls.columns)
 
+    @classmethod
+    def list_absent_columns(cls, row: Row) -> list[str]:
+        return [column.name for column in cls.columns if column.name not in row.cells]
+
 
 class Adapter(ImportFormat, ABC):
     """Converts the rows of one file to input schemas.

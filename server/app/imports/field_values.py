@@ -47,12 +47,12 @@ FIELD_LABELS = {
 
 def flatten_payload(payload: Payload, fields: Collection[str] | None = None) -> FieldValues:
     """Return the values of `payload`, or only those of `fields`."""
+    included_fields = set(payload if fields is None else fields)
+    if included_fields.intersection(LOCATION_FIELDS):
+        included_fields.update(LOCATION_FIELDS)
     values: FieldValues = {}
     for field, value in payload.items():
-        if (
-            fields is not None
-            and ("region_code" if field in LOCATION_FIELDS else field) not in fields
-        ):
+        if field not in included_fields:
             continue
         if field in NESTED_FIELDS:
             values.update({f"{field}.{key}": item for key, item in value.items()})

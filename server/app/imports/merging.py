@@ -8,24 +8,11 @@ from dataclasses import dataclass
 from datetime import date
 from typing import Any
 
-from pydantic import BaseModel
-
-from app.core.enums import STAGE_NAMES, DatePrecision, StageName
+from app.core.enums import STAGE_NAMES, StageName
 from app.imports.field_values import FieldValues, list_changed_paths
+from app.imports.statements import ImportState, Statement
 
 Source = dict[str, Any]
-
-
-class Statement(BaseModel):
-    stated_at: date
-    values: FieldValues
-
-
-class ImportState(BaseModel):
-    # The `Adapter.namespace` of the import that wrote this state.
-    namespace: str | None = None
-    statements: dict[str, Statement] = {}
-    evidence: dict[str, Any] | None = None
 
 
 @dataclass(frozen=True)
@@ -35,25 +22,6 @@ class MergeResult:
     corrected_paths: list[str]
     # Paths whose new value was not applied, because a newer file of another format states them.
     outdated_paths: list[str]
-
-
-def retain_known_dates(stated_values: FieldValues, known_values: FieldValues) -> FieldValues:
-    """Return `stated_values` with each upper bound replaced by a known date within that bound."""
-    return stated_values | {
-        path: known_values[path]
-        for path, value in stated_values.items()
-        if path.startswith("actual_dates.")
-        and value["precision"] == DatePrecision.UPPER_BOUND
-        and path in known_values
-        and known_values[path]["date"] <= value["date"]
-    }
-
-
-def is_repeated_by_new_edition(previous_values: FieldValues, stated_values: FieldValues) -> bool:
-    """Return whether the edition of the dataset is the only difference."""
-    return list_changed_paths(previous_values, stated_values) == ["sources"] and all(
-        source["is_dataset"] for source in stated_values["sources"]
-    )
 
 
 def merge_statement(

@@ -65,11 +65,7 @@ def import_file(
         author=request.author,
         source=request.source.model_dump(mode="json") if request.source else None,
         outcome_counts=dict.fromkeys(Outcome, 0) | Counter(result.outcome for result in results),
-        absent_columns=[
-            column.name
-            for column in import_format.columns
-            if rows and column.name not in rows[0].cells
-        ],
+        absent_columns=import_format.list_absent_columns(rows[0]) if rows else [],
         missing_titles=find_missing_titles(session, request.format_name, results),
     )
 

@@ -9,7 +9,6 @@ from app.core.enums import StageName
 from app.imports.adapter import Adapter, ImportedRecord
 from app.imports.errors import RowRejectedError, RowSkippedError
 from app.imports.field_values import (
-    FieldValues,
     Payload,
     flatten_payload,
     get_field_label,
@@ -18,14 +17,11 @@ from app.imports.field_values import (
     unflatten_values,
 )
 from app.imports.merging import (
-    ImportState,
     MergeResult,
-    Statement,
-    is_repeated_by_new_edition,
     merge_statement,
-    retain_known_dates,
 )
 from app.imports.models import Outcome
+from app.imports.statements import ImportState, build_statement, get_known_date
 from app.imports.table.rows import Row
 from app.publishing.drafts import build_draft
 from app.publishing.inputs import RecordInput, StagedInput
@@ -74,6 +70,9 @@ def reconcile_record(
     if imported.evidence is None and statement.stated_at < known_at:
         reason = f"더 새로운 자료({known_at:%Y.%m.%d})가 이미 반영되어 있어요."
         return Decision(Outcome.UNCHANGED, reason, is_outdated=True)
+    is_repeated = state.statements.get(adapter.namespace) == statement
+    if is_repeated and not pending and imported.evidence == state.evidence:
+        return Decision(Outcome.UNCHANGED)
 
     record, review_note = imported.record, imported.review_note
     if base:
@@ -121,44 +120,6 @@ def validate_record(record: RecordInput, today: date) -> None:
     if problems := find_record_problems(record, today):
         label = get_field_label(problems[0].field)
         raise RowRejectedError(label, f"{label}: {problems[0].message}")
-
-
-def build_statement(
-    adapter: Adapter,
-    row: Row,
-    imported: ImportedRecord,
-    state: ImportState,
-    current_values: FieldValues,
-) -> Statement:
-    fields = adapter.stated_fields or imported.record.model_fields_set
-    values = flatten_payload(imported.record.model_dump(mode="json"), fields)
-    previous = state.statements.get(adapter.namespace)
-    values = retain_known_dates(values, previous.values if previous else current_values)
-    stated_at = imported.stated_at or get_source_date(values)
-    if stated_at is None and adapter.context.source:
-        stated_at = adapter.context.source.published_at
-
-    if previous and imported.evidence is None:
-        # An emptied cell retracts a value. A dropped column or an unreadable cell does not.
-        if row.warnings or len(row.cells) < len(adapter.columns):
-            values = previous.values | values
-        if is_repeated_by_new_edition(previous.values, values):
-            values = previous.values
-        if values == previous.values:
-            stated_at = stated_at or previous.stated_at
-    return Statement(stated_at=stated_at or adapter.context.today, values=values)
-
-
-def get_source_date(values: FieldValues) -> date | None:
-    sources = values.get("sources", [])
-    return max((date.fromisoformat(source["published_at"]) for source in sources), default=None)
-
-
-def get_known_date(state: ImportState, namespace: str, current_values: FieldValues) -> date:
-    """Return the date of the newest edition that the record reflects."""
-    if previous := state.statements.get(namespace):
-        return previous.stated_at
-    return get_source_date(current_values) or date.min
 
 
 def build_merged_record(

@@ -198,3 +198,21 @@ def test_an_unrelated_file_reports_no_missing_rows(session):
     run = import_content(session, "projects", build_csv(PROJECT_ROW))
 
     assert run.missing_titles == {}
+
+
+def test_an_emptied_cell_retracts_its_value_in_a_file_that_never_had_every_column(session):
+    row = drop_columns(PROJECT_ROW, "규모등급")
+    import_rows(session, "projects", row)
+
+    import_rows(session, "projects", row | {"완료목표": ""})
+
+    assert get_only_record(session).target_dates == {}
+
+
+def test_a_target_text_replaces_a_target_date_in_a_row_with_a_warning(session):
+    import_rows(session, "projects", PROJECT_ROW)
+
+    import_rows(session, "projects", PROJECT_ROW | {"완료목표": "미정", "규모등급": "?"})
+
+    project = get_only_record(session)
+    assert (project.target_dates, project.target_texts) == ({}, {"completed": "미정"})

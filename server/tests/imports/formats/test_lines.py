@@ -65,3 +65,11 @@ def test_an_invalid_feature_rejects_only_its_row(session, properties, column):
 def test_a_file_that_is_not_geojson_is_refused(session):
     with pytest.raises(ImportFileError, match="GeoJSON"):
         import_content(session, "lines", b"code,name")
+
+
+def test_a_reimport_updates_the_precision_of_a_line(session):
+    import_features(session, build_feature())
+
+    import_features(session, build_feature(precision="exact"))
+
+    assert get_only_record(session).precision == "exact"
