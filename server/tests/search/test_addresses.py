@@ -1,6 +1,6 @@
 import pytest
 
-from app.addresses.points import build_address_point, upsert_address_points
+from tests.addresses.factories import store_points
 
 POINTS = [
     ("서울특별시 송파구 예시로 12-3", 37.511, 127.084),
@@ -11,8 +11,8 @@ POINTS = [
 
 
 @pytest.fixture(autouse=True)
-def store_points(session):
-    upsert_address_points(session, [build_address_point(*point) for point in POINTS])
+def store_default_points(session):
+    store_points(session, *POINTS)
 
 
 def list_addresses(results):
