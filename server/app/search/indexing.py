@@ -14,10 +14,10 @@ from app.publishing.inputs import ComplexInput, LineInput, ProjectInput, RecordI
 from app.regions.boundaries import get_boundary_index
 from app.search.hangul import convert_to_initials, convert_to_keystrokes
 from app.search.models import SearchEntryRow
+from app.search.ngrams import hash_initial_pairs, hash_name_ngrams
 from app.search.normalization import (
     APARTMENT_SUFFIX,
     build_context_key,
-    collect_bigrams,
     normalize_name,
     split_tokens,
 )
@@ -126,7 +126,7 @@ def list_dong_names(lat: float | None, lng: float | None) -> list[str]:
 
 def build_name_rows(names: list[IndexedName]) -> Iterator[dict[str, Any]]:
     for name in names:
-        context_key, context_bigrams = encode_context(name.context_words)
+        context_key, context_ngrams = encode_context(name.context_words)
         for spelling in list_spellings(name.normalized_name):
             yield {
                 "matched_name": name.matched_name,
@@ -134,10 +134,10 @@ def build_name_rows(names: list[IndexedName]) -> Iterator[dict[str, Any]]:
                 "name_key": convert_to_keystrokes(spelling),
                 "name_initials": convert_to_initials(spelling),
                 "context_key": context_key,
-                "bigrams": list(collect_bigrams([spelling]) | context_bigrams),
+                "ngrams": list(hash_name_ngrams(spelling) | context_ngrams),
             }
 
 
 @lru_cache(maxsize=4096)
 def encode_context(words: tuple[str, ...]) -> tuple[str, frozenset[int]]:
-    return build_context_key(words), frozenset(collect_bigrams(words))
+    return build_context_key(words), frozenset(hash_initial_pairs(words))

@@ -11,8 +11,8 @@ class SearchEntryRow(SQLModel, table=True):
         CheckConstraint("num_nonnulls(project_id, complex_id) = 1", name="search_entry_one_record"),
         # With fastupdate, every query would scan the pending list that an import leaves behind.
         Index(
-            "search_entry_bigrams",
-            "bigrams",
+            "search_entry_ngrams",
+            "ngrams",
             postgresql_using="gin",
             postgresql_with={"fastupdate": "off"},
         ),
@@ -30,4 +30,4 @@ class SearchEntryRow(SQLModel, table=True):
     name_initials: str
     # The keystrokes of the record's region, dong and subtype names, each after a space.
     context_key: str
-    bigrams: list[int] = Field(sa_type=ARRAY(Integer))
+    ngrams: list[int] = Field(sa_type=ARRAY(Integer))

@@ -3,9 +3,8 @@
 import re
 import unicodedata
 from collections.abc import Iterable
-from itertools import pairwise
 
-from app.search.hangul import convert_to_initials, convert_to_keystrokes
+from app.search.hangul import convert_to_keystrokes
 
 APARTMENT_SUFFIX = "아파트"
 # NFKC would turn the standalone jamo of a half-typed query into conjoining jamo.
@@ -32,12 +31,3 @@ def build_search_key(text: str) -> str:
 def build_context_key(words: Iterable[str]) -> str:
     """Put a space before each normalized word, so that a substring test finds word prefixes."""
     return "".join(f" {convert_to_keystrokes(word)}" for word in words)
-
-
-def collect_bigrams(words: Iterable[str]) -> set[int]:
-    """Hash each pair of adjacent initials, which typing the rest of a syllable does not change."""
-    return {
-        (ord(first) << 16 | ord(second)) & 0x7FFFFFFF
-        for word in words
-        for first, second in pairwise(convert_to_initials(word))
-    }

@@ -12,7 +12,8 @@ from app.projects.schemas import Project
 from app.regions.directory import get_region_directory
 from app.search.hangul import convert_to_initials, convert_to_keystrokes
 from app.search.models import SearchEntryRow
-from app.search.normalization import APARTMENT_SUFFIX, collect_bigrams
+from app.search.ngrams import hash_character, hash_initial_pairs
+from app.search.normalization import APARTMENT_SUFFIX
 from app.search.query import MatchRank, SearchQuery, Term
 from app.search.schemas import ProjectResult
 
@@ -73,10 +74,11 @@ def build_token_filter(tokens: list[Term]) -> ColumnElement[bool]:
         )
         for token in tokens
     ]
-    # The other conditions imply this one, which lets PostgreSQL use the GIN index.
-    if bigrams := collect_bigrams(token.initials for token in tokens):
-        conditions.append(col(SearchEntryRow.bigrams).contains(sorted(bigrams)))
-    return and_(*conditions)
+    ngrams = hash_initial_pairs(token.initials for token in tokens)
+    if not ngrams:
+        # Every token is a single syllable or character. The first must be in the name.
+        ngrams = {hash_character(tokens[0].text[0])}
+    return and_(col(SearchEntryRow.ngrams).contains(sorted(ngrams)), *conditions)
 
 
 def build_name_filter(term: Term) -> ColumnElement[bool]:

@@ -605,7 +605,7 @@ def upgrade() -> None:
         sa.Column("name_key", sa.String(), nullable=False),
         sa.Column("name_initials", sa.String(), nullable=False),
         sa.Column("context_key", sa.String(), nullable=False),
-        sa.Column("bigrams", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("ngrams", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.CheckConstraint(
             "num_nonnulls(project_id, complex_id) = 1", name="search_entry_one_record"
         ),
@@ -620,9 +620,9 @@ def upgrade() -> None:
         op.f("ix_search_entry_project_id"), "search_entry", ["project_id"], unique=False
     )
     op.create_index(
-        "search_entry_bigrams",
+        "search_entry_ngrams",
         "search_entry",
-        ["bigrams"],
+        ["ngrams"],
         unique=False,
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},

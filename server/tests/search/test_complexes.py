@@ -130,3 +130,9 @@ def test_withdrawn_complex_is_not_found(session, search):
     withdraw_record(session, RecordKind.COMPLEX, "A1", "editor", TODAY)
 
     assert list_names(search("솔빛")) == []
+
+
+def test_single_consonant_matches_only_the_start_of_a_name(publish_complexes, search):
+    publish_complexes("솔빛타운", "가온숲")
+
+    assert list_names(search("ㅅ")) == ["솔빛타운"]
