@@ -2,14 +2,13 @@
 
 from collections.abc import Iterator
 from datetime import date
-from itertools import pairwise
 from typing import Any, Self
 
 import routes
 from history import History
 from sample_context import SampleContext
 
-from app.core.distance import calculate_distance_m
+from app.core.distance import calculate_path_length_m
 from app.core.enums import STAGE_NAMES, DatePrecision, LifecycleStatus, NodeKind, StageName
 from app.publishing.inputs import SectionInput
 
@@ -20,11 +19,7 @@ class LineHistory(History):
     def __init__(
         self, context: SampleContext, planned_on: date, sections: list[SectionInput], **fields: Any
     ) -> None:
-        length_m = sum(
-            calculate_distance_m(from_lat, from_lng, to_lat, to_lng)
-            for section in sections
-            for (from_lng, from_lat), (to_lng, to_lat) in pairwise(section.coordinates)
-        )
+        length_m = sum(calculate_path_length_m(section.coordinates) for section in sections)
         facts = {"length_km": round(length_m / 1000, 1)}
         super().__init__(context, planned_on, sections=sections, facts=facts, **fields)
         self.sections = sections

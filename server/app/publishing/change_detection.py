@@ -1,7 +1,6 @@
 """The differences between two versions of a project, as residents read them."""
 
 from collections.abc import Iterator
-from datetime import date
 from typing import NamedTuple
 
 from app.changes.schemas import ChangeValue
@@ -9,7 +8,7 @@ from app.core.distance import calculate_distance_m
 from app.core.enums import STAGE_NAMES, ChangeKind, LifecycleStatus, Precision, StageName
 from app.core.labels import STAGE_EVENT_LABELS, STAGE_LABELS
 from app.core.partial_date import format_partial_date
-from app.publishing.activity import find_last_news_date, get_latest_source_date
+from app.publishing.activity import find_last_news_date
 from app.publishing.inputs import LineInput, ProjectInput, SourceInput, StagedRecord
 from app.publishing.locations import list_locations
 
@@ -47,17 +46,6 @@ def detect_changes(old: StagedRecord | None, new: StagedRecord) -> list[Change]:
         *detect_location_change(old, new),
         *detect_new_notices(old, new),
     ]
-
-
-def get_change_date(
-    old: StagedRecord | None, new: StagedRecord, today: date, *, is_imported: bool
-) -> date:
-    """Return the date of the source that reports the changes, or `today` for an editor's edit."""
-    if old is None:
-        return find_last_news_date(new) or get_latest_source_date(new)
-    if new_sources := list_new_sources(old, new):
-        return max(source.published_at for source in new_sources)
-    return get_latest_source_date(new) if is_imported else today
 
 
 def list_new_sources(old: StagedRecord, new: StagedRecord) -> list[SourceInput]:

@@ -10,11 +10,13 @@ from pydantic import ValidationError
 from sqlmodel import Session
 
 from app.core.enums import RecordKind
-from app.publishing.change_detection import Change, detect_changes
+from app.publishing.activity import find_last_news_date, get_latest_source_date
+from app.publishing.change_detection import Change, detect_changes, list_new_sources
 from app.publishing.inputs import INPUT_CLASS_BY_KIND, ComplexInput, RecordInput, StagedInput
 from app.publishing.models import DraftRow
+from app.publishing.problems import RecordProblem, list_schema_problems
 from app.publishing.records import PublishedRecord, RecordKey, load_records_of_every_kind
-from app.publishing.validation import RecordProblem, find_record_problems
+from app.publishing.validation import find_record_problems
 
 # A line and a site project both own a row of the project table, so they share one ID space.
 CONFLICTING_KINDS = {RecordKind.PROJECT: RecordKind.LINE, RecordKind.LINE: RecordKind.PROJECT}
@@ -56,6 +58,18 @@ class DraftReview:
             return []
         return detect_changes(old, new)
 
+    def get_change_date(self, today: date) -> date:
+        """Return the date of the source that reports the changes, or `today` for a plain edit."""
+        old, new = self.old_record, self.new_record
+        if not isinstance(new, StagedInput):
+            return today
+        if not isinstance(old, StagedInput):
+            return find_last_news_date(new) or get_latest_source_date(new)
+        if new_sources := list_new_sources(old, new):
+            return max(source.published_at for source in new_sources)
+        is_imported = self.draft.import_state is not None
+        return get_latest_source_date(new) if is_imported else today
+
 
 def review_drafts(session: Session, drafts: Sequence[DraftRow], today: date) -> list[DraftReview]:
     published_records = load_records_of_every_kind(session, [draft.record_id for draft in drafts])
@@ -73,12 +87,7 @@ def review_draft(
         new_record = None if draft.payload is None else input_class.model_validate(draft.payload)
     except ValidationError as error:
         new_record = None
-        problems += [
-            RecordProblem(
-                ".".join(map(str, detail["loc"])), f"올바르지 않은 값이에요: {detail['msg']}"
-            )
-            for detail in error.errors()
-        ]
+        problems += list_schema_problems(error)
     if new_record is not None:
         problems += find_record_problems(new_record, today)
         problems += find_transition_problems(draft, old_record, new_record)

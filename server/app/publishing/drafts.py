@@ -35,6 +35,18 @@ def build_draft(
     )
 
 
+def build_withdrawal_draft(
+    kind: RecordKind, record_id: str, base_version: int, author: str
+) -> DraftRow:
+    return DraftRow(
+        record_kind=kind,
+        record_id=record_id,
+        payload=None,
+        base_version=base_version,
+        author=author,
+    )
+
+
 def build_drafts(session: Session, records: Sequence[RecordInput], author: str) -> list[DraftRow]:
     """Return one unsaved draft per record, based on the record's current version."""
     published_records = load_records_of_every_kind(session, [record.id for record in records])
@@ -65,7 +77,6 @@ def withdraw_record(
 ) -> PublishResult:
     """Withdraw the current version of a published record."""
     version = load_published_records(session, kind, [record_id])[record_id].version
-    draft = DraftRow(
-        record_kind=kind, record_id=record_id, payload=None, base_version=version, author=author
+    return publish_drafts(
+        session, [build_withdrawal_draft(kind, record_id, version, author)], today
     )
-    return publish_drafts(session, [draft], today)

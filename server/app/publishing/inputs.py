@@ -33,6 +33,7 @@ from app.publishing.field_types import (
     Text,
     WebUrl,
 )
+from app.publishing.problems import RecordProblem, RuleError
 
 
 class InputModel(BaseModel):
@@ -46,8 +47,9 @@ def validate_coordinates(precision: Precision, lat: float | None, lng: float | N
                 f"lat and lng must be None when precision is 'unknown', got {lat}, {lng}"
             )
     elif lat is None or lng is None:
-        raise ValueError(
-            f"lat and lng are required when precision is '{precision}', got {lat}, {lng}"
+        raise RuleError(
+            f"lat and lng are required when precision is '{precision}', got {lat}, {lng}",
+            RecordProblem("lat" if lat is None else "lng", "좌표를 넣거나 미확인을 골라 주세요."),
         )
 
 
@@ -117,9 +119,10 @@ class StagedInput(InputModel):
     def validate_date_order(self) -> Self:
         for earlier, later in combinations(STAGE_NAMES[: self.current_stage.order + 1], 2):
             if self.actual_dates[earlier].earliest_date > self.actual_dates[later].date:
-                raise ValueError(
+                raise RuleError(
                     f"actual_dates['{earlier}'] ({self.actual_dates[earlier].date}) is after "
-                    f"actual_dates['{later}'] ({self.actual_dates[later].date})"
+                    f"actual_dates['{later}'] ({self.actual_dates[later].date})",
+                    RecordProblem(f"actual_dates.{later}", "앞 단계보다 날짜가 빨라요."),
                 )
         return self
 
@@ -140,7 +143,10 @@ class ProjectInput(StagedInput):
     def validate_location(self) -> Self:
         validate_coordinates(self.precision, self.lat, self.lng)
         if self.precision is Precision.APPROXIMATE and self.radius_m is None:
-            raise ValueError("radius_m is required when precision is 'approximate', got None")
+            raise RuleError(
+                "radius_m is required when precision is 'approximate', got None",
+                RecordProblem("radius_m", "대략적인 위치에는 반경이 필요해요."),
+            )
         if self.precision is not Precision.APPROXIMATE and self.radius_m is not None:
             raise ValueError(
                 f"radius_m must be None when precision is '{self.precision}', got {self.radius_m}"
@@ -152,10 +158,16 @@ class ProjectInput(StagedInput):
         if not self.procedure_steps:
             return self
         if TYPE_BY_SUBTYPE[self.subtype] is not ProjectType.HOUSING:
-            raise ValueError(f"procedure_steps require a housing subtype, got '{self.subtype}'")
+            raise RuleError(
+                f"procedure_steps require a housing subtype, got '{self.subtype}'",
+                RecordProblem("procedure_steps", "정비 절차는 주거 사업에만 넣을 수 있어요."),
+            )
         current_count = sum(step.is_current for step in self.procedure_steps)
         if current_count > 1:
-            raise ValueError(f"procedure_steps allow one current step, got {current_count}")
+            raise RuleError(
+                f"procedure_steps allow one current step, got {current_count}",
+                RecordProblem("procedure_steps", "현재 절차는 하나만 골라 주세요."),
+            )
         return self
 
 

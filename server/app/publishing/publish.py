@@ -11,9 +11,9 @@ from app.changes.models import REVISION_CHANNEL, DatasetRevisionRow
 from app.core.bulk import match_any
 from app.publishing.draft_review import review_drafts
 from app.publishing.models import DraftRow
+from app.publishing.problems import RecordProblem
 from app.publishing.region_counts import rebuild_region_counts
 from app.publishing.table_writer import write_published_rows, write_record_rows
-from app.publishing.validation import RecordProblem
 from app.search.indexing import update_search_entries
 
 # Bounds the memory of a large publish. All batches share one transaction.

@@ -2,11 +2,13 @@
 
 from collections.abc import Mapping
 from datetime import date
-from typing import Any
+from typing import Any, TypeVar
 
 from app.core.enums import STAGE_NAMES, DatePrecision, StageName
 from app.core.partial_date import PartialDate
 from app.publishing.inputs import StagedInput
+
+TargetT = TypeVar("TargetT")
 
 
 def fill_missing_actual_dates(
@@ -32,14 +34,15 @@ def build_stage_change(
 ) -> dict[str, Any]:
     """Return the fields of `record` that change when `stage` becomes its current stage."""
     known_dates = record.actual_dates | ({stage: actual_date} if actual_date else {})
-    future_stages = STAGE_NAMES[stage.order + 1 :]
     return {
         "current_stage": stage,
         "actual_dates": fill_missing_actual_dates(stage, known_dates, source_date),
-        "target_dates": {
-            name: target for name, target in record.target_dates.items() if name in future_stages
-        },
-        "target_texts": {
-            name: text for name, text in record.target_texts.items() if name in future_stages
-        },
+        "target_dates": select_future_targets(record.target_dates, stage),
+        "target_texts": select_future_targets(record.target_texts, stage),
     }
+
+
+def select_future_targets(
+    targets: Mapping[StageName, TargetT], current_stage: StageName
+) -> dict[StageName, TargetT]:
+    return {stage: target for stage, target in targets.items() if stage.order > current_stage.order}

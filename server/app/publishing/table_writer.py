@@ -13,9 +13,8 @@ from app.core.enums import ChangeKind, RecordKind
 from app.lines.models import LineRow
 from app.projects.models import ProcedureStepRow, ProjectLocationRow, ProjectRegionRow, ProjectRow
 from app.publishing.activity import find_last_news_date, get_latest_source_date
-from app.publishing.change_detection import get_change_date
 from app.publishing.draft_review import DraftReview
-from app.publishing.inputs import ComplexInput, StagedInput
+from app.publishing.inputs import ComplexInput
 from app.publishing.models import RecordRow, RecordVersionRow
 from app.publishing.project_rows import TableRow, build_change_event_row, generate_project_rows
 from app.publishing.summaries import build_project_summary
@@ -77,7 +76,6 @@ def generate_rows(
     if isinstance(record, ComplexInput):
         yield ComplexRow, record.model_dump(exclude={"aliases"})
     elif record is not None:
-        old_record = review.old_record if isinstance(review.old_record, StagedInput) else None
         changes = review.list_changes()
         # Without dated news, a new dataset edition is activity only if it reports progress.
         has_progress = any(change.kind is not ChangeKind.LOCATION for change in changes)
@@ -88,9 +86,8 @@ def generate_rows(
         )
         project = build_project_summary(record, last_activity_at)
         yield from generate_project_rows(record, project)
-        at = get_change_date(old_record, record, today, is_imported=draft.import_state is not None)
         for change in changes:
-            yield build_change_event_row(project, change, at)
+            yield build_change_event_row(project, change, review.get_change_date(today))
 
 
 def write_record_rows(session: Session, reviews: Sequence[DraftReview]) -> None:

@@ -2,20 +2,13 @@
 
 from collections.abc import Iterator
 from datetime import date
-from typing import NamedTuple
 
 from app.core.enums import RegionLevel
 from app.publishing.inputs import ComplexInput, LineInput, ProjectInput, RecordInput, StagedInput
 from app.publishing.locations import list_district_codes, list_locations
+from app.publishing.problems import RecordProblem
 from app.regions.boundaries import MAX_DISTANCE_OUTSIDE_M, get_boundary_index
 from app.regions.directory import get_region_directory
-
-
-class RecordProblem(NamedTuple):
-    """`field` is a dotted path into the payload or a draft field. Editors read `message`."""
-
-    field: str
-    message: str
 
 
 def find_record_problems(record: RecordInput, today: date) -> list[RecordProblem]:
