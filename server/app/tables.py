@@ -7,6 +7,7 @@ import app.analytics.models
 import app.changes.models
 import app.complexes.models
 import app.imports.models
+import app.jobs.models
 import app.lines.models
 import app.projects.models
 import app.publishing.models

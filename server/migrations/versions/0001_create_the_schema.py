@@ -136,6 +136,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "job_run",
+        sa.Column(
+            "name",
+            sa.Enum(
+                "region_counts",
+                "change_feed",
+                "analytics_retention",
+                "daily_digest",
+                name="job_name_enum",
+            ),
+            nullable=False,
+        ),
+        sa.Column("run_date", sa.Date(), nullable=False),
+        sa.Column("error", sa.String(), nullable=True),
+        sa.Column(
+            "started_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("name", "run_date"),
+    )
+    op.create_table(
         "record",
         sa.Column(
             "kind", sa.Enum("project", "line", "complex", name="record_kind_enum"), nullable=False
