@@ -1,5 +1,6 @@
 import {concurrently} from 'concurrently';
 
+import {createBackOfficeVariables, TEST_EDITOR} from '../backoffice/settings';
 import {POETRY_RUN} from './commands';
 import {type Environment, formatLocalUrl} from './environment';
 
@@ -8,6 +9,8 @@ export async function runServers({isTest, ports, variables}: Environment): Promi
   const uvicorn = `${POETRY_RUN.join(' ')} uvicorn${isTest ? '' : ' --reload --reload-dir app'}`;
   const commands = {
     api: `${uvicorn} app.main:app --port ${ports.api}`,
+    backoffice: `${uvicorn} app.backoffice.main:app --port ${ports.backOffice} --no-access-log`,
+    mail: `${POETRY_RUN.join(' ')} python ../dev/backoffice/mail_sink.py ${ports.smtp} ../build/mail`,
     preview: `webpack serve --config dev/preview/webpack.config.js --mode ${isTest ? 'production' : 'development'}`,
     ...(isTest
       ? {}
@@ -16,12 +19,14 @@ export async function runServers({isTest, ports, variables}: Environment): Promi
 
   console.log(`
   Preview      ${formatLocalUrl(ports.preview)}
+  Back office  ${formatLocalUrl(ports.backOffice)}  (name: ${TEST_EDITOR.name}, password: ${TEST_EDITOR.password})
   API          ${formatLocalUrl(ports.api)}
   Metro        ${formatLocalUrl(ports.metro)}
 `);
 
+  const env = {...variables, ...createBackOfficeVariables(ports)};
   const {result} = concurrently(
-    Object.entries(commands).map(([name, command]) => ({name, command, env: variables})),
+    Object.entries(commands).map(([name, command]) => ({name, command, env})),
     {killOthersOn: ['failure'], prefixColors: 'auto'},
   );
   return result.then(

@@ -1,0 +1,36 @@
+"""The address and the point that projects and complexes share."""
+
+from sqlmodel import Session
+
+from app.addresses.geocoder import GeocodeResult, geocode_address
+from app.backoffice.formatting import get_region_labels
+from app.backoffice.forms.base import RecordForm
+from app.backoffice.forms.fields import ChoiceField, ParsedField
+from app.core.enums import Precision
+from app.imports.table.numbers import parse_latitude, parse_longitude
+
+
+class SiteForm(RecordForm):
+    address = ParsedField("주소", placeholder="시·도부터 도로명 또는 지번까지")
+    region_code = ChoiceField("지역", get_region_labels(), blank_label="선택")
+    lat = ParsedField("위도", parse_latitude)
+    lng = ParsedField("경도", parse_longitude)
+
+    # Set by the geocode button, so that the page can say what it found.
+    geocoded_precision: Precision | None = None
+
+    def apply_command(self, session: Session, command: str) -> None:
+        if command != "geocode":
+            super().apply_command(session, command)
+            return
+        result = geocode_address(session, self.address.data or "")
+        self.geocoded_precision = result.precision if result else Precision.UNKNOWN
+        if result and result.precision is not Precision.UNKNOWN:
+            self.set_location(result)
+        elif result and self.lat.data is None:
+            self.region_code.data = result.region_code
+
+    def set_location(self, result: GeocodeResult) -> None:
+        self.region_code.data = result.region_code
+        self.lat.set_data(result.lat)
+        self.lng.set_data(result.lng)

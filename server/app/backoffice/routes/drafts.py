@@ -1,0 +1,121 @@
+"""The preview of one draft, and what an editor can do with it."""
+
+from datetime import date, timedelta
+
+from fastapi import APIRouter, HTTPException, Request, Response, status
+from sqlmodel import Session, col, func, select
+
+from app.backoffice.dependencies import DatabaseSession, EditorName, SerialNumber, SubmittedForm
+from app.backoffice.descriptions import describe_record, list_differences
+from app.backoffice.draft_store import calculate_draft_digest, lock_unchanged_draft, rebase_draft
+from app.backoffice.forms.publish import PublishForm
+from app.backoffice.queries import find_record_at
+from app.backoffice.rendering import build_record_path, redirect_to, render_page
+from app.core.clock import Today
+from app.imports.models import ImportResultRow
+from app.publishing.draft_review import review_drafts
+from app.publishing.models import DraftRow
+from app.publishing.problems import RecordProblem
+from app.publishing.publish import PublishError, publish_drafts
+
+UPDATES_PERIOD = timedelta(days=30)
+
+router = APIRouter(prefix="/drafts/{draft_id}")
+
+
+def render_preview(
+    request: Request, session: Session, draft: DraftRow, form: PublishForm, today: date
+) -> Response:
+    [review] = review_drafts(session, [draft], today)
+    record = review.new_record or review.old_record
+    if record is None:
+        raise HTTPException(status.HTTP_404_NOT_FOUND)
+    base_record = find_record_at(session, draft.record_kind, draft.record_id, draft.base_version)
+    import_run_id = session.exec(
+        select(func.max(col(ImportResultRow.run_id))).where(ImportResultRow.draft_id == draft.id)
+    ).one()
+    context = {
+        "draft": draft,
+        "form": form,
+        "review": review,
+        "record": record,
+        "description": describe_record(record),
+        "own_differences": list_differences(base_record, record),
+        "concurrent_differences": list_differences(base_record, review.old_record),
+        "changes": review.list_changes(),
+        "change_date": review.get_change_date(today),
+        "updates_start_date": today - UPDATES_PERIOD,
+        "import_run_id": import_run_id,
+    }
+    status_code = status.HTTP_422_UNPROCESSABLE_CONTENT if form.messages else status.HTTP_200_OK
+    return render_page(request, "drafts/preview.html", context, status_code)
+
+
+def redirect_to_changed_draft(request: Request, draft_id: int) -> Response:
+    return redirect_to(
+        request, f"/drafts/{draft_id}", "그사이 초안이 바뀌었어요. 다시 확인해 주세요."
+    )
+
+
+@router.get("")
+def show_preview(
+    request: Request, session: DatabaseSession, today: Today, draft_id: SerialNumber
+) -> Response:
+    draft = session.get(DraftRow, draft_id)
+    if draft is None:
+        return redirect_to(request, "/drafts", "이미 게시했거나 버린 초안이에요.")
+    form = PublishForm(reason=draft.reason, draft_digest=calculate_draft_digest(draft))
+    return render_preview(request, session, draft, form, today)
+
+
+@router.post("")
+def publish_draft(
+    request: Request,
+    session: DatabaseSession,
+    editor: EditorName,
+    form_data: SubmittedForm,
+    today: Today,
+    draft_id: SerialNumber,
+) -> Response:
+    form = PublishForm(form_data)
+    draft = lock_unchanged_draft(session, draft_id, form.draft_digest.data)
+    if draft is None:
+        return redirect_to_changed_draft(request, draft_id)
+    form.add_parse_problems()
+    if draft.payload is None and not form.reason.data:
+        form.add_problems([RecordProblem("reason", "게시를 철회하려면 사유를 적어 주세요.")])
+    if form.messages:
+        return render_preview(request, session, draft, form, today)
+
+    draft.author, draft.reason = editor, form.reason.data
+    try:
+        publish_drafts(session, [draft], today)
+    except PublishError as error:
+        form.add_problems(error.problems[draft.record_id])
+        return render_preview(request, session, draft, form, today)
+    notice = "게시했어요. 앱에 바로 반영돼요." if draft.payload else "게시를 철회했어요."
+    return redirect_to(request, build_record_path(draft.record_kind, draft.record_id), notice)
+
+
+@router.post("/rebase")
+def rebase_stale_draft(
+    request: Request, session: DatabaseSession, form_data: SubmittedForm, draft_id: SerialNumber
+) -> Response:
+    draft = lock_unchanged_draft(session, draft_id, PublishForm(form_data).draft_digest.data)
+    if draft is None:
+        return redirect_to_changed_draft(request, draft_id)
+    rebase_draft(session, draft)
+    notice = "최신 버전을 기준으로 초안을 고쳤어요. 달라지는 내용을 확인해 주세요."
+    return redirect_to(request, f"/drafts/{draft_id}", notice)
+
+
+@router.post("/discard")
+def discard_draft(
+    request: Request, session: DatabaseSession, form_data: SubmittedForm, draft_id: SerialNumber
+) -> Response:
+    draft = lock_unchanged_draft(session, draft_id, PublishForm(form_data).draft_digest.data)
+    if draft is None:
+        return redirect_to_changed_draft(request, draft_id)
+    session.delete(draft)
+    session.commit()
+    return redirect_to(request, "/drafts", "초안을 버렸어요.")

@@ -1,0 +1,191 @@
+"""Uploading a file, reviewing the outcome of each row, and publishing its drafts."""
+
+from pathlib import Path
+from typing import Annotated
+
+import aiofiles
+from fastapi import APIRouter, Depends, HTTPException, Request, Response, status
+from fastapi.concurrency import run_in_threadpool
+from fastapi.datastructures import FormData
+from fastapi.responses import FileResponse
+from sqlmodel import Session
+
+from app.backoffice.dependencies import (
+    DatabaseSession,
+    EditorName,
+    SerialNumber,
+    Settings,
+    SubmittedForm,
+)
+from app.backoffice.forms.upload import UploadForm
+from app.backoffice.import_queries import (
+    RowView,
+    count_rows_by_view,
+    select_refused_results,
+    select_results,
+    select_runs,
+)
+from app.backoffice.pagination import fetch_page
+from app.backoffice.rendering import redirect_to, render_page
+from app.backoffice.settings import BackOfficeSettings
+from app.core.clock import Today
+from app.imports import exports, limits
+from app.imports.errors import ImportFileError
+from app.imports.models import OUTCOME_LABELS, ImportRunRow, Outcome
+from app.imports.pipeline import discard_import, import_file, publish_import
+from app.imports.registry import FORMATS
+from app.publishing.problems import RecordProblem
+from app.publishing.publish import PublishError
+
+# The multipart body also holds the other fields of the form.
+MAX_UPLOAD_BYTES = limits.MAX_FILE_BYTES + limits.MEGABYTE
+
+router = APIRouter(prefix="/imports")
+
+
+def get_requested_run(session: DatabaseSession, run_id: SerialNumber) -> ImportRunRow:
+    run = session.get(ImportRunRow, run_id)
+    if run is None:
+        raise HTTPException(status.HTTP_404_NOT_FOUND)
+    return run
+
+
+RequestedRun = Annotated[ImportRunRow, Depends(get_requested_run)]
+
+
+def get_original_path(settings: BackOfficeSettings, run: ImportRunRow) -> Path:
+    """The timestamp keeps the name unique when a restored database reuses run IDs."""
+    return settings.upload_directory / f"{run.id}-{run.created_at.timestamp():.0f}"
+
+
+def read_selected_rows(form_data: FormData) -> list[int] | None:
+    """Return the checked row numbers, or None for the buttons that apply to the whole file."""
+    if form_data.get("scope") == "all":
+        return None
+    return [int(str(value)) for value in form_data.getlist("row_number")]
+
+
+def build_csv_response(content: bytes, file_name: str) -> Response:
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return Response(content, media_type="text/csv", headers=headers)
+
+
+def render_upload_page(
+    request: Request, session: Session, form: UploadForm, page_number: int = 1
+) -> Response:
+    context = {
+        "form": form,
+        "page": fetch_page(session, select_runs(), page_number),
+        "formats": FORMATS,
+        "outcome_labels": OUTCOME_LABELS,
+        "limits": limits,
+    }
+    status_code = status.HTTP_422_UNPROCESSABLE_CONTENT if form.messages else status.HTTP_200_OK
+    return render_page(request, "imports/upload.html", context, status_code)
+
+
+@router.get("")
+def show_upload_page(
+    request: Request, session: DatabaseSession, page: SerialNumber = 1
+) -> Response:
+    return render_upload_page(request, session, UploadForm(), page)
+
+
+@router.post("", max_body_size=MAX_UPLOAD_BYTES)
+async def upload_file(
+    request: Request,
+    session: DatabaseSession,
+    settings: Settings,
+    editor: EditorName,
+    form_data: SubmittedForm,
+    today: Today,
+) -> Response:
+    form = UploadForm(form_data)
+    if import_request := await form.build_request(editor):
+        try:
+            run = await run_in_threadpool(import_file, session, import_request, today)
+        except ImportFileError as error:
+            await run_in_threadpool(session.rollback)
+            form.add_problems([RecordProblem("file", str(error))])
+        else:
+            async with aiofiles.open(get_original_path(settings, run), "wb") as original:
+                await original.write(import_request.content)
+            return redirect_to(request, f"/imports/{run.id}")
+    return await run_in_threadpool(render_upload_page, request, session, form)
+
+
+@router.get("/templates/{format_name}.csv")
+def download_template(format_name: str) -> Response:
+    try:
+        content = exports.build_template_csv(format_name)
+    except ImportFileError as error:
+        raise HTTPException(status.HTTP_404_NOT_FOUND) from error
+    return build_csv_response(content, f"{format_name}.csv")
+
+
+@router.get("/{run_id}")
+def show_run(
+    request: Request,
+    session: DatabaseSession,
+    settings: Settings,
+    run: RequestedRun,
+    view: Outcome | RowView = RowView.ALL,
+    page: SerialNumber = 1,
+) -> Response:
+    context = {
+        "run": run,
+        "import_format": FORMATS[run.format_name],
+        "view": view,
+        "row_counts": count_rows_by_view(session, run),
+        "page": fetch_page(session, select_results(run, view), page),
+        "outcome_labels": OUTCOME_LABELS,
+        "has_original": get_original_path(settings, run).exists(),
+    }
+    return render_page(request, "imports/run.html", context)
+
+
+@router.post("/{run_id}/publish")
+def publish_run(
+    request: Request,
+    session: DatabaseSession,
+    run: RequestedRun,
+    form_data: SubmittedForm,
+    today: Today,
+) -> Response:
+    try:
+        result = publish_import(session, run.id, today, read_selected_rows(form_data))
+    except PublishError as error:
+        context = {
+            "run": run,
+            "problems": error.problems,
+            "page": fetch_page(session, select_refused_results(run, error.problems), 1),
+        }
+        return render_page(request, "imports/refused.html", context, status.HTTP_409_CONFLICT)
+    return redirect_to(request, f"/imports/{run.id}", f"{result.record_count:,}건을 게시했어요.")
+
+
+@router.post("/{run_id}/discard")
+def discard_run(
+    request: Request, session: DatabaseSession, run: RequestedRun, form_data: SubmittedForm
+) -> Response:
+    draft_count = discard_import(session, run.id, read_selected_rows(form_data))
+    return redirect_to(request, f"/imports/{run.id}", f"초안 {draft_count:,}건을 버렸어요.")
+
+
+@router.get("/{run_id}/report.csv")
+def download_report(session: DatabaseSession, run: RequestedRun) -> Response:
+    return build_csv_response(exports.build_report_csv(session, run), f"import-{run.id}-report.csv")
+
+
+@router.get("/{run_id}/rejected.csv")
+def download_rejected_rows(session: DatabaseSession, run: RequestedRun) -> Response:
+    content = exports.build_rejected_rows_csv(session, run)
+    return build_csv_response(content, f"import-{run.id}-rejected.csv")
+
+
+@router.get("/{run_id}/original")
+def download_original(settings: Settings, run: RequestedRun) -> Response:
+    path = get_original_path(settings, run)
+    if not path.exists():
+        raise HTTPException(status.HTTP_404_NOT_FOUND)
+    return FileResponse(path, media_type="application/octet-stream", filename=run.file_name)

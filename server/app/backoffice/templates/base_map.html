@@ -1,0 +1,9 @@
+{% for path in base_map.district_paths %}<path class="land" d="{{ path }}"/>{% endfor %}
+{% for path in base_map.dong_paths %}<path class="dong-border" d="{{ path }}"/>{% endfor %}
+{% for path in base_map.district_paths %}<path class="district-border" d="{{ path }}"/>{% endfor %}
+{% for label in base_map.labels %}
+{% if label.kind == "complex" %}
+<circle class="complex-dot" cx="{{ label.x }}" cy="{{ label.y }}" r="3.5"/>
+{% endif %}
+<text class="{{ label.kind }}-label" x="{{ label.x }}" y="{{ label.y }}">{{ label.text }}</text>
+{% endfor %}

@@ -1,0 +1,111 @@
+from sqlmodel import select
+
+from app.complexes.models import ComplexRow
+from app.publishing.models import DraftRow
+from tests.backoffice.browser import read_field_errors, read_form, read_text, submit_form
+from tests.factories import build_complex, publish
+
+COMPLEXES_CSV = """단지코드,단지명,주소,위도,경도
+A1,나루마을,서울 송파구 예시로 1,37.51,127.1
+A2,호수파크,서울 송파구 예시로 2,37.50,127.1
+A3,바다마을,서울 송파구 예시로 3,35.10,129.0
+""".encode("cp949")
+
+
+def upload_file(client, content=COMPLEXES_CSV, format_name="complexes"):
+    values = {
+        "csrf_token": read_form(client.get("/imports"))["csrf_token"],
+        "format_name": format_name,
+    }
+    return client.post("/imports", data=values, files={"file": ("단지.csv", content)})
+
+
+def press_run_button(client, run_page, action, values):
+    return submit_form(client, run_page, values, action=f"{run_page.url}/{action}")
+
+
+def list_published_names(session):
+    return session.exec(select(ComplexRow.name).order_by(ComplexRow.id)).all()
+
+
+def test_upload_shows_the_outcomes_and_publishes_nothing(client, session):
+    page = upload_file(client)
+
+    assert "전체 3 게시 전 2 신규 2 오류 1" in read_text(page)
+    assert list_published_names(session) == []
+
+
+def test_outcome_tab_lists_only_its_rows(client):
+    text = read_text(client.get(upload_file(client).url, params={"view": "created"}))
+
+    assert "나루마을" in text
+    assert "바다마을" not in text
+
+
+def test_all_drafts_of_a_file_are_published(client, session):
+    press_run_button(client, upload_file(client), "publish", {"scope": "all"})
+
+    assert list_published_names(session) == ["나루마을", "호수파크"]
+
+
+def test_only_the_selected_rows_are_published(client, session):
+    press_run_button(client, upload_file(client), "publish", {"row_number": ["3"]})
+
+    assert list_published_names(session) == ["호수파크"]
+
+
+def test_empty_selection_publishes_nothing(client, session):
+    press_run_button(client, upload_file(client), "publish", {})
+
+    assert list_published_names(session) == []
+
+
+def test_discarding_deletes_the_selected_drafts(client, session):
+    press_run_button(client, upload_file(client), "discard", {"row_number": ["2"]})
+
+    assert session.exec(select(DraftRow.record_id)).all() == ["A2"]
+
+
+def test_stale_draft_stops_the_publish_and_is_named(client, session):
+    run_page = upload_file(client)
+    publish(session, build_complex(id="A2", name="동료의 단지"))
+
+    page = press_run_button(client, run_page, "publish", {"scope": "all"})
+
+    assert "3 호수파크 다른 수정이 먼저 게시됐어요" in read_text(page)
+    assert list_published_names(session) == ["동료의 단지"]
+
+
+def test_correction_of_a_draft_survives_a_reimport(client, session):
+    run_page = upload_file(client)
+    draft_id = session.exec(select(DraftRow.id).where(DraftRow.record_id == "A1")).one()
+    submit_form(client, client.get(f"/edit/complex/A1?draft_id={draft_id}"), {"name": "고친 이름"})
+    press_run_button(client, run_page, "publish", {"scope": "all"})
+
+    press_run_button(client, upload_file(client), "publish", {"scope": "all"})
+
+    assert list_published_names(session) == ["고친 이름", "호수파크"]
+
+
+def test_unreadable_file_gets_a_message_beside_the_file_field(client):
+    assert list(read_field_errors(upload_file(client, b"a,b\n1,2\n"))) == ["file"]
+
+
+def test_official_format_requires_a_source(client):
+    errors = read_field_errors(upload_file(client, format_name="seoul-renewal"))
+
+    assert list(errors) == ["source-title", "source-issuer", "source-published_at", "source-url"]
+
+
+def test_original_file_can_be_downloaded(client):
+    assert client.get(f"{upload_file(client).url}/original").content == COMPLEXES_CSV
+
+
+def test_rejected_rows_can_be_downloaded(client):
+    response = client.get(f"{upload_file(client).url}/rejected.csv")
+
+    assert [line[:11] for line in response.text.splitlines()[1:]] == ['"A3","바다마을"']
+
+
+def test_template_has_the_columns_of_its_format(client):
+    assert '"단지코드","단지명"' in client.get("/imports/templates/complexes.csv").text

@@ -1,0 +1,66 @@
+from datetime import date
+
+import pytest
+from sqlmodel import select
+
+from app.changes.models import ChangeEventRow
+from app.publishing.models import DraftRow
+from tests.backoffice.browser import read_field_errors, submit_form
+from tests.factories import build_line, build_project, publish
+
+VALID_VALUES = {
+    "stage": "confirmed",
+    "actual_date": "2027.01.04",
+    "source-title": "승인 고시",
+    "source-issuer": "예시 기관",
+    "source-published_at": "2027.01.05",
+    "source-url": "https://example.org/notices/2",
+}
+
+
+def submit_stage_change(client, changes=None, record_path="/records/project/P-1"):
+    return submit_form(client, client.get(f"{record_path}/stage"), VALID_VALUES | (changes or {}))
+
+
+def test_published_stage_change_is_an_event_on_the_date_of_its_source(client, session):
+    publish(session, build_project())
+
+    submit_form(client, submit_stage_change(client))
+
+    event = session.exec(select(ChangeEventRow).where(ChangeEventRow.kind == "stage")).one()
+    assert (event.text, event.at) == ("계획 → 확정", date(2027, 1, 5))
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        pytest.param({"stage": "planned"}, id="same stage"),
+        pytest.param({"actual_date": "2027.02.01"}, id="future date"),
+        pytest.param({"actual_date": "2020"}, id="date before the previous stage"),
+        pytest.param({"source-url": ""}, id="missing source"),
+    ],
+)
+def test_invalid_value_is_marked_at_its_field(client, session, changes):
+    publish(session, build_project())
+
+    assert list(read_field_errors(submit_stage_change(client, changes))) == list(changes)
+
+
+def test_selected_procedure_step_starts_with_the_stage(client, session):
+    steps = [{"name": "건축심의", "is_current": True}, {"name": "사업시행계획인가"}]
+    publish(session, build_project(subtype="small_block", procedure_steps=steps))
+
+    submit_stage_change(client, {"step_name": "사업시행계획인가"})
+
+    assert session.exec(select(DraftRow.payload)).one()["procedure_steps"] == [
+        {"name": "건축심의", "started_at": None, "is_current": False},
+        {"name": "사업시행계획인가", "started_at": "2027-01-04", "is_current": True},
+    ]
+
+
+def test_sections_at_the_stage_of_their_line_move_with_it(client, session):
+    publish(session, build_line())
+
+    submit_stage_change(client, record_path="/records/line/L-1")
+
+    assert session.exec(select(DraftRow.payload)).one()["sections"][0]["stage"] == "confirmed"
