@@ -9,8 +9,10 @@ from app.imports.formats.titles import PROVISIONAL_MARK_PATTERN
 # A title that names several kinds takes the first of them in this order.
 WORK_WORDS_BY_KIND = {
     WorkKind.RELOCATION: "이전|이설",
-    WorkKind.EXTENSION: "증개축|증축|증설|확장|확충",
-    WorkKind.REMODELING: "리모델링|리빌딩|대수선|개보수|재조성|재구조화|재정비|정비|현대화",
+    WorkKind.EXTENSION: "증[·･]?개축|증축|증설|확장|확충",
+    WorkKind.REMODELING: (
+        "(?:그린)?리모델링|리빌딩|대수선|개보수|재조성|재구조화|재정비|정비|현대화"
+    ),
     WorkKind.NEW: (
         "신축|신설|건립|설립|건설|조성|구축|설치|재건축|개축|건축(?= ?사업)|(?:복합|통합)?개발"
     ),

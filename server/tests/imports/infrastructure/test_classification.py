@@ -45,6 +45,8 @@ def test_head_noun_decides_the_subtype_and_official_kind(text, subtype, official
         ("나루종합사회복지관 증축", "복지·보육 시설이에요."),
         ("나루공원 우수저류시설 설치사업", "환경·방재 시설이에요."),
         ("나루공원 실내놀이터 신축공사", "기존 시설의 부대시설이에요."),
+        ("나루구청 옥상정원 조성공사", "기존 시설의 부대시설이에요."),
+        ("나루도서관 건립 설계 용역", "용역·구매 계약이에요."),
         ("나루 추모공원 조성", "장사시설이에요."),
         ("나루 수소도시 조성사업", "학교, 공원, 병원, 문화시설, 공공청사에 해당하지 않아요."),
     ],
@@ -63,6 +65,7 @@ def test_description_reveals_a_cemetery_that_is_named_like_a_park():
     ("text", "description", "subtype"),
     [
         ("나루동 공공복합시설 신축공사", "", "cultural_facility"),
+        ("나루체육관 내진보강 및 리모델링공사", "", "cultural_facility"),
         ("나루천 수변활력거점 조성", "", "park"),
         ("나루 이음터 건립", "ㆍ수영장, 돌봄교실", "cultural_facility"),
     ],
@@ -79,6 +82,17 @@ def test_a_guessed_subtype_needs_a_review(text, description, subtype):
 )
 def test_possible_maintenance_of_a_facility_needs_a_review(text):
     assert "유지보수가 아닌지" in classify_title(parse_title(text)).review_note
+
+
+@pytest.mark.parametrize("text", ["가온교차로~나루운동장 확장공사", "관내 어린이공원 재조성사업"])
+def test_a_section_or_several_sites_need_a_review(text):
+    assert "한 시설의 사업인지" in classify_title(parse_title(text)).review_note
+
+
+def test_a_facility_listed_with_a_skipped_name_needs_a_review():
+    facility = classify_title(parse_title("나루공원 및 가온시장 진입도로 개설"))
+
+    assert "함께 적혀 있어요" in facility.review_note
 
 
 @pytest.mark.parametrize(
