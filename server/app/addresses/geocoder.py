@@ -1,14 +1,16 @@
 """Geocodes addresses on the imported address points and the bundled dongs."""
 
 from dataclasses import dataclass
+from functools import cache
 
+from sqlalchemy import ARRAY, String, any_, bindparam
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import Session, col, func, or_, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from app.addresses.errors import OutsideRegionError
 from app.addresses.models import AddressPointRow
 from app.addresses.parser import ROAD_POINT_NUMBER, ParsedAddress, find_stated_dongs, parse_address
-from app.core.bulk import match_any
 from app.core.enums import Precision
 from app.publishing.field_types import MAX_RADIUS_M
 from app.regions.boundaries import MAX_DISTANCE_OUTSIDE_M, get_boundary_index
@@ -17,6 +19,13 @@ from app.regions.dongs import Dong
 
 # Building numbers advance by about one per 10 m of road.
 MAX_NEIGHBOR_NUMBER_DIFFERENCE = 50
+
+DISTRICT_CODES_PARAMETER = bindparam("district_codes", type_=ARRAY(String))
+# An empty list means that the address states no region.
+IS_IN_STATED_DISTRICTS = or_(
+    func.cardinality(DISTRICT_CODES_PARAMETER) == 0,
+    col(AddressPointRow.district_code) == any_(DISTRICT_CODES_PARAMETER),
+)
 
 
 @dataclass(frozen=True)
@@ -54,31 +63,38 @@ def list_closest_points(session: Session, address: ParsedAddress) -> list[Addres
     number = address.number or ROAD_POINT_NUMBER
     # Adjacent lot numbers can be far apart, so only a building has neighbors.
     max_difference = MAX_NEIGHBOR_NUMBER_DIFFERENCE if address.road_name and address.number else 0
-    main_number = col(AddressPointRow.main_number)
+    parameters = number._asdict() | {
+        "street_name": address.street_name,
+        "min_main": number.main - max_difference,
+        "max_main": number.main + max_difference,
+        "district_codes": list(address.district_codes),
+    }
+    return list(session.exec(select_closest_points(), params=parameters))
+
+
+@cache
+def select_closest_points() -> SelectOfScalar[AddressPointRow]:
+    main_number, sub_number = col(AddressPointRow.main_number), col(AddressPointRow.sub_number)
     district_code = col(AddressPointRow.district_code)
-    statement = (
+    is_close = main_number.between(bindparam("min_main"), bindparam("max_main"))
+    return (
         select(AddressPointRow)
         .where(
-            AddressPointRow.street_name == address.street_name,
-            or_(
-                main_number == 0,
-                main_number.between(number.main - max_difference, number.main + max_difference),
-            ),
+            AddressPointRow.street_name == bindparam("street_name"),
+            or_(main_number == 0, is_close),
+            IS_IN_STATED_DISTRICTS,
         )
         .ext(distinct_on(district_code))
         .order_by(
             district_code,
             main_number == 0,
-            func.abs(main_number - number.main),
-            col(AddressPointRow.number_prefix) != number.prefix,
-            func.abs(col(AddressPointRow.sub_number) - number.sub),
+            func.abs(main_number - bindparam("main")),
+            col(AddressPointRow.number_prefix) != bindparam("prefix"),
+            func.abs(sub_number - bindparam("sub")),
             main_number,
-            col(AddressPointRow.sub_number),
+            sub_number,
         )
     )
-    if address.district_codes:
-        statement = statement.where(match_any(district_code, address.district_codes))
-    return list(session.exec(statement))
 
 
 def locate_address(

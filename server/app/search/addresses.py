@@ -5,9 +5,11 @@ from collections.abc import Iterator
 from itertools import islice
 from typing import NamedTuple
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from app.addresses.geocoder import (
+    IS_IN_STATED_DISTRICTS,
     GeocodeResult,
     list_closest_points,
     locate_address,
@@ -16,7 +18,6 @@ from app.addresses.geocoder import (
 )
 from app.addresses.models import AddressPointRow
 from app.addresses.parser import ParsedAddress, find_stated_dongs, parse_address
-from app.core.bulk import match_any
 from app.core.enums import Precision
 from app.regions.directory import get_region_directory
 from app.search.name_index import NameEntry
@@ -27,6 +28,16 @@ from app.search.schemas import AddressResult
 
 MAX_ADDRESS_COUNT = 6
 LAST_CODE_POINT = chr(sys.maxunicode)
+ROADS_IN_KEY_RANGE = (
+    select(AddressPointRow)
+    .where(
+        col(AddressPointRow.road_key) >= bindparam("min_key"),
+        col(AddressPointRow.road_key) < bindparam("max_key"),
+        IS_IN_STATED_DISTRICTS,
+    )
+    .order_by(col(AddressPointRow.road_key), AddressPointRow.district_code)
+    .limit(MAX_ADDRESS_COUNT)
+)
 
 
 class AddressMatch(NamedTuple):
@@ -100,19 +111,14 @@ def match_roads(session: Session, text: str) -> Iterator[AddressMatch]:
         # A region name alone can be a road name too (종로), or the start of one.
         district_codes, road_text = frozenset(), text
     road_term = Term(normalize_name(road_text))
-    key = road_term.key
-    if not key:
+    if not road_term.key:
         return
-    road_key = col(AddressPointRow.road_key)
-    statement = (
-        select(AddressPointRow)
-        .where(road_key >= key, road_key < key + LAST_CODE_POINT)
-        .order_by(road_key, AddressPointRow.district_code)
-        .limit(MAX_ADDRESS_COUNT)
-    )
-    if district_codes:
-        statement = statement.where(match_any(AddressPointRow.district_code, district_codes))
-    for point in session.exec(statement):
+    parameters = {
+        "min_key": road_term.key,
+        "max_key": road_term.key + LAST_CODE_POINT,
+        "district_codes": list(district_codes),
+    }
+    for point in session.exec(ROADS_IN_KEY_RANGE, params=parameters):
         if location := locate_on_road([point], stated_dongs=[]):
             rank = NameEntry(point, point.street_name, "").calculate_rank(road_term, [])
             yield AddressMatch(rank, point.street_name, location)

@@ -1,4 +1,4 @@
-"""Ranks bundled names in memory. `records.py` applies the same ranks in SQL."""
+"""Ranks bundled names in memory. `statements.py` applies the same ranks in SQL."""
 
 from collections.abc import Iterable
 from itertools import pairwise
@@ -30,17 +30,15 @@ class NameEntry(Generic[ValueT]):
 
     def calculate_rank(self, phrase: Term, tokens: list[Term]) -> MatchRank:
         key = self.get_key(phrase)
-        conditions = {
-            MatchRank.EXACT: key == phrase.key,
-            MatchRank.PREFIX: self.name.startswith(phrase.text),
-            MatchRank.SUBSTRING: phrase.text in self.name,
-            MatchRank.COMPOSING_PREFIX: key.startswith(phrase.key),
-            MatchRank.COMPOSING_SUBSTRING: phrase.key in key,
-            MatchRank.NAME_IS_TOKEN: any(token.text == self.name for token in tokens),
-        }
-        return next(
-            (rank for rank, is_met in conditions.items() if is_met), MatchRank.NAME_HAS_TOKEN
-        )
+        if phrase.key not in key:
+            is_token = any(token.text == self.name for token in tokens)
+            return MatchRank.NAME_IS_TOKEN if is_token else MatchRank.NAME_HAS_TOKEN
+        if key == phrase.key:
+            return MatchRank.EXACT
+        is_prefix = key.startswith(phrase.key)
+        if phrase.text in self.name:
+            return MatchRank.PREFIX if is_prefix else MatchRank.SUBSTRING
+        return MatchRank.COMPOSING_PREFIX if is_prefix else MatchRank.COMPOSING_SUBSTRING
 
 
 class NameIndex(Generic[ValueT]):
@@ -61,7 +59,7 @@ class NameIndex(Generic[ValueT]):
             for tokens in query.token_lists
             for token in tokens
             for index in self._find_name_indexes(token)
-            if self._entries[index].has_tokens(tokens)
+            if len(tokens) == 1 or self._entries[index].has_tokens(tokens)
         }
         return [(rank, self._entries[index].value) for rank, index in sorted(ranked_indexes)]
 
