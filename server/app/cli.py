@@ -25,7 +25,7 @@ from app.imports.pipeline import ImportRequest, discard_import, publish_import
 from app.imports.queries import count_run_drafts
 from app.imports.registry import FORMATS
 from app.imports.table.dates import parse_date
-from app.imports.terminal import console, error_console, run_import
+from app.imports.terminal import ImportReport, console, error_console, print_report, run_import
 from app.publishing.inputs import SourceInput
 from app.publishing.publish import PublishError
 from app.regions.loading import load_bundled_regions
@@ -112,8 +112,12 @@ def read_request(format_name: str, path: Path, source: SourceInput | None) -> Im
     return ImportRequest(format_name, path.name, path.read_bytes(), AUTHOR, source)
 
 
-def exit_if_rejected(runs: list[ImportRunRow]) -> None:
-    if any(run.outcome_counts[Outcome.REJECTED] for run in runs):
+def finish_imports(reports: list[ImportReport], max_line_count: int) -> None:
+    """Print `reports` and exit. Call it after the commit, so that it reports only saved imports."""
+    with open_transaction() as session:
+        for report in reports:
+            print_report(session, report, max_line_count)
+    if any(report.run.outcome_counts[Outcome.REJECTED] for report in reports):
         raise typer.Exit(EXIT_REJECTED_ROWS)
 
 
@@ -131,8 +135,8 @@ def import_single_file(
     format_name: FormatName,
     path: InputFile,
     publish: PublishFlag = False,
-    report: Annotated[
-        Path | None, typer.Option(help="Write every row's outcome to this CSV file.")
+    report_path: Annotated[
+        Path | None, typer.Option("--report", help="Write every row's outcome to this CSV file.")
     ] = None,
     source_title: SourceOption = None,
     source_issuer: SourceOption = None,
@@ -155,18 +159,16 @@ def import_single_file(
     with open_transaction() as session:
         source = SourceInput.model_validate(source_fields) if has_source else None
         request = read_request(format_name, path, source)
-        run = run_import(
-            session, request, get_today(), publish=publish, max_line_count=MAX_REPORT_LINE_COUNT
-        )
-        if report:
-            report.write_bytes(build_report_csv(session, run))
-    exit_if_rejected([run])
+        report = run_import(session, request, get_today(), publish=publish)
+        if report_path:
+            report_path.write_bytes(build_report_csv(session, report.run))
+    finish_imports([report], MAX_REPORT_LINE_COUNT)
 
 
 @cli.command("import-manifest")
 def import_manifest(path: InputFile, publish: PublishFlag = False) -> None:
     """Import every entry of an imports.json, in one transaction."""
-    runs = []
+    reports = []
     with open_transaction() as session:
         for entry in read_manifest(path):
             if entry.format not in FORMATS:
@@ -174,20 +176,13 @@ def import_manifest(path: InputFile, publish: PublishFlag = False) -> None:
                     f"Skipped {entry.path}: unknown format {entry.format!r}", style="yellow"
                 )
                 continue
+            error_console.print(f"Importing {entry.path}", style="dim")
             try:
                 request = read_request(entry.format, path.parent / entry.path, entry.source)
-                runs.append(
-                    run_import(
-                        session,
-                        request,
-                        get_today(),
-                        publish=publish,
-                        max_line_count=MAX_MANIFEST_REPORT_LINE_COUNT,
-                    )
-                )
+                reports.append(run_import(session, request, get_today(), publish=publish))
             except (ImportFileError, OSError) as error:
                 exit_with_failure(f"Nothing was saved. {entry.path}: {error}")
-    exit_if_rejected(runs)
+    finish_imports(reports, MAX_MANIFEST_REPORT_LINE_COUNT)
 
 
 @cli.command("publish")

@@ -53,6 +53,11 @@ def count_run_drafts(session: Session, run_id: int) -> int:
     return session.exec(statement.where(ImportResultRow.run_id == run_id)).one()
 
 
+def count_held_drafts(session: Session, run_id: int) -> int:
+    statement = select(func.count(col(DraftRow.review_note))).join(ImportResultRow)
+    return session.exec(statement.where(ImportResultRow.run_id == run_id)).one()
+
+
 def list_recent_record_ids(session: Session, format_name: str) -> list[set[str]]:
     """Return the IDs of the records that each recent import of a format listed."""
     recent_run_ids = (

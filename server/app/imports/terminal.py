@@ -1,6 +1,7 @@
 """Shows the progress and the report of an import in a terminal."""
 
 from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
 from datetime import date
 from time import perf_counter
 
@@ -10,7 +11,7 @@ from sqlmodel import Session
 
 from app.imports.models import ImportRunRow, Outcome
 from app.imports.pipeline import ImportRequest, import_file
-from app.imports.queries import count_run_drafts, list_problem_results
+from app.imports.queries import count_held_drafts, count_run_drafts, list_problem_results
 from app.imports.results import RowResult
 
 # File names and cells are printed as they are, never as Rich markup.
@@ -18,10 +19,17 @@ console = Console(markup=False, emoji=False, highlight=False, soft_wrap=True)
 error_console = Console(stderr=True, markup=False, emoji=False, highlight=False, soft_wrap=True)
 
 
+@dataclass(frozen=True)
+class ImportReport:
+    run: ImportRunRow
+    duration_s: float
+    problem_lines: list[str]
+
+
 def run_import(
-    session: Session, request: ImportRequest, today: date, *, publish: bool, max_line_count: int
-) -> ImportRunRow:
-    """Import a file behind a progress bar, then print at most `max_line_count` of its rows."""
+    session: Session, request: ImportRequest, today: date, *, publish: bool
+) -> ImportReport:
+    """Import a file behind a progress bar."""
     started_at = perf_counter()
     with create_progress() as progress:
         task_id = progress.add_task(f"Reading {request.file_name}", total=None)
@@ -33,21 +41,7 @@ def run_import(
 
         run = import_file(session, request, today, publish=publish, track_progress=track_progress)
 
-    counts = ", ".join(
-        f"{count:,} {outcome}" for outcome in Outcome if (count := run.outcome_counts[outcome])
-    )
-    duration_s = perf_counter() - started_at
-    console.print(
-        f"Import {run.id}, {run.file_name}: {counts or 'no rows'} ({duration_s:.1f} s)",
-        style="bold",
-    )
-    if run.absent_columns:
-        console.print(f"  Optional columns not in the header: {', '.join(run.absent_columns)}")
-    print_problems(session, run, max_line_count)
-    if draft_count := count_run_drafts(session, run.id):
-        action = "Review them in the back office." if publish else f"Run `dongne publish {run.id}`."
-        console.print(f"  Unpublished drafts: {draft_count:,}. {action}")
-    return run
+    return ImportReport(run, perf_counter() - started_at, list_problem_lines(session, run))
 
 
 def create_progress() -> Progress:
@@ -62,7 +56,7 @@ def create_progress() -> Progress:
     )
 
 
-def print_problems(session: Session, run: ImportRunRow, max_line_count: int) -> None:
+def list_problem_lines(session: Session, run: ImportRunRow) -> list[str]:
     lines = []
     for result in list_problem_results(session, run.id):
         if result.outcome is Outcome.REJECTED:
@@ -72,8 +66,25 @@ def print_problems(session: Session, run: ImportRunRow, max_line_count: int) -> 
         f"no longer listed: {title} ({record_id})"
         for record_id, title in run.missing_titles.items()
     ]
-    for line in lines[:max_line_count]:
+    return lines
+
+
+def print_report(session: Session, report: ImportReport, max_line_count: int) -> None:
+    run = report.run
+    counts = ", ".join(
+        f"{count:,} {outcome}" for outcome in Outcome if (count := run.outcome_counts[outcome])
+    )
+    summary = f"Import {run.id}, {run.file_name}: {counts or 'no rows'} ({report.duration_s:.1f} s)"
+    console.print(summary, style="bold")
+    if run.absent_columns:
+        console.print(f"  Optional columns not in the header: {', '.join(run.absent_columns)}")
+    for line in report.problem_lines[:max_line_count]:
         console.print(f"  {line}")
-    if len(lines) > max_line_count:
-        hidden_count = len(lines) - max_line_count
-        console.print(f"  {hidden_count:,} more. Run `dongne report {run.id} report.csv`.")
+    if hidden_lines := report.problem_lines[max_line_count:]:
+        console.print(f"  {len(hidden_lines):,} more. Run `dongne report {run.id} report.csv`.")
+
+    held_count = count_held_drafts(session, run.id)
+    if ready_count := count_run_drafts(session, run.id) - held_count:
+        console.print(f"  Unpublished drafts: {ready_count:,}. Run `dongne publish {run.id}`.")
+    if held_count:
+        console.print(f"  Drafts held for review in the back office: {held_count:,}.")
