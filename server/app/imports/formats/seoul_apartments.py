@@ -2,6 +2,9 @@
 
 from collections.abc import Sequence
 
+from sqlmodel import select
+
+from app.complexes.models import ComplexRow
 from app.core.enums import RecordKind
 from app.imports.adapter import Adapter, ImportContext, ImportedRecord, reject_conflicting_rows
 from app.imports.formats.location_cells import LocationColumns, read_building_location
@@ -20,6 +23,7 @@ HOUSEHOLDS = "k-전체세대수"
 APPROVAL_DATE = "k-사용검사일-사용승인일"
 MODIFICATION_DATE = "k-수정일자"
 LOCATION_COLUMNS = LocationColumns(address="kapt도로명주소", lat="좌표Y", lng="좌표X")
+DELISTED_NOTE = "더 새로운 단지 목록에 없는 단지예요. 철거되었거나 코드가 바뀌었는지 확인해 주세요."
 
 
 class SeoulApartmentsAdapter(Adapter):
@@ -35,6 +39,12 @@ class SeoulApartmentsAdapter(Adapter):
     def __init__(self, context: ImportContext) -> None:
         super().__init__(context)
         self.edition_date = context.find_edition_date(MODIFICATION_DATE)
+        statement = select(ComplexRow.id, ComplexRow.completion_year)
+        years_by_id = dict(context.session.exec(statement).all())
+        self.published_ids = set(years_by_id)
+        self.is_superseded = any(
+            year and year > self.edition_date.year for year in years_by_id.values()
+        )
 
     def get_record_key(self, row: Row) -> str:
         return row.require_value(CODE, parse_record_id)
@@ -51,4 +61,6 @@ class SeoulApartmentsAdapter(Adapter):
             completion_year=row.get_value(APPROVAL_DATE, parse_year),
             **read_building_location(self.context.session, row, address, LOCATION_COLUMNS),
         )
-        return ImportedRecord(record, stated_at=self.edition_date)
+        is_delisted = self.is_superseded and record_id not in self.published_ids
+        review_note = DELISTED_NOTE if is_delisted else None
+        return ImportedRecord(record, review_note, stated_at=self.edition_date)

@@ -115,3 +115,12 @@ def test_a_register_row_with_only_unreadable_ratios_is_rejected(session):
     [result] = import_rows(session, "building-register", row)
 
     assert (result.outcome, result.column_name) == ("rejected", "용적률(%)")
+
+
+def test_a_complex_that_only_an_older_file_lists_is_held_for_review(session):
+    import_rows(session, "complexes", COMPLEX_ROW | {"단지코드": "A2", "사용승인일": "2026-06-30"})
+
+    [result] = import_rows(session, "seoul-apartments", APARTMENT_ROW)
+
+    assert "철거" in result.reason
+    assert get_only_record(session).id == "A2"
