@@ -43,6 +43,9 @@ export interface LocationService {
 
 export interface WebPageViewProps {
   url: string;
+  /** Called before the page follows a link or a redirect. Returns whether it may. */
+  onLinkRequest: (url: string) => boolean;
+  onUrlChange: (url: string) => void;
   /** `progress` runs from 0 to 1. */
   onProgress: (progress: number) => void;
   onError: () => void;

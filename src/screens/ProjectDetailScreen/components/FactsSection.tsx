@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {Note} from '@/components/Note';
+import {Section} from '@/components/Section';
+import type {ProjectDetail} from '@/domain/types';
+
+import {listFacts} from '../listFacts';
+
+export function FactsSection({project}: {project: ProjectDetail}): ReactNode {
+  const {t} = useTranslation();
+  const facts = listFacts(t, project);
+  if (facts.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('detail.facts.title')}>
+      {facts.map(({label, value}) => (
+        <View key={label} accessible testID="fact" className="flex-row gap-4 px-gutter py-1.5">
+          <AppText color="secondary">{label}</AppText>
+          <AppText
+            weight={value === null ? 'regular' : 'semibold'}
+            color={value === null ? 'secondary' : 'foreground'}
+            className="flex-1 text-right">
+            {value ?? t('detail.missingValue')}
+          </AppText>
+        </View>
+      ))}
+      {project.subtype === 'school' && <Note text={t('detail.facts.schoolNote')} />}
+    </Section>
+  );
+}
