@@ -28,6 +28,7 @@ export type ProjectLocation = Schemas['ProjectLocation'];
 export type ProjectType = Schemas['ProjectType'];
 export type Region = Schemas['Region'];
 export type RegionDetail = Schemas['RegionDetail'];
+export type SearchResults = Schemas['SearchResults'];
 export type Source = Schemas['Source'];
 export type Stage = Schemas['Stage'];
 export type StageName = Schemas['StageName'];

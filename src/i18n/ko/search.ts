@@ -1,1 +1,18 @@
-export const search = {};
+export const search = {
+  placeholder: '주소, 지역, 사업, 아파트 검색',
+  homePlaceholder: '우리 집 아파트나 주소 검색',
+  clear: '검색어 지우기',
+  offline: '검색하려면 인터넷 연결이 필요해요',
+  tooLong: '검색어는 {{count}}자까지 입력할 수 있어요',
+  group: {addresses: '주소', regions: '지역', projects: '사업', complexes: '아파트'},
+  showMore: '{{count}}개 더 보기',
+  households: '{{value}}세대',
+  province: '시·도',
+  introTitle: '어느 동네가 궁금하세요?',
+  introHint: '아파트 이름이나 주소, 노선, 역 이름으로 찾아보세요. 초성(ㄹㅁㅇ)만 입력해도 돼요.',
+  homeIntroTitle: '우리 집을 찾아 주세요',
+  homeIntroHint: '동·호수는 입력하지 않아도 돼요.\n우리 집 위치는 이 기기에만 저장돼요.',
+  noResults: '검색 결과가 없어요',
+  noResultsHint: '이름의 일부나 도로명, 동 이름으로 찾아보세요.',
+  recent: {title: '최근 검색', remove: '{{text}} 삭제', removeAll: '모두 삭제'},
+};

@@ -1,0 +1,33 @@
+import {getRegExp} from 'korean-regexp';
+
+export const MAX_SEARCH_LENGTH = 60;
+
+// These patterns spare names such as 잠실3동 and 9호선, and the lot number in 12번지 3호.
+const UNIT_NUMBER_PATTERNS = [
+  /제?\d+\s*동\s*(\d+\s*층\s*)?제?[A-Z]?\d+\s*호(?!선)/gi, // 5동 301호
+  /제?\d{3,4}\s*동(?![가-힣])(\s*\d{3,4}(?![\d가-힣]))?/g, // 101동, 101동 1203
+  /\s(\d{1,2}|[A-Z가나])동(?![가-힣])/gi, // 5동, A동
+  /(?<!번지\s*\d*)제?[A-Z]?(\d+-)?\d{3,4}\s*호(?![가-힣])/gi, // 1203호, 101-1203호
+  /\d+\s*층(?![가-힣])/g,
+];
+
+/** Returns the text that is sent to the server: in NFC, and without a unit number (동, 호). */
+export function prepareSearchText(input: string): string {
+  return UNIT_NUMBER_PATTERNS.reduce(
+    (text, pattern) => text.replace(pattern, ' '),
+    input.normalize('NFC'),
+  )
+    .replace(/[\s,]+/g, ' ')
+    .trim();
+}
+
+/** Returns a pattern that matches any word of `searchText`, also by its initials or half typed. */
+export function createMatchPattern(searchText: string): RegExp {
+  const alternatives = searchText
+    .split(' ')
+    .map(
+      word =>
+        getRegExp(word, {initialSearch: true, ignoreSpace: true, nonCaptureGroup: true}).source,
+    );
+  return new RegExp(`(${alternatives.join('|')})`, 'i');
+}
