@@ -85,6 +85,11 @@ module.exports = (_environment, {mode}) => ({
       },
     ],
     static: [
+      {
+        directory: resolvePath('node_modules/pretendard/dist/web/variable/woff2'),
+        publicPath: '/fonts',
+        watch: false,
+      },
       {directory: resolvePath('dev/preview/public'), watch: false},
       {directory: resolvePath(`build/tiles/${TILE_SET}`), publicPath: '/tiles', watch: false},
       {

@@ -12,6 +12,8 @@ export const lightColors = {
   border: '#E6E8EC',
   /** Outlines of future steps and inactive controls. */
   outline: '#CDD1D9',
+  /** The matched part of a search result. */
+  highlight: '#1A64DE',
   danger: '#D22B3A',
   'danger-tint': '#FEF3F4',
   transport: '#1A64DE',
@@ -38,6 +40,7 @@ export const darkColors: Colors = {
   fill: '#2A3245',
   border: '#2B3345',
   outline: '#4A546B',
+  highlight: '#74AAFF',
   danger: '#FF7F88',
   'danger-tint': '#3A1C22',
   transport: '#74AAFF',

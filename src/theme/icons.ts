@@ -7,7 +7,7 @@ import Cross from 'lucide-react-native/icons/cross';
 import Factory from 'lucide-react-native/icons/factory';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
-import LandPlot from 'lucide-react-native/icons/land-plot';
+import Hammer from 'lucide-react-native/icons/hammer';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Library from 'lucide-react-native/icons/library';
 import PaintRoller from 'lucide-react-native/icons/paint-roller';
@@ -40,7 +40,7 @@ export const SUBTYPE_ICONS: Record<Subtype, LucideIcon> = {
   hospital: Cross,
   cultural_facility: Library,
   public_office: Landmark,
-  redevelopment: LandPlot,
+  redevelopment: Hammer,
   reconstruction: House,
   small_block: Blocks,
   remodeling: PaintRoller,

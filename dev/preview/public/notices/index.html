@@ -6,12 +6,17 @@
     <link rel="icon" href="data:," />
     <title>예시 고시</title>
     <style>
+      @font-face {
+        font-family: Pretendard;
+        font-weight: 400 700;
+        src: url('/fonts/PretendardVariable.woff2');
+      }
       body {
         margin: 0;
         padding: 24px 20px;
         color: #222;
         background: #fff;
-        font: 15px/1.7 sans-serif;
+        font: 15px/1.7 Pretendard;
         word-break: keep-all;
       }
       h1 {
