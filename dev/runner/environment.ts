@@ -2,21 +2,29 @@ import path from 'node:path';
 
 // The end-to-end tests run beside a development session, on ports and a database of their own.
 const TEST_PORT_OFFSET = 10;
+const LOOPBACK_HOST = '127.0.0.1';
 
 export interface Environment {
   isTest: boolean;
   dataDirectory: string | undefined;
+  /** The address on which the API and Metro listen for a phone. */
+  phoneHost: string;
   ports: Record<'api' | 'backOffice' | 'smtp' | 'preview' | 'metro', number>;
   /** Passed to every child process. */
   variables: NodeJS.ProcessEnv;
 }
 
-export function formatLocalUrl(port: number): string {
-  return `http://127.0.0.1:${port}`;
+export function formatLocalUrl(port: number, host = LOOPBACK_HOST): string {
+  return `http://${host}:${port}`;
 }
 
 export function createEnvironment(isTest: boolean): Environment {
-  const {DATA_DIRECTORY, DATABASE_URL, PORT_OFFSET} = process.env;
+  const {
+    DATA_DIRECTORY,
+    DATABASE_URL,
+    DEV_HOST: phoneHost = LOOPBACK_HOST,
+    PORT_OFFSET,
+  } = process.env;
   const dataDirectory = DATA_DIRECTORY && !isTest ? path.resolve(DATA_DIRECTORY) : undefined;
   const dataSet = dataDirectory ? 'real' : 'sample';
 
@@ -35,10 +43,12 @@ export function createEnvironment(isTest: boolean): Environment {
   return {
     isTest,
     dataDirectory,
+    phoneHost,
     ports,
     variables: {
       ...process.env,
       API_PORT: String(ports.api),
+      API_URL: formatLocalUrl(ports.api, phoneHost),
       DATA_DIRECTORY: dataDirectory ?? '',
       DATA_SET: dataSet,
       DATABASE_URL: databaseUrl.href,
