@@ -4,7 +4,7 @@ import type {Point} from './geometry';
 import type {Camera} from './types';
 
 /** The least horizontal or vertical distance between two markers, in screen points. */
-export const CLUSTER_SPACING = 60;
+const CLUSTER_SPACING = 60;
 
 const ZOOM_STEP = 0.5;
 /** The camera reports a requested zoom of 14 as, for example, 13.999999999999998. */
@@ -18,6 +18,19 @@ const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap(row =>
   [-1, 0, 1].map(column => row * ROW_STRIDE + column),
 );
 
+export interface WeightedPoint extends Point {
+  /** The number of projects that the point stands for, at least 1. */
+  weight: number;
+}
+
+interface Cell<Member> {
+  index: number;
+  /** Differs between adjacent cells. Breaking ties by `index` would chain along a whole row. */
+  parity: number;
+  weight: number;
+  members: Member[];
+}
+
 /** `x` and `y` are the marker's position in world units. A lone point is a cluster of one. */
 export interface PointCluster<Member> extends Point {
   members: Member[];
@@ -29,30 +42,30 @@ export function getClusterZoom(zoom: number): number {
 }
 
 /**
- * Groups `points` so that no two clusters are within CLUSTER_SPACING, in linear time.
+ * Groups `points` so that no two clusters are within CLUSTER_SPACING.
  *
- * The grid is fixed to the world. Its cells are visited in four passes, by the parity of row and
- * column, and each joins a cluster of an earlier pass that is too close or starts its own. Cells of
- * one pass are never adjacent, so a cluster depends only on the points within a few cells of it and
- * does not change when a pan adds or removes distant points.
+ * The points fall into the cells of a grid that is fixed to the world. Heaviest first, each cell
+ * joins a cluster in an adjacent cell that is too close, or starts its own. Nothing depends on the
+ * viewport or the order of `points`, so clusters stay as they are during a pan.
  */
-export function clusterPoints<Member extends Point>(
+export function clusterPoints<Member extends WeightedPoint>(
   points: readonly Member[],
   zoom: number,
 ): PointCluster<Member>[] {
   const cellSize = CLUSTER_SPACING * getResolution(zoom);
+  const cells = groupIntoCells(points, cellSize).sort(
+    (first, second) => second.weight - first.weight || first.parity - second.parity,
+  );
   const clustersByCell = new Map<number, PointCluster<Member>>();
-  for (const pass of groupIntoPasses(points, cellSize)) {
-    pass.forEach((members, cellIndex) => {
-      const {x, y} = calculateCentroid(members);
-      const cluster = {x, y, members};
-      const neighbor = findNearestNeighbor(clustersByCell, cellIndex, cluster, cellSize);
-      if (neighbor) {
-        neighbor.members = neighbor.members.concat(members);
-      } else {
-        clustersByCell.set(cellIndex, cluster);
-      }
-    });
+  for (const {index, members, weight} of cells) {
+    const {x, y} = calculateCentroid(members, weight);
+    const cluster = {x, y, members};
+    const neighbor = findNearestNeighbor(clustersByCell, index, cluster, cellSize);
+    if (neighbor) {
+      neighbor.members = neighbor.members.concat(members);
+    } else {
+      clustersByCell.set(index, cluster);
+    }
   }
   return [...clustersByCell.values()];
 }
@@ -76,39 +89,38 @@ export function getExpansionCamera(
 }
 
 /** Returns false if zooming in from `zoom` would still show `members` as one marker. */
-export function canExpandCluster(members: readonly Point[], zoom: number): boolean {
+export function canExpandCluster(members: readonly WeightedPoint[], zoom: number): boolean {
   return zoom < MAX_ZOOM && clusterPoints(members, MAX_ZOOM).length > 1;
 }
 
-/** Returns, for each of the four passes, the points of its grid cells by cell index. */
-function groupIntoPasses<Member extends Point>(
+function groupIntoCells<Member extends WeightedPoint>(
   points: readonly Member[],
   cellSize: number,
-): Map<number, Member[]>[] {
-  const passes = Array.from({length: 4}, () => new Map<number, Member[]>());
+): Cell<Member>[] {
+  const cellsByIndex = new Map<number, Cell<Member>>();
   for (const point of points) {
     const column = Math.floor(point.x / cellSize);
     const row = Math.floor(point.y / cellSize);
-    const pass = passes[2 * (row % 2) + (column % 2)];
-    const cellIndex = row * ROW_STRIDE + column;
-    const members = pass.get(cellIndex);
-    if (members) {
-      members.push(point);
-    } else {
-      pass.set(cellIndex, [point]);
+    const index = row * ROW_STRIDE + column;
+    let cell = cellsByIndex.get(index);
+    if (!cell) {
+      cell = {index, parity: 2 * (row % 2) + (column % 2), weight: 0, members: []};
+      cellsByIndex.set(index, cell);
     }
+    cell.weight += point.weight;
+    cell.members.push(point);
   }
-  return passes;
+  return [...cellsByIndex.values()];
 }
 
-function calculateCentroid(points: Point[]): Point {
+function calculateCentroid(points: WeightedPoint[], totalWeight: number): Point {
   let x = 0;
   let y = 0;
   for (const point of points) {
-    x += point.x;
-    y += point.y;
+    x += point.x * point.weight;
+    y += point.y * point.weight;
   }
-  return {x: x / points.length, y: y / points.length};
+  return {x: x / totalWeight, y: y / totalWeight};
 }
 
 function findNearestNeighbor<Cluster extends Point>(

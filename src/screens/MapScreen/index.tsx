@@ -22,6 +22,7 @@ import {useMapData} from './hooks/useMapData';
 import {useMapFilters} from './hooks/useMapFilters';
 import {useMapPress} from './hooks/useMapPress';
 import {useMapSelection} from './hooks/useMapSelection';
+import {useMapSheets} from './hooks/useMapSheets';
 import {useMapViewport} from './hooks/useMapViewport';
 import {usePersonalMarkers} from './hooks/usePersonalMarkers';
 import {useProjectOverlays} from './hooks/useProjectOverlays';
@@ -62,13 +63,17 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactNode {
     [complexMarkers, nodeMarkers, personalMarkers, projectMarkers],
   );
 
-  const [chooser, setChooser] = useState({isOpen: false, records: [] as (Line | Project)[]});
+  const sheets = useMapSheets(lastFocus);
+  const [chooserRecords, setChooserRecords] = useState<(Line | Project)[]>([]);
   const handlePress = useMapPress({
     mapRef,
     data,
     membersByClusterId,
     mapSelection,
-    openChooser: records => setChooser({isOpen: true, records}),
+    openChooser: records => {
+      setChooserRecords(records);
+      sheets.openSheet('chooser');
+    },
   });
 
   return (
@@ -96,6 +101,7 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactNode {
             <MapControls
               {...filterProps}
               contents={contents}
+              sheets={sheets}
               isOverview={data.isOverview}
               camera={viewport.camera}
               moveCamera={camera => mapRef.current?.moveTo(camera)}
@@ -104,7 +110,11 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactNode {
         </View>
       </View>
       <SelectionSheet selection={selection} onClose={clearSelection} onLayout={handleSheetLayout} />
-      <ChooserSheet {...chooser} onClose={() => setChooser({...chooser, isOpen: false})} />
+      <ChooserSheet
+        isOpen={sheets.openSheetName === 'chooser'}
+        onClose={sheets.closeSheet}
+        records={chooserRecords}
+      />
     </Screen>
   );
 }

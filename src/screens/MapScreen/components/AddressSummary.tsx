@@ -9,9 +9,9 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {SheetHeader} from '@/components/SheetHeader';
 import type {Home} from '@/domain/userData';
+import {useIsHome} from '@/hooks/useIsHome';
 import {useSetHome} from '@/hooks/useSetHome';
-
-import {useIsHome} from '../hooks/useIsHome';
+import {joinLabels} from '@/i18n/joinLabels';
 
 interface AddressSummaryProps {
   address: Home;
@@ -29,9 +29,7 @@ export function AddressSummary({address, isApproximate, onClose}: AddressSummary
     <>
       <SheetHeader
         title={label}
-        description={
-          isApproximate ? `${regionLabel} · ${t('project.precision.approximate')}` : regionLabel
-        }
+        description={joinLabels(regionLabel, isApproximate && t('project.precision.approximate'))}
         onClose={onClose}
       />
       <View className="gap-2 px-gutter pt-3">

@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import {type ReactNode, useState} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -17,6 +17,7 @@ import type {Camera} from '@/map/types';
 import type {MapContents} from '../hooks/useMapContents';
 import type {FilterProps} from '../hooks/useMapFilters';
 import {useMapMessage} from '../hooks/useMapMessage';
+import type {MapSheets} from '../hooks/useMapSheets';
 import {MIN_PROJECT_ZOOM, SITE_ZOOM} from '../overlays/zoomLevels';
 import {FloatingPill} from './FloatingPill';
 import {LegendSheet} from './LegendSheet';
@@ -24,8 +25,11 @@ import {MapNotice} from './MapNotice';
 import {RecordListSheet} from './RecordListSheet';
 import {UnknownLocationChip} from './UnknownLocationChip';
 
+const ZOOM_OUT_STEP = 2;
+
 interface MapControlsProps extends FilterProps {
   contents: MapContents;
+  sheets: MapSheets;
   isOverview: boolean;
   camera: Camera;
   moveCamera: (camera: Camera) => void;
@@ -34,6 +38,7 @@ interface MapControlsProps extends FilterProps {
 /** The buttons and the notice that float above the map, and the sheets that they open. */
 export function MapControls({
   contents,
+  sheets,
   isOverview,
   camera,
   moveCamera,
@@ -42,11 +47,10 @@ export function MapControls({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const home = useAtomValue(homeAtom);
-  const [openSheet, setOpenSheet] = useState<'legend' | 'list' | 'unknownLocation' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const {openSheetName, openSheet, closeSheet} = sheets;
   const {records, unknownLocationProjects} = contents;
   const message = useMapMessage(contents, filterProps, () =>
-    moveCamera({...camera, zoom: camera.zoom - 2}),
+    moveCamera({...camera, zoom: camera.zoom - ZOOM_OUT_STEP}),
   );
 
   function showHome(): void {
@@ -63,7 +67,7 @@ export function MapControls({
         {unknownLocationProjects.length > 0 && (
           <UnknownLocationChip
             count={unknownLocationProjects.length}
-            onPress={() => setOpenSheet('unknownLocation')}
+            onPress={() => openSheet('unknownLocation')}
           />
         )}
         <View className="ml-auto gap-2">
@@ -71,7 +75,7 @@ export function MapControls({
             variant="floating"
             icon={Info}
             label={t('map.legend.title')}
-            onPress={() => setOpenSheet('legend')}
+            onPress={() => openSheet('legend')}
           />
           <IconButton
             variant="floating"
@@ -90,7 +94,7 @@ export function MapControls({
               ? t('map.list.buttonWithCount', {total: formatNumber(records.length)})
               : t('map.list.button')
           }
-          onPress={() => setOpenSheet('list')}
+          onPress={() => openSheet('list')}
         />
         <FloatingPill
           isPrimary
@@ -100,14 +104,14 @@ export function MapControls({
         />
       </View>
 
-      <LegendSheet isOpen={openSheet === 'legend'} onClose={closeSheet} />
+      <LegendSheet isOpen={openSheetName === 'legend'} onClose={closeSheet} />
       <UnknownLocationSheet
-        isOpen={openSheet === 'unknownLocation'}
+        isOpen={openSheetName === 'unknownLocation'}
         onClose={closeSheet}
         projects={unknownLocationProjects}
       />
       <RecordListSheet
-        isOpen={openSheet === 'list'}
+        isOpen={openSheetName === 'list'}
         onClose={closeSheet}
         records={records}
         message={message}

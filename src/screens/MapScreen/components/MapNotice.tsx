@@ -39,7 +39,7 @@ export function MapNotice({message}: {message: MapMessage}): ReactNode {
       className="min-h-12 flex-row items-center gap-2.5 rounded-card bg-raised px-4"
       style={FLOATING_SHADOW}>
       <Icon icon={message.icon} size={18} color="secondary" />
-      <AppText variant="label" weight="regular" className="flex-1 py-2.5">
+      <AppText variant="caption" weight="medium" className="flex-1 py-2.5">
         {message.text}
       </AppText>
       {message.action && (

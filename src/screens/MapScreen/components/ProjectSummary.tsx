@@ -1,4 +1,5 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import X from 'lucide-react-native/icons/x';
@@ -32,6 +33,10 @@ export function ProjectSummary({
   const today = useToday();
   const openRecord = useOpenRecord();
   const record = createProjectReference(project);
+  const facts = [
+    {icon: PRECISION_ICONS[project.precision], text: formatPrecision(t, project)},
+    {icon: Clock, text: formatMonthsWithoutNews(t, project, today)},
+  ];
   return (
     <>
       <View className="flex-row items-center pl-gutter pr-2">
@@ -44,11 +49,15 @@ export function ProjectSummary({
         <AppText role="heading" variant="headline" numberOfLines={3}>
           {formatProjectTitle(t, project)}
         </AppText>
-        <View className="flex-row items-center gap-1.5">
-          <Icon icon={PRECISION_ICONS[project.precision]} size={15} color="secondary" />
-          <AppText variant="caption" color="secondary" className="flex-1">
-            {formatPrecision(t, project)} · {formatMonthsWithoutNews(t, project, today)}
-          </AppText>
+        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+          {facts.map(({icon, text}) => (
+            <View key={text} className="max-w-full flex-row items-center gap-1">
+              <Icon icon={icon} size={14} color="secondary" />
+              <AppText variant="caption" color="secondary" className="shrink">
+                {text}
+              </AppText>
+            </View>
+          ))}
         </View>
       </View>
       <StageTimeline project={project} />

@@ -17,7 +17,9 @@ export function RecordRow({record}: {record: Line | Project}): ReactNode {
   const {t} = useTranslation();
   const openRecord = useOpenRecord();
   if (!('geometry' in record)) {
-    return <ProjectRow project={record} />;
+    const detail =
+      record.precision === 'approximate' ? t('project.precision.approximate') : undefined;
+    return <ProjectRow project={record} detail={detail} />;
   }
 
   const {id, name, mode, grade, precision, currentStage, lifecycleStatus} = record;

@@ -46,7 +46,8 @@ export function useMapData(
   const clustersQuery = useClustersQuery(filters, isOverview);
 
   // Offline without cached counts, the overview clusters the projects of the cached cells.
-  const usesCachedCells = !isOnline && clustersQuery.data === undefined;
+  const usesCachedCells =
+    !isOnline && clustersQuery.data === undefined && clustersQuery.error !== null;
   const cells = useMemo(() => {
     if (!isOverview) {
       return getMapCells(markerBounds, bounds);

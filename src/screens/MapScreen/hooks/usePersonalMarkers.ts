@@ -5,9 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {homeAtom} from '@/atoms/home';
 import {userPositionAtom} from '@/atoms/userPosition';
 import type {Home} from '@/domain/userData';
+import {useIsHome} from '@/hooks/useIsHome';
 import type {MapMarker} from '@/map/types';
-
-import {useIsHome} from './useIsHome';
 
 /** Returns the markers of the home, the user's position and the searched address. */
 export function usePersonalMarkers(address: Home | undefined): MapMarker[] {

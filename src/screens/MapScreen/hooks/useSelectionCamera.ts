@@ -5,11 +5,17 @@ import type {Project} from '@/domain/types';
 import {convertMetersToWorldUnits, getZoom} from '@/map/camera/projection';
 import type {MapViewHandle} from '@/map/types';
 
-import {MIN_COMPLEX_ZOOM, MIN_PROJECT_ZOOM, SITE_ZOOM} from '../overlays/zoomLevels';
+import {
+  COMPLEX_FOCUS_ZOOM,
+  MIN_COMPLEX_ZOOM,
+  MIN_PROJECT_ZOOM,
+  SITE_ZOOM,
+} from '../overlays/zoomLevels';
 import type {MapSelection} from './useMapSelection';
 
-/** Keeps a record clear of the floating controls. */
-const CONTROL_PADDING = {top: 64, right: 40, bottom: 88, left: 40};
+/** Keeps a record clear of the subtype row and the floating controls. */
+const CONTROL_PADDING = {top: 96, right: 40, bottom: 88, left: 40};
+/** In screen points. */
 const MAX_CIRCLE_RADIUS = 130;
 
 /** Returns the zoom at which the whole radius circle of an approximate location fits. */
@@ -51,7 +57,9 @@ export function useSelectionCamera(
         const zoom = isApproximate ? MIN_COMPLEX_ZOOM : SITE_ZOOM;
         map.moveTo({lat, lng, zoom: setsZoom ? zoom : undefined}, sheetPadding);
       })
-      .with({kind: 'complex'}, ({coordinate}) => map.moveTo({...coordinate, zoom: SITE_ZOOM + 1}))
+      .with({kind: 'complex'}, ({coordinate}) =>
+        map.moveTo({...coordinate, zoom: COMPLEX_FOCUS_ZOOM}),
+      )
       .with({kind: 'bounds'}, ({bounds}) => map.fitBounds(bounds, CONTROL_PADDING))
       .exhaustive();
   }, [coveredHeight, mapRef, selection, setsZoom]);

@@ -2,19 +2,19 @@ import {getSubtypes, PROJECT_TYPES} from '@/domain/classification';
 import type {MapFilters} from '@/domain/mapFilters';
 import type {Bounds, Cluster, Project} from '@/domain/types';
 import {projectCoordinate} from '@/map/camera/projection';
-import type {Point} from '@/map/geometry';
+import type {WeightedPoint} from '@/map/clustering';
 
 import {containsCoordinate, hasPin, type PinnedProject} from './viewportArea';
 
 type TypeCounts = Cluster['counts'];
 
-export interface ProjectMember extends Point {
+interface ProjectMember extends WeightedPoint {
   id: string;
   project: PinnedProject;
 }
 
 /** A row of GET /clusters. */
-interface RowMember extends Point {
+interface RowMember extends WeightedPoint {
   id: string;
   counts: TypeCounts;
 }
@@ -47,7 +47,7 @@ export function createProjectMembers(projects: Project[], area: Bounds): Project
   return projects
     .filter(hasPin)
     .filter(project => containsCoordinate(area, project))
-    .map(project => ({id: project.id, project, ...projectCoordinate(project)}));
+    .map(project => ({id: project.id, project, weight: 1, ...projectCoordinate(project)}));
 }
 
 /** Keeps the counts of the types that are on. The server has applied the other filters. */
@@ -61,8 +61,9 @@ export function createRowMembers(rows: Cluster[], {types, subtypes}: MapFilters)
     for (const type of shownTypes) {
       counts[type] = row.counts[type];
     }
-    return sumCounts(counts) > 0
-      ? {id: `${row.lat},${row.lng}`, counts, ...projectCoordinate(row)}
+    const weight = sumCounts(counts);
+    return weight > 0
+      ? {id: `${row.lat},${row.lng}`, counts, weight, ...projectCoordinate(row)}
       : [];
   });
 }

@@ -41,6 +41,15 @@ const getPinFactory = memoizeByIdentity((t: TFunction) =>
   memoizeByIdentity((project: PinnedProject) => createPin(t, project)),
 );
 
+const getLabelsByCount = memoizeByIdentity<TFunction, Record<number, string>>(() => ({}));
+
+/** Cached because a plural translation takes longer than everything else that a cluster needs. */
+function getClusterLabel(t: TFunction, count: number): string {
+  const labelsByCount = getLabelsByCount(t);
+  labelsByCount[count] ??= t('map.marker.cluster', {count});
+  return labelsByCount[count];
+}
+
 function createClusterMarker(t: TFunction, cluster: PointCluster<ClusterMember>): ClusterMarker {
   const counts = countMembersByType(cluster.members);
   return {
@@ -48,12 +57,27 @@ function createClusterMarker(t: TFunction, cluster: PointCluster<ClusterMember>)
     id: cluster.members[0].id,
     coordinate: unprojectPoint(cluster),
     counts,
-    accessibilityLabel: t('map.marker.cluster', {count: sumCounts(counts)}),
+    accessibilityLabel: getClusterLabel(t, sumCounts(counts)),
   };
 }
 
 function createAreaCircles({id, type, lat, lng, radiusM}: PinnedProject): AreaCircle[] {
   return radiusM === null ? [] : [{kind: 'area', id, type, center: {lat, lng}, radiusM}];
+}
+
+/** Projects geocoded to the same dong never split into pins, so their cluster gets the circle. */
+function createSharedAreaCircles([first, ...others]: ClusterMember[]): AreaCircle[] {
+  if (!('project' in first)) {
+    return [];
+  }
+  const isShared = others.every(
+    other =>
+      other.x === first.x &&
+      other.y === first.y &&
+      'project' in other &&
+      other.project.radiusM === first.project.radiusM,
+  );
+  return isShared ? createAreaCircles(first.project) : [];
 }
 
 /** `selectedProject` gets a pin of its own, whether or not it is one of `members`. */
@@ -65,6 +89,7 @@ export function createProjectOverlays(
 ): ProjectOverlays {
   const pinnedProjects = selectedProject ? [selectedProject] : [];
   const clusterMarkers: ClusterMarker[] = [];
+  const clusterCircles: AreaCircle[] = [];
   const membersByClusterId = new Map<string, ClusterMember[]>();
   const otherMembers = selectedProject
     ? members.filter(({id}) => id !== selectedProject.id)
@@ -77,6 +102,7 @@ export function createProjectOverlays(
     } else {
       const marker = createClusterMarker(t, cluster);
       clusterMarkers.push(marker);
+      clusterCircles.push(...createSharedAreaCircles(cluster.members));
       membersByClusterId.set(marker.id, cluster.members);
     }
   }
@@ -87,7 +113,7 @@ export function createProjectOverlays(
   );
   return {
     markers: [...pins, ...clusterMarkers],
-    circles: pinnedProjects.flatMap(createAreaCircles),
+    circles: [...pinnedProjects.flatMap(createAreaCircles), ...clusterCircles],
     membersByClusterId,
   };
 }
