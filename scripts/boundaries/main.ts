@@ -4,7 +4,7 @@ import {writeFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 
-import type {FeatureCollection} from 'geojson';
+import type {Feature, FeatureCollection} from 'geojson';
 import {feature, quantize} from 'topojson-client';
 import {topology} from 'topojson-server';
 import type {GeometryCollection, Objects, Topology, Transform} from 'topojson-specification';
@@ -21,7 +21,10 @@ const SOURCE_DIRECTORY = '@tenqube/react-korea-bubble-map/dist/cjs';
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const loadModule = createRequire(__filename);
 
-function readSourceLayer<LayerName extends string>(layerName: LayerName, fileHash: string) {
+function readSourceLayer<LayerName extends string>(
+  layerName: LayerName,
+  fileHash: string,
+): Feature[] {
   const source = loadModule(`${SOURCE_DIRECTORY}/${layerName}-${fileHash}.js`) as Topology<
     Record<LayerName, GeometryCollection>
   >;
