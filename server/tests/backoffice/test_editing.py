@@ -83,6 +83,7 @@ def test_new_record_cannot_take_a_published_id(client, session):
         ({"title": " "}, {"title": "꼭 필요한 항목이에요."}),
         ({"title": "가" * 201}, {"title": "200자까지 쓸 수 있어요."}),
         ({"precision": "approximate"}, {"radius_m": "대략적인 위치에는 반경이 필요해요."}),
+        ({"current_stage": "other"}, {"current_stage": "목록에서 골라 주세요."}),
         ({"lng": ""}, {"lng": "좌표를 넣거나 미확인을 골라 주세요."}),
         ({"other_news_at": "2026.2.30"}, {"other_news_at": "달력에 없는 날짜예요."}),
         ({"other_news_at": "20270301"}, {"other_news_at": "아직 오지 않은 날짜예요: 2027.03.01"}),
@@ -134,8 +135,8 @@ def test_reached_stage_without_a_date_gets_an_upper_bound(client, session):
     ("command", "expected_titles"),
     [
         ("add sources", ["가", "나", ""]),
-        ("remove sources 0", ["나"]),
-        ("raise sources 1", ["나", "가"]),
+        ("remove sources-0", ["나"]),
+        ("move-up sources-1", ["나", "가"]),
     ],
 )
 def test_row_command_edits_the_form(client, session, command, expected_titles):

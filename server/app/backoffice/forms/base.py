@@ -59,7 +59,6 @@ class VersionedForm(ProblemForm):
         self, input_class: type[RecordInput], values: dict[str, Any], today: date
     ) -> RecordInput | None:
         """Return the record, or None after filling `messages`."""
-        self.add_parse_problems()
         try:
             record = input_class.model_validate(values)
         except ValidationError as error:
@@ -85,6 +84,7 @@ class RecordForm(VersionedForm):
     )
 
     def build_record(self, today: date) -> RecordInput | None:
+        self.add_parse_problems()
         return self.validate_record(self.input_class, self.collect_values(today), today)
 
     def collect_values(self, today: date) -> dict[str, Any]:
@@ -92,17 +92,22 @@ class RecordForm(VersionedForm):
         return values | {"aliases": self.aliases.data or []}
 
     def apply_command(self, session: Session, command: str) -> None:
-        """Run a button that edits the form without saving: "add LIST" or "VERB LIST INDEX"."""
-        verb, list_name, *arguments = command.split()
-        rows = self[list_name]
-        if not isinstance(rows, FieldList):
-            raise TypeError(f"command must name a list field, got {command!r}")
-        match verb, [int(argument) for argument in arguments]:
-            case "add", []:
-                rows.append_entry()
-            case "remove", [index]:
-                rows.pop_entry(index)
-            case "raise", [index]:
-                # Rows are submitted in the order of their field names, so WTForms must rename them.
-                rows.entries.insert(index - 1, rows.entries[index])
-                rows.pop_entry(index + 1)
+        """Run a button that edits the form without saving it, such as "remove sources-1"."""
+        row_lists = {field.name: field for field in self if isinstance(field, FieldList)}
+        row_names = {row.name for rows in row_lists.values() for row in rows}
+        verb, _, target = command.partition(" ")
+        list_name, _, index_text = target.partition("-")
+        if verb == "add" and target in row_lists:
+            row_lists[target].append_entry()
+        elif verb == "remove" and target in row_names:
+            row_lists[list_name].pop_entry(int(index_text))
+        elif verb == "move-up" and target in row_names:
+            move_row_up(row_lists[list_name], int(index_text))
+        else:
+            self.messages[""] = "처리할 수 없는 요청이에요."
+
+
+def move_row_up(rows: "FieldList[Any]", index: int) -> None:
+    """Move the row itself, so it keeps invalid text. `pop_entry` renumbers the field names."""
+    rows.entries.insert(max(index - 1, 0), rows.entries[index])
+    rows.pop_entry(index + 1)

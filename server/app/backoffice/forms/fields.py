@@ -5,6 +5,7 @@ from typing import Any
 
 from wtforms import Field, SelectField
 from wtforms.fields.choices import SelectChoice
+from wtforms.form import BaseForm
 from wtforms.widgets import TextInput
 
 from app.backoffice.formatting import UPPER_BOUND_SUFFIX, format_date, format_number
@@ -69,6 +70,11 @@ class ChoiceField(SelectField):
             invalid_choice_message="목록에서 골라 주세요.",
             **options,
         )
+
+    def post_validate(self, form: BaseForm, validation_stopped: bool) -> None:
+        """Replace a value that is not a choice by the default, so `data` is always usable."""
+        if self.errors:
+            self.data = self.object_data
 
 
 def create_date_field(label: str, description: str = "") -> ParsedField:

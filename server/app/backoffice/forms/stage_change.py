@@ -36,7 +36,7 @@ class StageChangeForm(VersionedForm):
         description="2026.03.05, 2026년 3월처럼 출처가 밝힌 만큼만 적어요.",
     )
     source = FormField(NoticeForm)
-    step_name = ChoiceField("함께 시작한 정비 절차", {}, blank_label="절차는 그대로")
+    step_name = ChoiceField("함께 시작한 정비 절차", {})
     section_indexes = SelectMultipleField("함께 바뀌는 구간", coerce=int, choices=[])
 
     def __init__(self, form_data: FormData | None, record: StagedRecord, version: int) -> None:
@@ -62,6 +62,7 @@ class StageChangeForm(VersionedForm):
         ]
 
     def build_record(self, today: date) -> RecordInput | None:
+        self.add_parse_problems()
         record, stage = self.record, StageName(self.stage.data)
         if stage is record.current_stage:
             self.messages[self.stage.name] = "지금과 다른 단계를 골라 주세요."

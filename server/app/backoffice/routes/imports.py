@@ -62,7 +62,7 @@ def read_selected_rows(form_data: FormData) -> list[int] | None:
     """Return the checked row numbers, or None for the buttons that apply to the whole file."""
     if form_data.get("scope") == "all":
         return None
-    return [int(str(value)) for value in form_data.getlist("row_number")]
+    return [int(text) for text in map(str, form_data.getlist("row_number")) if text.isdecimal()]
 
 
 def build_csv_response(content: bytes, file_name: str) -> Response:

@@ -186,6 +186,10 @@ select.chip {
   .beside-field {
     margin-top: 25.5px;
   }
+  /* The last two columns keep the width of three buttons. */
+  .compact-row[data-point] {
+    grid-template-columns: repeat(10, 1fr) repeat(2, 58px);
+  }
   /* The labels of the first row serve as column headings. */
   .compact-row + .compact-row {
     .field > label {

@@ -48,7 +48,7 @@
   .complex-label {
     font-size: 11px;
     font-weight: 400;
-    translate: 0 16px;
+    translate: 0 21px;
   }
   .complex-dot {
     fill: var(--secondary);

@@ -61,7 +61,7 @@
 
 <div class="grid">
   <section class="card span-7">
-    {% if draft.base_version and own_differences %}
+    {% if draft.base_version and own_differences and not is_withdrawal %}
     <header><h2>{{ "이 초안의 수정" if is_stale else "달라지는 내용" }}</h2></header>
     {{ record_ui.render_differences(own_differences) }}
     {% else %}

@@ -32,6 +32,7 @@
 
 <section class="card">
   <header><h2>단계와 일정</h2><small>2026.03.05, 2026년 3월, 2027 2분기, 2027 하반기, 2028년처럼 적어요.</small></header>
+  {{ fields.render_message(form.current_stage) }}
   {% for stage in STAGE_NAMES %}
   <div class="grid stage-row">
     <div class="beside-field span-3">

@@ -52,8 +52,8 @@
 
 {% macro render_row_commands(rows, index) %}
 {% set anchor = rows.name ~ "-" ~ (index - 1) if index else rows.name %}
-<button class="icon-button" name="command" value="raise {{ rows.name }} {{ index }}" formaction="#{{ anchor }}" aria-label="위로" title="위로" {{ "disabled" if index == 0 }}>{{ ui.render_icon("arrow-up") }}</button>
-<button class="icon-button" name="command" value="remove {{ rows.name }} {{ index }}" formaction="#{{ anchor }}" aria-label="삭제" title="삭제" {{ "disabled" if rows|length <= rows.min_entries }}>{{ ui.render_icon("trash-2") }}</button>
+<button class="icon-button" name="command" value="move-up {{ rows[index].name }}" formaction="#{{ anchor }}" aria-label="위로" title="위로" {{ "disabled" if index == 0 }}>{{ ui.render_icon("arrow-up") }}</button>
+<button class="icon-button" name="command" value="remove {{ rows[index].name }}" formaction="#{{ anchor }}" aria-label="삭제" title="삭제" {{ "disabled" if rows|length <= rows.min_entries }}>{{ ui.render_icon("trash-2") }}</button>
 {% endmacro %}
 
 {% macro render_summary() %}
