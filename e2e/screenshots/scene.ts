@@ -10,7 +10,7 @@ import {findControlProblems} from './auditControls';
 // Lets sheets, camera moves and tile rasterization finish.
 const SETTLE_DURATION_MS = 1000;
 
-interface SceneContext {
+export interface SceneContext {
   page: Page;
   /** Translates into the language of the current variant. */
   t: TFunction;

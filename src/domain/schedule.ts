@@ -1,8 +1,11 @@
 import {isTargetPassed, listPublishedTargets} from './stages';
-import type {IsoDate, NearbyProject, Stage} from './types';
+import type {DatePrecision, IsoDate, NearbyProject, Stage} from './types';
 
 /** The groups that follow the years, in order. An `undated` target is text instead of a date. */
 const STATUS_GROUPS = ['undated', 'passed', 'unpublished', 'suspended', 'completed'] as const;
+
+/** Orders periods that end on the same day: December, then Q4, then H2. */
+const PRECISION_ORDER: DatePrecision[] = ['day', 'month', 'quarter', 'half', 'year'];
 
 /** A target year, or the reason that there is none. */
 export type ScheduleGroupKey = number | (typeof STATUS_GROUPS)[number];
@@ -46,14 +49,25 @@ function getTargetTimestamp({target}: ScheduleEntry): number {
   return target?.targetDate ? Date.parse(target.targetDate) : 0;
 }
 
+function getPrecisionIndex({target}: ScheduleEntry): number {
+  return target?.datePrecision ? PRECISION_ORDER.indexOf(target.datePrecision) : 0;
+}
+
+function compareTargets(first: ScheduleEntry, second: ScheduleEntry): number {
+  return (
+    getTargetTimestamp(first) - getTargetTimestamp(second) ||
+    getPrecisionIndex(first) - getPrecisionIndex(second)
+  );
+}
+
 /**
  * Lists each project once per published target, and once if it has none.
- * Entries with the same target date keep the order of `items`.
+ * Entries with the same target period keep the order of `items`.
  */
 export function buildSchedule(items: NearbyProject[], today: IsoDate): ScheduleGroup[] {
   const entries = items
     .flatMap(item => listEntries(item, today))
-    .sort((first, second) => getTargetTimestamp(first) - getTargetTimestamp(second));
+    .sort(compareTargets);
   const years = entries.map(({groupKey}) => groupKey).filter(key => typeof key === 'number');
   return [...new Set(years), ...STATUS_GROUPS]
     .map(key => ({key, entries: entries.filter(({groupKey}) => groupKey === key)}))

@@ -47,10 +47,10 @@ export function SubtypeTile(props: SubtypeTileProps): ReactNode {
       }
       disabled={count === 0 && !isSelected}
       onPress={onPress}
-      className="min-w-[58px] grow items-center rounded-field px-1.5 py-2.5 active:opacity-70"
+      className="grow items-center rounded-field px-1.5 py-2.5 active:opacity-70"
       style={{backgroundColor: colors[tileColors.background]}}>
       <Icon icon={SUBTYPE_ICONS[subtype]} color={tileColors.accent} />
-      <AppText variant="badge" color={tileColors.name} className="mt-1">
+      <AppText variant="badge" color={tileColors.name} className="mt-1 min-w-12 text-center">
         {`${name} ${count}`}
       </AppText>
       <AppText variant="footnote" color={tileColors.accent}>

@@ -125,6 +125,8 @@ export function DistanceList({
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         stickyHeaderIndices={STICKY_INDICES}
+        // No later sticky row pushes the tabs away, so there is no animation to drive.
+        stickyHeaderConfig={{useNativeDriver: false}}
         onChangeStickyIndex={index => setAreTabsSticky(index === 0)}
         // A row that two tabs share must not pull the scroll position along with it.
         maintainVisibleContentPosition={{disabled: true}}

@@ -10,10 +10,11 @@ export const nearby = {
   openSettings: 'Open settings',
   settingsFailed: 'Could not open settings. Use the Settings app on your phone',
   locating: 'Finding your location',
-  approximatePosition: 'Your location is approximate, so distances may be off by a few km',
+  approximatePosition: 'Approximate location: distances may be a few km off',
+  settings: 'Settings',
   widen: 'Widen to {{radius}}',
   browseRegions: 'Browse by region',
-  emptyHint: 'This covers a {{radius}} radius.\nThere may be projects that are not listed yet.',
+  emptyHint: 'Nothing is listed within {{radius}} so far. Other projects may exist.',
   position: {
     requesting: {
       title: 'Allow location access',

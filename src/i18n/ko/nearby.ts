@@ -11,6 +11,7 @@ export const nearby = {
   settingsFailed: '설정을 열지 못했어요. 휴대폰의 설정 앱에서 바꿔 주세요',
   locating: '현재 위치를 찾고 있어요',
   approximatePosition: '대략적인 위치라 거리가 몇 km 다를 수 있어요',
+  settings: '설정',
   widen: '{{radius}}까지 넓혀 보기',
   browseRegions: '지역별로 찾아보기',
   emptyHint: '반경 {{radius}} 안에서 찾은 결과예요.\n아직 등록되지 않은 사업이 있을 수 있어요.',

@@ -15,7 +15,7 @@ import {ComplexSkeleton} from './components/ComplexSkeleton';
 import {ComplexWithoutProjects} from './components/ComplexWithoutProjects';
 import {ComplexWithProjects} from './components/ComplexWithProjects';
 
-const TITLE_HEIGHT = 32;
+const TITLE_HEIGHT = 40;
 
 export function ComplexDetailScreen({route}: StackScreenProps<'ComplexDetail'>): ReactNode {
   const {id} = route.params;

@@ -10,7 +10,7 @@ export function ComplexSkeleton(): ReactNode {
   return (
     <>
       <View className="px-gutter">
-        <View className="mt-1 h-7 w-1/2 rounded-badge bg-fill" />
+        <View className="mt-3 h-7 w-1/2 rounded-badge bg-fill" />
         <View className="mt-2 h-4 w-3/4 rounded-badge bg-fill" />
         <View className="mt-3 h-[66px] rounded-card bg-fill" />
       </View>

@@ -16,7 +16,7 @@ export function ComplexSummary({complex}: {complex: Complex}): ReactNode {
   const completion = completionYear && t('complex.completionYear', {year: completionYear});
   return (
     <>
-      <View className="px-gutter">
+      <View className="px-gutter pt-2">
         <AppText role="heading" variant="title">
           {name}
         </AppText>
@@ -24,7 +24,7 @@ export function ComplexSummary({complex}: {complex: Complex}): ReactNode {
           {[address, completion].filter(Boolean).join(' · ')}
         </AppText>
         <View className="mt-3 flex-row overflow-hidden rounded-card bg-muted">
-          <View accessible className="flex-auto">
+          <View accessible className="grow px-1">
             <Fact
               name={t('complex.households')}
               value={households ? formatNumber(households) : null}

@@ -16,7 +16,7 @@ interface FactProps {
 export function Fact({name, value, icon}: FactProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <View className="grow items-center justify-between px-1 py-3">
+    <View className="min-w-20 grow items-center justify-between px-1 py-3">
       <View className="flex-row items-center gap-0.5">
         <AppText variant="caption" color="secondary" className="shrink text-center">
           {name}

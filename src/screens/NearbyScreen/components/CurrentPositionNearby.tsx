@@ -41,7 +41,7 @@ export function CurrentPositionNearby({onUseHome}: {onUseHome?: () => void}): Re
               <Banner
                 icon={CircleDashed}
                 message={t('nearby.approximatePosition')}
-                action={{label: t('nearby.openSettings'), onPress: () => openSettings('app')}}
+                action={{label: t('nearby.settings'), onPress: () => openSettings('app')}}
               />
             )}
             <NearbyResults
