@@ -8,6 +8,10 @@ configure({asyncUtilTimeout: 10_000});
 configureGlobal({seed: 20270109});
 notifyManager.setNotifyFunction(notify => act(notify));
 
+// FlashList updates its state in animation frames.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = callback => requestFrame(time => act(() => callback(time)));
+
 // The garbage collection timers of a query cache must not keep a Jest worker alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),

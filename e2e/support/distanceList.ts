@@ -1,4 +1,6 @@
-import type {Locator, Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
+
+const LIST_TIMEOUT_MS = 30_000;
 
 export function getDistanceList(page: Page): Locator {
   return page.getByTestId('distance-list').filter({visible: true});
@@ -11,7 +13,7 @@ export async function scrollDistanceList(page: Page, offset: number | 'end'): Pr
 }
 
 /** Returns the distances of the rendered rows, top to bottom. Recycling changes their DOM order. */
-export function listRowDistancesKm(page: Page): Promise<number[]> {
+function listRowDistancesKm(page: Page): Promise<number[]> {
   return getDistanceList(page)
     .getByTestId(/^project-row-/)
     .getByText(/^≈?\d+\.\d km$/)
@@ -20,4 +22,16 @@ export function listRowDistancesKm(page: Page): Promise<number[]> {
         .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
         .map(label => parseFloat(label.textContent.replace('≈', ''))),
     );
+}
+
+export async function expectSortedByDistance(
+  page: Page,
+  {maxDistanceKm}: {maxDistanceKm: number},
+): Promise<void> {
+  await expect(async () => {
+    const distancesKm = await listRowDistancesKm(page);
+    expect(distancesKm.length).toBeGreaterThan(1);
+    expect(distancesKm).toEqual([...distancesKm].sort((first, second) => first - second));
+    expect(distancesKm.at(-1)).toBeLessThanOrEqual(maxDistanceKm);
+  }).toPass({timeout: LIST_TIMEOUT_MS});
 }

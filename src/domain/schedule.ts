@@ -65,9 +65,7 @@ function compareTargets(first: ScheduleEntry, second: ScheduleEntry): number {
  * Entries with the same target period keep the order of `items`.
  */
 export function buildSchedule(items: NearbyProject[], today: IsoDate): ScheduleGroup[] {
-  const entries = items
-    .flatMap(item => listEntries(item, today))
-    .sort(compareTargets);
+  const entries = items.flatMap(item => listEntries(item, today)).sort(compareTargets);
   const years = entries.map(({groupKey}) => groupKey).filter(key => typeof key === 'number');
   return [...new Set(years), ...STATUS_GROUPS]
     .map(key => ({key, entries: entries.filter(({groupKey}) => groupKey === key)}))

@@ -9,7 +9,10 @@ const PATH = '/complexes/naru-maeul';
 /** Selects a tab while the tabs are sticky, which puts its first row at the top. */
 async function openStickyTab({page, launch}: SceneContext, tabName: string): Promise<void> {
   await launch(PATH);
-  await page.getByTestId(/^project-row-/).first().waitFor();
+  await page
+    .getByTestId(/^project-row-/)
+    .first()
+    .waitFor();
   await scrollDistanceList(page, 900);
   await expect(page.getByRole('heading', {name: '나루마을 아파트'})).toHaveCount(2);
   await page.getByRole('tab', {name: tabName}).tap();

@@ -1,5 +1,12 @@
 import {FlashList, type FlashListProps, type ListRenderItemInfo} from '@shopify/flash-list';
-import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {match} from 'ts-pattern';
@@ -32,10 +39,15 @@ import {ViewSwitch} from './ViewSwitch';
 
 const STICKY_INDICES = [0];
 
+export interface DistanceListHandle {
+  scrollToFirstRow: () => void;
+}
+
 interface DistanceListProps extends Pick<
   FlashListProps<Row>,
   'onScroll' | 'onRefresh' | 'refreshing'
 > {
+  ref?: Ref<DistanceListHandle>;
   /** Every project in the radius, nearest first. */
   items: NearbyProject[];
   filter: DistanceFilter;
@@ -48,6 +60,7 @@ interface DistanceListProps extends Pick<
 
 /** A virtualized list of projects by distance or by schedule, under sticky type tabs. */
 export function DistanceList({
+  ref,
   items,
   filter,
   onFilterChange,
@@ -62,6 +75,7 @@ export function DistanceList({
   const [areTabsSticky, setAreTabsSticky] = useState(false);
   const {listRef, minContentHeight, onHeaderLayout, onViewportLayout, scrollToFirstRow} =
     useStickyTabs();
+  useImperativeHandle(ref, () => ({scrollToFirstRow}));
 
   const rows = useMemo(() => {
     const groups =

@@ -12,9 +12,9 @@ export const nearby = {
   locating: 'Finding your location',
   approximatePosition: 'Approximate location: distances may be a few km off',
   settings: 'Settings',
-  widen: 'Widen to {{radius}}',
+  widen: 'Widen to {{radiusKm}} km',
   browseRegions: 'Browse by region',
-  emptyHint: 'Nothing is listed within {{radius}} so far. Other projects may exist.',
+  emptyHint: 'Nothing is listed within {{radiusKm}} km so far. Other projects may exist.',
   position: {
     requesting: {
       title: 'Allow location access',

@@ -12,9 +12,10 @@ export const nearby = {
   locating: '현재 위치를 찾고 있어요',
   approximatePosition: '대략적인 위치라 거리가 몇 km 다를 수 있어요',
   settings: '설정',
-  widen: '{{radius}}까지 넓혀 보기',
+  widen: '{{radiusKm}} km까지 넓혀 보기',
   browseRegions: '지역별로 찾아보기',
-  emptyHint: '반경 {{radius}} 안에서 찾은 결과예요.\n아직 등록되지 않은 사업이 있을 수 있어요.',
+  emptyHint:
+    '반경 {{radiusKm}} km 안에서 찾은 결과예요.\n아직 등록되지 않은 사업이 있을 수 있어요.',
   position: {
     requesting: {
       title: '위치 권한을 허용해 주세요',

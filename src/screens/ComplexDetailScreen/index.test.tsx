@@ -111,7 +111,12 @@ describe('map', () => {
 
 describe('unknown-location projects', () => {
   const unknownLocationProjects = [
-    buildProject({id: 'hospital', title: '솔빛병원 건립', subtype: 'hospital', precision: 'unknown'}),
+    buildProject({
+      id: 'hospital',
+      title: '솔빛병원 건립',
+      subtype: 'hospital',
+      precision: 'unknown',
+    }),
     buildProject({id: 'plant', subtype: 'factory', precision: 'unknown'}),
   ];
 

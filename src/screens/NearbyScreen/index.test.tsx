@@ -166,7 +166,9 @@ describe('permission', () => {
   it('explains the first request while the prompt is open', async () => {
     renderNearby({permission: 'denied', requestedPermission: new Promise(() => undefined)});
 
-    expect(await screen.findByText(/Your precise position never leaves the phone/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Your precise position never leaves the phone/),
+    ).toBeOnTheScreen();
   });
 
   it('lists the projects after the first request is granted', async () => {

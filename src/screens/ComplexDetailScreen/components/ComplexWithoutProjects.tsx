@@ -12,7 +12,6 @@ import {SectionHeader} from '@/components/SectionHeader';
 import {StateMessage} from '@/components/StateMessage';
 import {HOME_RADIUS_M, MAX_NEARBY_RADIUS_KM} from '@/domain/nearbyProjects';
 import {useOpenRecord} from '@/hooks/useOpenRecord';
-import {formatRadius} from '@/i18n/formatNumbers';
 
 import {ComplexMap} from './ComplexMap';
 import {ComplexSummary} from './ComplexSummary';
@@ -40,9 +39,9 @@ export function ComplexWithoutProjects({
         isInline
         icon={Building2}
         title={t('project.emptyList')}
-        description={t('nearby.emptyHint', {radius: formatRadius(HOME_RADIUS_M)})}>
+        description={t('nearby.emptyHint', {radiusKm: HOME_RADIUS_M / 1000})}>
         <Button
-          label={t('nearby.widen', {radius: formatRadius(MAX_NEARBY_RADIUS_KM * 1000)})}
+          label={t('nearby.widen', {radiusKm: MAX_NEARBY_RADIUS_KM})}
           variant="secondary"
           onPress={openWiderList}
         />
