@@ -14,6 +14,7 @@ import type {
 
 import {formatPartialDate} from './formatDates';
 import {formatRadius} from './formatNumbers';
+import {joinLabels} from './joinLabels';
 
 export function formatProjectTitle(t: TFunction, {title, isProvisionalName}: Project): string {
   return isProvisionalName ? t('project.provisionalTitle', {title}) : title;
@@ -31,7 +32,7 @@ export function formatNodeName(name: string, kind: ProjectLocation['kind']): str
 export function formatNearbyTitle(t: TFunction, {project, location}: NearbyProject): string {
   const nodeName = location.name && formatNodeName(location.name, location.kind);
   const locationName = location.kind === 'route' ? t('project.toRoute') : nodeName;
-  return [formatProjectTitle(t, project), locationName].filter(Boolean).join(' · ');
+  return joinLabels(formatProjectTitle(t, project), locationName);
 }
 
 /** Returns the event that begins `stage`, such as 착공, or the subtype's own word for opening. */

@@ -31,7 +31,7 @@ import {
   type Row,
 } from './buildRows';
 import {GroupHeading} from './GroupHeading';
-import {ListNote} from './ListNote';
+import {Note} from '../Note';
 import {SubtypeSummary} from './SubtypeSummary';
 import {TypeTabs} from './TypeTabs';
 import {useStickyTabs} from './useStickyTabs';
@@ -161,10 +161,10 @@ export function DistanceList({
               </StateMessage>
             )}
             {rows.some(({kind}) => kind === 'target') && (
-              <ListNote text={t('nearby.schedule.note')} />
+              <Note text={t('nearby.schedule.note')} />
             )}
             {visibleItems.some(({project}) => project.subtype === 'school') && (
-              <ListNote text={t('nearby.list.schoolNote')} />
+              <Note text={t('nearby.list.schoolNote')} />
             )}
             {footer}
           </>

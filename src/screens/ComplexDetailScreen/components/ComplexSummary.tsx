@@ -6,6 +6,7 @@ import {AppText} from '@/components/AppText';
 import {SectionDivider} from '@/components/SectionDivider';
 import type {Complex} from '@/domain/types';
 import {formatNumber} from '@/i18n/formatNumbers';
+import {joinLabels} from '@/i18n/joinLabels';
 
 import {Fact} from './Fact';
 import {RatioFact} from './RatioFact';
@@ -13,7 +14,7 @@ import {RatioFact} from './RatioFact';
 export function ComplexSummary({complex}: {complex: Complex}): ReactNode {
   const {t} = useTranslation();
   const {name, address, completionYear, households, floorAreaRatio, coverageRatio} = complex;
-  const completion = completionYear && t('complex.completionYear', {year: completionYear});
+  const completion = completionYear !== null && t('complex.completionYear', {year: completionYear});
   return (
     <>
       <View className="px-gutter pt-2">
@@ -21,7 +22,7 @@ export function ComplexSummary({complex}: {complex: Complex}): ReactNode {
           {name}
         </AppText>
         <AppText variant="label" weight="regular" color="secondary" className="mt-0.5">
-          {[address, completion].filter(Boolean).join(' · ')}
+          {joinLabels(address, completion)}
         </AppText>
         <View className="mt-3 flex-row overflow-hidden rounded-card bg-muted">
           <View accessible className="grow px-1">

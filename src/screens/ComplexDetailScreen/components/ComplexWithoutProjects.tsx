@@ -7,8 +7,7 @@ import {ScrollView} from 'react-native';
 import {Button} from '@/components/Button';
 import {Disclaimer} from '@/components/Disclaimer';
 import {ExcludedProjectsNotice} from '@/components/ExcludedProjectsNotice';
-import {SectionDivider} from '@/components/SectionDivider';
-import {SectionHeader} from '@/components/SectionHeader';
+import {Section} from '@/components/Section';
 import {StateMessage} from '@/components/StateMessage';
 import {HOME_RADIUS_M, MAX_NEARBY_RADIUS_KM} from '@/domain/nearbyProjects';
 import {useOpenRecord} from '@/hooks/useOpenRecord';
@@ -52,9 +51,8 @@ export function ComplexWithoutProjects({
         />
       </StateMessage>
       <ExcludedProjectsNotice projects={unknownLocationProjects} />
-      <SectionDivider />
-      <SectionHeader title={t('complex.location')} />
-      <ComplexMap complex={complex} items={items} />
+      <Section title={t('complex.location')}>
+      <ComplexMap complex={complex} items={items} /></Section>
       <Disclaimer />
     </ScrollView>
   );
