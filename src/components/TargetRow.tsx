@@ -10,6 +10,7 @@ import {formatProjectTitle, formatStageEvent} from '@/i18n/formatProject';
 import {useTheme} from '@/theme/ThemeProvider';
 
 import {AppText} from './AppText';
+import {Badge} from './Badge';
 import {ListRow} from './ListRow';
 
 interface TargetRowProps {
@@ -57,12 +58,17 @@ export function TargetRow({project, target, title, distance}: TargetRowProps): R
       title={title ?? formatProjectTitle(t, project)}
       trailing={distance !== undefined && <AppText weight="bold">{distance}</AppText>}
       onPress={() => openRecord(createProjectReference(project))}>
-      <AppText variant="caption" color="secondary">
-        <AppText variant="caption" weight="semibold" color={project.type}>
-          {t(`project.subtype.${project.subtype}`)}
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        {project.lifecycleStatus === 'suspended' && (
+          <Badge tone="danger" label={t('project.lifecycleStatus.suspended')} />
+        )}
+        <AppText variant="caption" color="secondary" className="shrink">
+          <AppText variant="caption" weight="semibold" color={project.type}>
+            {t(`project.subtype.${project.subtype}`)}
+          </AppText>
+          {` · ${event.trim()}`}
         </AppText>
-        {` · ${event.trim()}`}
-      </AppText>
+      </View>
     </ListRow>
   );
 }

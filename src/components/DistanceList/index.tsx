@@ -13,6 +13,7 @@ import {match} from 'ts-pattern';
 
 import {type DistanceFilter, filterNearbyProjects, NO_FILTER} from '@/domain/distanceFilter';
 import type {NearbyProject} from '@/domain/types';
+import {useStickyTabs} from '@/hooks/useStickyTabs';
 import {useToday} from '@/hooks/useToday';
 import {formatDistance} from '@/i18n/formatNumbers';
 import {formatNearbyTitle} from '@/i18n/formatProject';
@@ -20,8 +21,10 @@ import {TYPE_ICONS} from '@/theme/icons';
 
 import {Button} from '../Button';
 import {NearbyProjectRow} from '../NearbyProjectRow';
+import {Note} from '../Note';
 import {StateMessage} from '../StateMessage';
 import {TargetRow} from '../TargetRow';
+import {TypeTabs} from '../TypeTabs';
 import {
   buildDistanceGroups,
   buildRows,
@@ -31,10 +34,7 @@ import {
   type Row,
 } from './buildRows';
 import {GroupHeading} from './GroupHeading';
-import {Note} from '../Note';
 import {SubtypeSummary} from './SubtypeSummary';
-import {TypeTabs} from './TypeTabs';
-import {useStickyTabs} from './useStickyTabs';
 import {ViewSwitch} from './ViewSwitch';
 
 const STICKY_INDICES = [0];
@@ -74,7 +74,7 @@ export function DistanceList({
   const [view, setView] = useState<ListView>('distance');
   const [areTabsSticky, setAreTabsSticky] = useState(false);
   const {listRef, minContentHeight, onHeaderLayout, onViewportLayout, scrollToFirstRow} =
-    useStickyTabs();
+    useStickyTabs<Row>();
   useImperativeHandle(ref, () => ({scrollToFirstRow}));
 
   const rows = useMemo(() => {
@@ -97,7 +97,7 @@ export function DistanceList({
         // FlashList renders a second copy of a sticky row. Screen readers get only one of them.
         <View aria-hidden={areTabsSticky && renderTarget !== 'StickyHeader'}>
           <TypeTabs
-            items={items}
+            projects={items.map(({project}) => project)}
             selectedType={filter.type}
             onSelect={type => changeFilter({type, subtype: null})}
           />
@@ -160,9 +160,7 @@ export function DistanceList({
                 />
               </StateMessage>
             )}
-            {rows.some(({kind}) => kind === 'target') && (
-              <Note text={t('nearby.schedule.note')} />
-            )}
+            {rows.some(({kind}) => kind === 'target') && <Note text={t('nearby.schedule.note')} />}
             {visibleItems.some(({project}) => project.subtype === 'school') && (
               <Note text={t('nearby.list.schoolNote')} />
             )}

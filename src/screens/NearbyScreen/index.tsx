@@ -7,6 +7,7 @@ import {homeAtom} from '@/atoms/home';
 import {IconButton} from '@/components/IconButton';
 import {Screen} from '@/components/Screen';
 import {ScreenHeader} from '@/components/ScreenHeader';
+import {useIsHome} from '@/hooks/useIsHome';
 import type {StackScreenProps} from '@/navigation/routes';
 
 import {CurrentPositionNearby} from './components/CurrentPositionNearby';
@@ -17,11 +18,11 @@ export function NearbyScreen({route}: StackScreenProps<'Nearby'>): ReactNode {
   const home = useAtomValue(homeAtom);
   const [usesHome, setUsesHome] = useState(false);
   const origin = usesHome ? home : route.params?.origin;
+  const isHome = useIsHome(origin ?? undefined);
   if (!origin) {
     return <CurrentPositionNearby onUseHome={home ? () => setUsesHome(true) : undefined} />;
   }
 
-  const isHome = origin.lat === home?.lat && origin.lng === home.lng;
   return (
     <Screen>
       <ScreenHeader title={t('nearby.titleAround', {label: origin.label})}>

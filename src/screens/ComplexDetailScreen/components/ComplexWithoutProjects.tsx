@@ -52,7 +52,8 @@ export function ComplexWithoutProjects({
       </StateMessage>
       <ExcludedProjectsNotice projects={unknownLocationProjects} />
       <Section title={t('complex.location')}>
-      <ComplexMap complex={complex} items={items} /></Section>
+        <ComplexMap complex={complex} items={items} />
+      </Section>
       <Disclaimer />
     </ScrollView>
   );

@@ -2,10 +2,9 @@ import type {FlashListRef} from '@shopify/flash-list';
 import {type RefObject, useRef, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 
-import type {Row} from './buildRows';
-
-interface StickyTabs {
+interface StickyTabs<Row> {
   listRef: RefObject<FlashListRef<Row> | null>;
+  headerHeight: number;
   /** The content height at which the tabs can stay at the top above a short list. */
   minContentHeight: number;
   onHeaderLayout: (event: LayoutChangeEvent) => void;
@@ -14,12 +13,14 @@ interface StickyTabs {
   scrollToFirstRow: () => void;
 }
 
-export function useStickyTabs(): StickyTabs {
+/** For a FlashList whose first row, below its header, holds sticky tabs. */
+export function useStickyTabs<Row>(): StickyTabs<Row> {
   const listRef = useRef<FlashListRef<Row>>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   return {
     listRef,
+    headerHeight,
     minContentHeight: headerHeight + viewportHeight,
     onHeaderLayout: event => setHeaderHeight(event.nativeEvent.layout.height),
     onViewportLayout: event => setViewportHeight(event.nativeEvent.layout.height),

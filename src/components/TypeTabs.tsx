@@ -4,22 +4,20 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, View} from 'react-native';
 
 import {PROJECT_TYPES} from '@/domain/classification';
-import {filterNearbyProjects} from '@/domain/distanceFilter';
-import type {NearbyProject, ProjectType} from '@/domain/types';
+import type {Project, ProjectType} from '@/domain/types';
 
-import {AppText} from '../AppText';
-import {formatFilterName} from './buildRows';
+import {AppText} from './AppText';
 
 const TAB_TYPES = [null, ...PROJECT_TYPES];
 
 interface TypeTabsProps {
-  items: NearbyProject[];
+  projects: Project[];
   /** Null is the tab of all types. */
   selectedType: ProjectType | null;
   onSelect: (type: ProjectType | null) => void;
 }
 
-export function TypeTabs({items, selectedType, onSelect}: TypeTabsProps): ReactNode {
+export function TypeTabs({projects, selectedType, onSelect}: TypeTabsProps): ReactNode {
   const {t} = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -45,8 +43,8 @@ export function TypeTabs({items, selectedType, onSelect}: TypeTabsProps): ReactN
         contentContainerClassName="grow justify-between px-3">
         {TAB_TYPES.map(type => {
           const isSelected = type === selectedType;
-          const name = formatFilterName(t, {type, subtype: null});
-          const count = filterNearbyProjects(items, {type, subtype: null}).length;
+          const name = t(type ? `project.type.${type}` : 'project.allTypes');
+          const count = projects.filter(project => !type || project.type === type).length;
           return (
             <Pressable
               key={name}
