@@ -5,9 +5,10 @@ import {encodeTile, type TilePrecision} from './encodeTile';
 import {FeatureIndex} from './featureIndex';
 import {createHanRiverFeature} from './hanRiver';
 import {LabelIndex, selectTileLabels} from './labelIndex';
-import {NORTHERN_OUTLINE} from './northernOutline';
 import {createRegionLabels} from './regionLabels';
+import {createRepeatedDongLabels} from './repeatedDongLabels';
 import {ROOT_TILES} from './rootTiles';
+import {SCHEMATIC_LAND} from './schematicLand';
 import type {BuiltTile} from './types';
 
 /** One tile of this zoom holds every vertex that the boundaries have in its area. */
@@ -18,14 +19,17 @@ const OVERVIEW_PRECISION: TilePrecision = {extent: 1024, tolerance: 1.5};
 export function* buildBoundaryTiles(boundaries: Boundaries): Generator<BuiltTile> {
   const districtIndex = new FeatureIndex(createDistrictFeatures(boundaries));
   const contextIndexes = [
-    new FeatureIndex([NORTHERN_OUTLINE, createHanRiverFeature(boundaries)]),
+    new FeatureIndex([...SCHEMATIC_LAND, createHanRiverFeature(boundaries)]),
     new FeatureIndex([
       createBorderFeature(boundaries, 'provinces'),
       createBorderFeature(boundaries, 'districts'),
     ]),
     new FeatureIndex([createBorderFeature(boundaries, 'dongs')], MAX_TILE_ZOOM),
   ];
-  const labelIndex = new LabelIndex(createRegionLabels(boundaries), MAX_TILE_ZOOM);
+  const labelIndex = new LabelIndex(
+    [...createRegionLabels(boundaries), ...createRepeatedDongLabels(boundaries)],
+    MAX_TILE_ZOOM,
+  );
 
   const queue = [...ROOT_TILES];
   for (const address of queue) {

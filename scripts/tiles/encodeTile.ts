@@ -110,9 +110,11 @@ function measureRingArea(ring: Point[]): number {
 
 /** Relative coordinates, with no separator before a minus sign, keep the path short. */
 function formatPath(points: Point[], isClosed: boolean): string {
-  const deltas = points
-    .slice(1)
-    .flatMap(({x, y}, index) => [x - points[index].x, y - points[index].y]);
-  const path = `M${points[0].x} ${points[0].y}l${deltas.join(' ')}${isClosed ? 'z' : ''}`;
-  return path.replaceAll(' -', '-');
+  let path = `M${points[0].x} ${points[0].y}l`;
+  for (let index = 1; index < points.length; index++) {
+    const deltaX = points[index].x - points[index - 1].x;
+    const deltaY = points[index].y - points[index - 1].y;
+    path += `${index > 1 && deltaX >= 0 ? ' ' : ''}${deltaX}${deltaY >= 0 ? ' ' : ''}${deltaY}`;
+  }
+  return isClosed ? `${path}z` : path;
 }

@@ -17,7 +17,7 @@ const NORTH_BANK_CODES = ['41480', '41287', '41285', '41281', '11440', '11170', 
 const SOUTH_BANK_CODES = ['41570', '11500', '11560', '11590', '11650', '11680', '11710', '11740', '41450', '41610'];
 
 const SEOUL_LAT = 37.5;
-const HALF_WIDTH = convertMetersToWorldUnits(380, SEOUL_LAT);
+const HALF_WIDTH = convertMetersToWorldUnits(420, SEOUL_LAT);
 const SAMPLE_SPACING = convertMetersToWorldUnits(60, SEOUL_LAT);
 const SMOOTHING_PASS_COUNT = 160;
 /** The band narrows to a point over this many samples at its upstream end. */

@@ -1,8 +1,9 @@
 import {MAX_ZOOM, MIN_ZOOM} from '@/map/camera/cameraMoves';
-import {projectCoordinate} from '@/map/camera/projection';
+import {projectCoordinate, unprojectPoint} from '@/map/camera/projection';
+import type {Point} from '@/map/geometry';
 import {isLabelVisible} from '@/map/tiles/labelZooms';
 import {getTileAt, getTileKey} from '@/map/tiles/tileAddress';
-import type {TileAddress, TileLabel} from '@/map/tiles/types';
+import type {TileAddress, TileLabel, TileLabelKind} from '@/map/tiles/types';
 
 /** Assigns each label to the one tile per zoom that contains its point. */
 export class LabelIndex {
@@ -31,4 +32,21 @@ export function selectTileLabels(
   isLeaf: boolean,
 ): TileLabel[] {
   return labels.filter(label => isLabelVisible(label, zoom - 1, isLeaf ? MAX_ZOOM : zoom + 1));
+}
+
+/** Rounds the position to about a meter, which keeps the label's JSON short. */
+export function createTileLabel(
+  kind: TileLabelKind,
+  text: string,
+  worldPoint: Point,
+  minZoom: number,
+): TileLabel {
+  const {lat, lng} = unprojectPoint(worldPoint);
+  return {
+    kind,
+    text,
+    lat: Number(lat.toFixed(5)),
+    lng: Number(lng.toFixed(5)),
+    minZoom: Number(minZoom.toFixed(1)),
+  };
 }

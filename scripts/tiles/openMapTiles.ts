@@ -14,8 +14,8 @@ export interface SourceFeature {
   sourceLayer: string;
   properties: Record<string, string | number | boolean | undefined>;
   isPolygon: boolean;
-  /** In units in which the tile spans 0 to 1. */
-  parts: Point[][];
+  /** Decodes the geometry, in units in which the tile spans 0 to 1. */
+  loadParts: () => Point[][];
 }
 
 interface LayerRule {
@@ -63,9 +63,10 @@ export function decodeSourceFeatures(data: ArrayBuffer): SourceFeature[] {
           sourceLayer: layer.name,
           properties: feature.properties,
           isPolygon: feature.type === POLYGON_TYPE,
-          parts: feature
-            .loadGeometry()
-            .map(part => part.map(({x, y}) => ({x: x / layer.extent, y: y / layer.extent}))),
+          loadParts: () =>
+            feature
+              .loadGeometry()
+              .map(part => part.map(({x, y}) => ({x: x / layer.extent, y: y / layer.extent}))),
         };
       }),
     );
@@ -102,5 +103,5 @@ function selectParts(features: SourceFeature[], rule: LayerRule, zoom: number): 
   return features
     .filter(feature => feature.sourceLayer === rule.sourceLayer)
     .filter(feature => !rule.classes || rule.classes.includes(String(feature.properties.class)))
-    .flatMap(feature => feature.parts);
+    .flatMap(feature => feature.loadParts());
 }

@@ -17,7 +17,13 @@ const DONG_MAX_ENTRY_ZOOM = 16;
 const ISLAND_LABELS: TileLabel[] = [
   {kind: 'island', text: '울릉도', lat: 37.5, lng: 130.865, minZoom: MIN_ZOOM},
   {kind: 'island', text: '독도', lat: 37.2408, lng: 131.867, minZoom: MIN_ZOOM},
+  {kind: 'dong', text: '독도', lat: 37.2418, lng: 131.8652, minZoom: HIDDEN_FROM_ZOOM.island},
 ];
+
+/** 경기도 surrounds 서울, whose label would hide one at the province's own center. */
+const PROVINCE_LABEL_POINTS: Partial<Record<string, Coordinate>> = {
+  '4100000000': {lat: 37.2, lng: 127.3},
+};
 
 export function createRegionLabels({
   regions,
@@ -36,7 +42,12 @@ export function createRegionLabels({
 function createRegionLabel(region: BoundaryRegion, isInsideCity: boolean): TileLabel {
   const {level, lat, lng, west, south, east, north} = region;
   if (level === 'province') {
-    return {kind: level, text: region.shortName, lat, lng, minZoom: MIN_ZOOM};
+    return {
+      kind: level,
+      text: region.shortName,
+      ...(PROVINCE_LABEL_POINTS[region.code] ?? {lat, lng}),
+      minZoom: MIN_ZOOM,
+    };
   }
   const diagonalM = calculateDistanceMeters({lat: south, lng: west}, {lat: north, lng: east});
   const minZoom = Math.max(

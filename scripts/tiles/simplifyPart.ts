@@ -17,6 +17,9 @@ interface Run {
  * kept, so it meets its continuation in the next tile without a step.
  */
 export function simplifyPart(points: Point[], tolerance: number): Point[] {
+  if (points.every(point => containsPoint(TILE_BOX, point))) {
+    return simplify(points, tolerance, true);
+  }
   return splitAtTileEdge(points).flatMap((run, index) => {
     const runTolerance = run.isInside ? tolerance : Math.min(tolerance, MAX_OUTSIDE_TOLERANCE);
     return simplify(run.points, runTolerance, true).slice(index === 0 ? 0 : 1);

@@ -1,12 +1,19 @@
 import simplify from 'simplify-js';
 
-import type {Coordinate} from '@/domain/types';
-import {TILE_SIZE, unprojectPoint} from '@/map/camera/projection';
-import {containsPoint, interpolatePoint, measureDistance, type Point} from '@/map/geometry';
+import {TILE_SIZE} from '@/map/camera/projection';
+import {
+  containsPoint,
+  interpolatePoint,
+  listSegments,
+  measureDistance,
+  type Point,
+  type Segment,
+} from '@/map/geometry';
 import {getTileSquare} from '@/map/tiles/tileAddress';
 import type {TileAddress, TileLabel} from '@/map/tiles/types';
 
 import {joinLines} from './joinLines';
+import {createTileLabel} from './labelIndex';
 import type {SourceFeature} from './openMapTiles';
 import {TILE_BOX} from './simplifyPart';
 
@@ -34,10 +41,9 @@ function getKoreanName({properties}: SourceFeature): string | undefined {
     .find(name => /[가-힣]/.test(name));
 }
 
-function toCoordinate(point: Point, address: TileAddress): Coordinate {
+function toWorldPoint(tilePoint: Point, address: TileAddress): Point {
   const {x, y, width} = getTileSquare(address);
-  const {lat, lng} = unprojectPoint({x: x + point.x * width, y: y + point.y * width});
-  return {lat: Number(lat.toFixed(5)), lng: Number(lng.toFixed(5))};
+  return {x: x + tilePoint.x * width, y: y + tilePoint.y * width};
 }
 
 /** Returns the 리 of a tile. Larger areas take their labels from the bundled boundaries. */
@@ -46,9 +52,9 @@ export function createVillageLabels(features: SourceFeature[], address: TileAddr
     .filter(feature => feature.sourceLayer === 'place')
     .flatMap(feature => {
       const text = getKoreanName(feature);
-      const [[point]] = feature.parts;
+      const [[point]] = feature.loadParts();
       return text?.endsWith('리') && containsPoint(TILE_BOX, point)
-        ? [{kind: 'village', text, ...toCoordinate(point, address), minZoom: VILLAGE_MIN_ZOOM}]
+        ? [createTileLabel('village', text, toWorldPoint(point, address), VILLAGE_MIN_ZOOM)]
         : [];
     });
 }
@@ -61,7 +67,7 @@ export function createRoadLabels(features: SourceFeature[], address: TileAddress
     const classMinZoom = ROAD_MIN_ZOOMS[String(feature.properties.class)];
     if (name && classMinZoom) {
       const road = roadsByName.get(name) ?? {classMinZoom, lines: []};
-      road.lines.push(...feature.parts);
+      road.lines.push(...feature.loadParts());
       roadsByName.set(name, road);
     }
   }
@@ -79,20 +85,22 @@ export function createRoadLabels(features: SourceFeature[], address: TileAddress
       return [];
     }
     return {
-      kind: 'road',
-      text,
-      ...toCoordinate(interpolatePoint(start, end, 0.5), address),
-      minZoom: Number(minZoom.toFixed(1)),
+      ...createTileLabel(
+        'road',
+        text,
+        toWorldPoint(interpolatePoint(start, end, 0.5), address),
+        minZoom,
+      ),
       // The arctangent of the slope lies within ±90°, so the text is never upside down.
       angle: Math.round((Math.atan((end.y - start.y) / (end.x - start.x)) * 180) / Math.PI),
     };
   });
 }
 
-function findLongestStraightSegment(lines: Point[][]): [Point, Point] | undefined {
+function findLongestStraightSegment(lines: Point[][]): Segment | undefined {
   return joinLines(lines)
     .map(line => simplify(line, STRAIGHTNESS_TOLERANCE, true))
-    .flatMap(line => line.slice(1).map((end, index): [Point, Point] => [line[index], end]))
+    .flatMap(listSegments)
     .filter(([start, end]) => containsPoint(TILE_BOX, interpolatePoint(start, end, 0.5)))
     .sort((first, second) => measureDistance(...second) - measureDistance(...first))
     .at(0);

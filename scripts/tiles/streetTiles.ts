@@ -7,10 +7,10 @@ import {type Boundaries, createBorderFeature, createLandFeatures} from './bounda
 import {encodeTile, type TilePrecision} from './encodeTile';
 import {FeatureIndex} from './featureIndex';
 import {LabelIndex, selectTileLabels} from './labelIndex';
-import {NORTHERN_OUTLINE} from './northernOutline';
 import {decodeSourceFeatures, selectStreetFeatures} from './openMapTiles';
 import {createRegionLabels} from './regionLabels';
 import {ROOT_TILES} from './rootTiles';
+import {SCHEMATIC_LAND} from './schematicLand';
 import {
   loadStationLabels,
   loadSubwayLines,
@@ -26,6 +26,12 @@ const MAX_TILE_ZOOM = 14;
 const DISTRICT_BORDER_MIN_ZOOM = 9;
 const SUBWAY_MIN_ZOOM = 12;
 
+interface ArchiveTile {
+  address: TileAddress;
+  /** The vector tile, if the archive has one at `address`. */
+  data?: ArrayBuffer;
+}
+
 export async function* buildStreetTiles(
   paths: StreetPaths,
   boundaries: Boundaries,
@@ -33,7 +39,7 @@ export async function* buildStreetTiles(
   const archive = openStreetArchive(paths.streets);
   const landIndex = new FeatureIndex(createLandFeatures(boundaries));
   const contextIndexes = [
-    new FeatureIndex([NORTHERN_OUTLINE, createBorderFeature(boundaries, 'provinces')]),
+    new FeatureIndex([...SCHEMATIC_LAND, createBorderFeature(boundaries, 'provinces')]),
     new FeatureIndex([createBorderFeature(boundaries, 'districts')], DISTRICT_BORDER_MIN_ZOOM),
     new FeatureIndex(loadSubwayLines(paths.subwayLines), SUBWAY_MIN_ZOOM),
   ];
@@ -42,44 +48,47 @@ export async function* buildStreetTiles(
     MAX_TILE_ZOOM,
   );
 
-  const queue = [...ROOT_TILES];
-  for (const address of queue) {
-    const response = await archive.getZxy(address.zoom, address.x, address.y);
-    const needsLand = address.zoom <= NATIONWIDE_ZOOM && landIndex.getFeatures(address).length > 0;
-    if (!response && !needsLand && !ROOT_TILES.includes(address)) {
-      continue;
-    }
-    const sourceFeatures = response ? decodeSourceFeatures(response.data) : [];
-    const isLeaf = await isLeafTile(archive, address);
+  async function* buildSubtree({address, data}: ArchiveTile): AsyncGenerator<BuiltTile> {
+    const children =
+      address.zoom < MAX_TILE_ZOOM ? await readTiles(archive, getChildren(address)) : [];
+    // The app magnifies a leaf tile up to the maximum camera zoom, in place of a missing child.
+    const isLeaf =
+      address.zoom >= NATIONWIDE_ZOOM && children.filter(child => child.data).length < 4;
+    const sourceFeatures = data ? decodeSourceFeatures(data) : [];
     const features = [
       ...[landIndex, ...contextIndexes].flatMap(index => index.getFeatures(address)),
       ...selectStreetFeatures(sourceFeatures, address.zoom),
     ];
-    const labels = selectTileLabels(
-      [
-        ...labelIndex.getLabels(address),
-        ...createVillageLabels(sourceFeatures, address),
-        ...createRoadLabels(sourceFeatures, address),
-      ],
-      address,
-      isLeaf,
-    );
+    const allLabels = [
+      ...labelIndex.getLabels(address),
+      ...createVillageLabels(sourceFeatures, address),
+      ...createRoadLabels(sourceFeatures, address),
+    ];
+    const labels = selectTileLabels(allLabels, address, isLeaf);
     yield encodeTile(address, {features, labels}, getPrecision(address, isLeaf));
-    if (address.zoom < MAX_TILE_ZOOM) {
-      queue.push(...getChildren(address));
+
+    for (const child of children) {
+      if (
+        child.data ||
+        (child.address.zoom <= NATIONWIDE_ZOOM && landIndex.getFeatures(child.address).length > 0)
+      ) {
+        yield* buildSubtree(child);
+      }
     }
+  }
+
+  for (const rootTile of await readTiles(archive, ROOT_TILES)) {
+    yield* buildSubtree(rootTile);
   }
 }
 
-/** A leaf tile lacks a child, so the app magnifies it up to the maximum camera zoom. */
-async function isLeafTile(archive: PMTiles, address: TileAddress): Promise<boolean> {
-  if (address.zoom < NATIONWIDE_ZOOM || address.zoom === MAX_TILE_ZOOM) {
-    return address.zoom === MAX_TILE_ZOOM;
-  }
-  const children = await Promise.all(
-    getChildren(address).map(({zoom, x, y}) => archive.getZxy(zoom, x, y)),
+function readTiles(archive: PMTiles, addresses: TileAddress[]): Promise<ArchiveTile[]> {
+  return Promise.all(
+    addresses.map(async address => {
+      const response = await archive.getZxy(address.zoom, address.x, address.y);
+      return {address, data: response?.data};
+    }),
   );
-  return children.includes(undefined);
 }
 
 function getPrecision({zoom}: TileAddress, isLeaf: boolean): TilePrecision {

@@ -3,6 +3,8 @@ export interface Point {
   y: number;
 }
 
+export type Segment = [start: Point, end: Point];
+
 export interface Size {
   width: number;
   height: number;
@@ -118,4 +120,8 @@ function clipInterval(
   const minRatio = (min - start) / (end - start);
   const maxRatio = (max - start) / (end - start);
   return start < end ? [minRatio, maxRatio] : [maxRatio, minRatio];
+}
+
+export function listSegments(points: readonly Point[]): Segment[] {
+  return points.slice(1).map((end, index) => [points[index], end]);
 }

@@ -5,7 +5,7 @@ export const HIDDEN_FROM_ZOOM: Record<TileLabelKind, number> = {
   province: 8,
   city: 10.5,
   district: 12.6,
-  island: Infinity,
+  island: 13.5,
   station: Infinity,
   dong: Infinity,
   village: Infinity,

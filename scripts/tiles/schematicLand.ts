@@ -1,7 +1,10 @@
+import type {Polygon} from 'geojson';
+
 import {createMapFeature} from './featureIndex';
 
+/** The peninsula north of the mapped area. Without it, the northern border looks like a coast. */
 // prettier-ignore
-const OUTLINE = [
+const NORTHERN_OUTLINE = [
   // The southern edge lies beneath the mapped land.
   [126.72, 37.82], [127.1, 37.9], [127.6, 38.1], [128.2, 38.2], [128.34, 38.56], [128.36, 38.62],
   // East coast
@@ -21,11 +24,18 @@ const OUTLINE = [
   [125.95, 37.87], [126.1, 37.75], [126.2, 37.84], [126.4, 37.86], [126.57, 37.79], [126.66, 37.8],
 ];
 
-/**
- * A schematic outline of the peninsula north of the mapped area, where the boundaries have no data.
- * Without it, the map shows sea along the northern border.
- */
-export const NORTHERN_OUTLINE = createMapFeature(
-  {layer: 'unmappedLand'},
-  {type: 'Polygon', coordinates: [[...OUTLINE, OUTLINE[0]]]},
-);
+/** 동도, the eastern islet of 독도. The boundaries have only 서도. */
+// prettier-ignore
+const DONGDO_OUTLINE = [
+  [131.8681, 37.2403], [131.8697, 37.2414], [131.8716, 37.2402], [131.8708, 37.2383], [131.8687, 37.2386],
+];
+
+function createPolygon(outline: number[][]): Polygon {
+  return {type: 'Polygon', coordinates: [[...outline, outline[0]]]};
+}
+
+/** Approximate outlines of land that the boundaries lack. They are for display only. */
+export const SCHEMATIC_LAND = [
+  createMapFeature({layer: 'unmappedLand'}, createPolygon(NORTHERN_OUTLINE)),
+  createMapFeature({layer: 'land'}, createPolygon(DONGDO_OUTLINE)),
+];
