@@ -1,3 +1,5 @@
+import './map.css';
+
 import {SkiaMapView} from '@/map/SkiaMapView';
 import type {Services} from '@/services/types';
 

@@ -1,10 +1,12 @@
 import type {ComponentType, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
-import type {MapLayerProps} from './camera/mapLayout';
-import {Attribution} from './overlays/Attribution';
+import {isStaticLayout, type MapLayerProps} from './camera/mapLayout';
 import {CircleShape} from './overlays/CircleShape';
+import {CornerNote} from './overlays/CornerNote';
 import {LayoutSvg} from './overlays/LayoutSvg';
 import {LineShapes} from './overlays/LineShapes';
+import {ScaleBar} from './overlays/ScaleBar';
 import {SymbolLayer} from './overlays/SymbolLayer';
 import type {MapSymbol} from './symbols/types';
 import type {TileSet} from './tiles/TileSet';
@@ -23,6 +25,7 @@ interface MapLayersProps extends Pick<MapLayerProps, 'liveCamera'> {
 }
 
 export function MapLayers({BaseMap, scene, liveCamera, onSymbolPress}: MapLayersProps): ReactNode {
+  const {t} = useTranslation();
   const {layout, tileSet, polylines, circles, symbols} = scene;
   const hasShapes = polylines.length > 0 || circles.length > 0;
   return (
@@ -36,8 +39,14 @@ export function MapLayers({BaseMap, scene, liveCamera, onSymbolPress}: MapLayers
           <LineShapes polylines={polylines} layout={layout} />
         </LayoutSvg>
       )}
-      <SymbolLayer symbols={symbols} liveCamera={liveCamera} onSymbolPress={onSymbolPress} />
-      {tileSet && <Attribution tileSetName={tileSet.name} />}
+      <SymbolLayer
+        symbols={symbols}
+        layout={layout}
+        liveCamera={liveCamera}
+        onSymbolPress={onSymbolPress}
+      />
+      {tileSet && <CornerNote corner="left" text={t(`mapView.attribution.${tileSet.name}`)} />}
+      {tileSet && !isStaticLayout(layout) && <ScaleBar camera={layout.camera} />}
     </>
   );
 }

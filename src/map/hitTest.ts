@@ -1,10 +1,8 @@
 import {toScreenPoint, toWorldPoint, unprojectPoint, type WorldCamera} from './camera/projection';
 import {
-  type Box,
   containsPoint,
-  createCenteredBox,
   getBoxCenter,
-  getBoxSize,
+  listSegments,
   measureDistance,
   measureDistanceToSegment,
   type Point,
@@ -12,10 +10,10 @@ import {
   translateBox,
 } from './geometry';
 import {projectLines} from './overlays/projectLines';
+import {getTouchBox, MIN_TARGET_SIZE} from './symbols/symbolMetrics';
 import type {MapSymbol} from './symbols/types';
 import type {MapLine, MapMarker, MapPress} from './types';
 
-const MIN_TARGET_SIZE = 44;
 const LINE_HIT_DISTANCE = MIN_TARGET_SIZE / 2;
 
 export interface HitTestScene {
@@ -47,8 +45,8 @@ export function getSymbolPress({content}: MapSymbol, lines: readonly MapLine[]):
 }
 
 /**
- * Tests, in order: the drawn markers, the line names, the lines and stations within 22 points, and
- * the markers' 44-point touch targets.
+ * Tests, in order: the drawn markers and their captions, the names of lines and stations, the lines
+ * and stations within 22 points, and the markers' 44-point touch targets.
  */
 export function hitTest(point: Point, scene: HitTestScene): MapPress {
   const markerHits: Hit<MapMarker>[] = [];
@@ -57,18 +55,20 @@ export function hitTest(point: Point, scene: HitTestScene): MapPress {
   const lineHits = measureSegmentHits(point, scene);
 
   for (const symbol of scene.symbols) {
-    const press = getSymbolPress(symbol, scene.lines);
-    const box = translateBox(
-      symbol.box,
-      toScreenPoint(symbol.worldPoint, scene.camera, scene.size),
-    );
+    const captionedSymbol = scene.symbols.find(({groupKey}) => groupKey === symbol.parentKey);
+    const press = getSymbolPress(captionedSymbol ?? symbol, scene.lines);
+    const anchor = toScreenPoint(symbol.worldPoint, scene.camera, scene.size);
+    const box = translateBox(symbol.box, anchor);
     const distance = measureDistance(point, getBoxCenter(box));
     const isInsideSymbol = containsPoint(box, point);
-    if (press?.target === 'markers' && containsPoint(getTouchBox(box), point)) {
+    const isMarker = symbol.content.kind === 'marker';
+    if (!press || (!isMarker && !isInsideSymbol)) {
+      continue;
+    }
+    if (press.target === 'lines') {
+      (isMarker ? lineHits : lineNameHits).push({target: press.lines[0], distance});
+    } else if (press.target === 'markers' && containsPoint(getTouchBox(box), point)) {
       (isInsideSymbol ? markerHits : touchTargetHits).push({target: press.markers[0], distance});
-    } else if (press?.target === 'lines') {
-      const isInsideName = isInsideSymbol && symbol.content.kind === 'lineLabel';
-      (isInsideName ? lineNameHits : lineHits).push({target: press.lines[0], distance});
     }
   }
 
@@ -81,22 +81,11 @@ export function hitTest(point: Point, scene: HitTestScene): MapPress {
   );
 }
 
-function getTouchBox(box: Box): Box {
-  const {width, height} = getBoxSize(box);
-  const {x, y} = getBoxCenter(box);
-  return createCenteredBox(
-    Math.max(width, MIN_TARGET_SIZE),
-    Math.max(height, MIN_TARGET_SIZE),
-    x,
-    y,
-  );
-}
-
 function measureSegmentHits(point: Point, {lines, camera, size}: HitTestScene): Hit<MapLine>[] {
   return projectLines(lines, {camera, size, margin: LINE_HIT_DISTANCE}).flatMap(({line, points}) =>
-    points.slice(1).map((end, index) => ({
+    listSegments(points).map(segment => ({
       target: line,
-      distance: measureDistanceToSegment(point, points[index], end),
+      distance: measureDistanceToSegment(point, ...segment),
     })),
   );
 }

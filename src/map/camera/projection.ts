@@ -81,3 +81,7 @@ export function getVisibleBounds(camera: WorldCamera, size: Size, margin = 0): B
   const southeast = unprojectPoint({x: right, y: bottom});
   return {west: northwest.lng, south: southeast.lat, east: southeast.lng, north: northwest.lat};
 }
+
+export function containsCoordinate(bounds: Bounds, {lat, lng}: Coordinate): boolean {
+  return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
+}

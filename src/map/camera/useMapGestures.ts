@@ -40,7 +40,6 @@ export function useMapGestures(
     const {liveCamera, animateCamera, settleCamera} = controller;
 
     const pan = Gesture.Pan()
-      .withTestId('map-pan')
       .minDistance(MIN_PAN_DISTANCE)
       .averageTouches(true)
       .onBegin(() => {
@@ -64,7 +63,6 @@ export function useMapGestures(
       });
 
     const pinch = Gesture.Pinch()
-      .withTestId('map-pinch')
       .onChange(({scaleChange, focalX, focalY}) => {
         'worklet';
         hasPinched.set(true);

@@ -3,13 +3,15 @@ import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle, useDerivedValue} from 'react-native-reanimated';
 
 import type {MapLayerProps} from '../camera/mapLayout';
+import {getWorldBox} from '../camera/projection';
+import {containsPoint} from '../geometry';
 import type {MapSymbol} from '../symbols/types';
 import {createPixelTranslation, SymbolView} from './SymbolView';
 
 /** The origin is the camera's center, rounded to a grid of this many screen points. */
 const ORIGIN_SPACING = 1024;
 
-interface SymbolLayerProps extends Pick<MapLayerProps, 'liveCamera'> {
+interface SymbolLayerProps extends MapLayerProps {
   /** In descending priority. */
   symbols: readonly MapSymbol[];
   onSymbolPress?: (symbol: MapSymbol) => void;
@@ -25,7 +27,12 @@ function roundToOriginGrid(worldValue: number, resolution: number): number {
  * Symbols are positioned relative to an origin that a pan rarely changes. A pan frame therefore
  * updates this one view, and only a zoom frame updates each symbol.
  */
-export function SymbolLayer({symbols, liveCamera, onSymbolPress}: SymbolLayerProps): ReactNode {
+export function SymbolLayer({
+  symbols,
+  layout,
+  liveCamera,
+  onSymbolPress,
+}: SymbolLayerProps): ReactNode {
   // These are numbers, because a derived number notifies its listeners only when it changes.
   const resolution = useDerivedValue(() => liveCamera.get().resolution);
   const x = useDerivedValue(() => roundToOriginGrid(liveCamera.get().x, resolution.get()));
@@ -39,12 +46,14 @@ export function SymbolLayer({symbols, liveCamera, onSymbolPress}: SymbolLayerPro
     };
   });
 
+  const viewportBox = getWorldBox(layout.camera, layout.size);
   return (
     <Animated.View style={[styles.layer, animatedStyle]} testID="map-symbols">
       {[...symbols].reverse().map(symbol => (
         <SymbolView
           key={symbol.key}
           symbol={symbol}
+          isInViewport={containsPoint(viewportBox, symbol.worldPoint)}
           origin={origin}
           onSymbolPress={onSymbolPress}
         />

@@ -17,6 +17,7 @@ const FADE_DURATION_MS = 140;
 
 interface SymbolViewProps {
   symbol: MapSymbol;
+  isInViewport: boolean;
   /** The world camera at the center of the parent view. */
   origin: Record<'x' | 'y' | 'resolution', DerivedValue<number>>;
   onSymbolPress?: (symbol: MapSymbol) => void;
@@ -37,13 +38,14 @@ export function createPixelTranslation(
 
 export const SymbolView = memo(function SymbolView({
   symbol,
+  isInViewport,
   origin,
   onSymbolPress,
 }: SymbolViewProps): ReactNode {
   // The worklet captures these numbers, since capturing `symbol` would copy it to the UI thread.
   const {x, y} = symbol.worldPoint;
   const {x: originX, y: originY, resolution} = origin;
-  const {box} = symbol;
+  const {box, content} = symbol;
 
   // The fade also hides the first frame, whose position comes from the JavaScript thread.
   const opacity = useSharedValue(0);
@@ -54,14 +56,20 @@ export const SymbolView = memo(function SymbolView({
     transform: createPixelTranslation(x - originX.get(), y - originY.get(), resolution.get()),
   }));
 
+  const boxStyle = {marginLeft: box.left, marginTop: box.top, ...getBoxSize(box)};
+  if (content.kind === 'text' || content.kind === 'pointLabel') {
+    return (
+      <Animated.View aria-hidden style={[styles.symbol, styles.label, boxStyle, animatedStyle]}>
+        <SymbolGraphic symbol={symbol} />
+      </Animated.View>
+    );
+  }
   return (
-    <Animated.View
-      style={[
-        styles.symbol,
-        {marginLeft: box.left, marginTop: box.top, ...getBoxSize(box)},
-        animatedStyle,
-      ]}>
-      <AccessibleSymbol symbol={symbol} onPress={onSymbolPress && (() => onSymbolPress(symbol))}>
+    <Animated.View style={[styles.symbol, boxStyle, animatedStyle]}>
+      <AccessibleSymbol
+        symbol={symbol}
+        isInViewport={isInViewport}
+        onPress={onSymbolPress && (() => onSymbolPress(symbol))}>
         <SymbolGraphic symbol={symbol} />
       </AccessibleSymbol>
     </Animated.View>
@@ -70,4 +78,5 @@ export const SymbolView = memo(function SymbolView({
 
 const styles = StyleSheet.create({
   symbol: {position: 'absolute', left: '50%', top: '50%'},
+  label: {pointerEvents: 'none'},
 });

@@ -54,6 +54,7 @@ export function placeSymbols(
 
   for (const tier of createSymbolTiers(input, layout)) {
     const isRequired = tier.avoids === 'nothing';
+    const peerGrid = new CollisionGrid();
     for (const symbol of isRequired
       ? tier.symbols
       : orderPreviousFirst(tier.symbols, previousKeys)) {
@@ -64,8 +65,11 @@ export function placeSymbols(
         continue;
       }
       const box = translateBox(symbol.box, toScreenPoint(symbol.worldPoint, camera, size));
-      if (isRequired || !isObstructed(box, tier)) {
+      if (isRequired || !(peerGrid.hasCollision(box) || isObstructed(box, tier))) {
         symbolGrid.insertBox(box);
+        if (tier.peerSpacing) {
+          peerGrid.insertBox(expandBox(box, tier.peerSpacing));
+        }
         symbolsByGroup.set(symbol.groupKey, symbol);
       }
     }

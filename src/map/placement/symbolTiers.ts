@@ -1,7 +1,5 @@
-import type {Bounds, Coordinate} from '@/domain/types';
-
 import type {MapLayout} from '../camera/mapLayout';
-import {getVisibleBounds, getZoom} from '../camera/projection';
+import {containsCoordinate, getVisibleBounds, getZoom} from '../camera/projection';
 import type {Polyline} from '../overlays/projectLines';
 import type {MapSymbol} from '../symbols/types';
 import {isLabelVisible} from '../tiles/labelZooms';
@@ -12,7 +10,7 @@ import {getCaptionSymbols, getMarkerSymbol, getOffsetComplexSymbols} from './mar
 
 /** From this zoom every complex that fits is shown. Below it they leave room for the base map. */
 const DENSE_COMPLEX_ZOOM = 15.5;
-const SPARSE_COMPLEX_SPACING = 16;
+const SPARSE_COMPLEX_SPACING = 32;
 
 const BASE_LABEL_PRIORITY: TileLabelKind[] = [
   'island',
@@ -38,10 +36,8 @@ export interface SymbolTier {
   avoids: 'nothing' | 'symbols' | 'symbolsAndLines';
   /** The free space that each symbol needs around it, in points. */
   spacing?: number;
-}
-
-function containsCoordinate(bounds: Bounds, {lat, lng}: Coordinate): boolean {
-  return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
+  /** The distance between two symbols of this tier, in points. */
+  peerSpacing?: number;
 }
 
 /** Returns the candidate symbols inside the layout's margin, in descending priority. */
@@ -61,7 +57,7 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
   const selectionCaptions = selection.flatMap(getCaptionSymbols);
   const pins = [
     ...selection,
-    ...selectMarkers('center', 'user', 'home', 'cluster', 'project', 'dot'),
+    ...selectMarkers('center', 'cluster', 'user', 'home', 'project', 'dot'),
   ];
   const lineNodes = selectMarkers('station', 'interchange');
 
@@ -89,7 +85,7 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
 function createComplexTiers(complexes: MapMarker[], zoom: number): SymbolTier[] {
   const symbols = complexes.map(getMarkerSymbol);
   if (zoom < DENSE_COMPLEX_ZOOM) {
-    return [{symbols, avoids: 'symbols', spacing: SPARSE_COMPLEX_SPACING}];
+    return [{symbols, avoids: 'symbols', spacing: 2, peerSpacing: SPARSE_COMPLEX_SPACING}];
   }
   return [
     {symbols, avoids: 'symbols', spacing: 2},

@@ -44,8 +44,8 @@ export function SkiaBaseMap({tileSet, layout, liveCamera}: BaseMapProps): ReactN
     const origin = getLocalOrigin(layout.camera);
     const scene = {
       origin,
-      tileZoom: selection.visibleTiles[0].zoom,
-      seaTiles: [...selection.backdropTiles, ...selection.visibleTiles].filter(
+      visibleTiles: selection.visibleTiles,
+      seaTiles: [...selection.overviewTiles, ...selection.visibleTiles].filter(
         address => !tileSet.findSourceAddress(address),
       ),
       seaColor: MAP_PALETTES[colorScheme].water,

@@ -33,7 +33,7 @@ const imageCache = new TileImageCache<SkImage>(
 export function subscribeToTileImages(
   tileSet: TileSet,
   colorScheme: ColorScheme,
-  {visibleTiles, marginTiles, backdropTiles}: TileSelection,
+  {visibleTiles, marginTiles, backdropTiles, overviewTiles}: TileSelection,
   onChange: (images: CachedTileImage<SkImage>[]) => void,
 ): () => void {
   const styleKey = `${tileSet.name}/${colorScheme}`;
@@ -63,7 +63,7 @@ export function subscribeToTileImages(
   publishImages();
   return imageCache.subscribe({
     required: createRequests([...backdropTiles, ...visibleTiles]),
-    prefetched: createRequests(marginTiles),
+    prefetched: createRequests([...overviewTiles, ...marginTiles]),
     onChange: publishImages,
   });
 }

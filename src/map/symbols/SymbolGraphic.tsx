@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {Circle, G, Rect} from 'react-native-svg';
 
 import {expandBox, getBoxCenter, getBoxSize} from '../geometry';
@@ -11,7 +11,11 @@ import type {MapSymbol} from './types';
 
 const OUTLINE_WIDTH = 1.5;
 
-export function SymbolGraphic({symbol: {box, content}}: {symbol: MapSymbol}): ReactNode {
+export const SymbolGraphic = memo(function SymbolGraphic({
+  symbol: {box, content},
+}: {
+  symbol: MapSymbol;
+}): ReactNode {
   const palette = useMapPalette();
   const {halo, secondary, transport} = palette;
 
@@ -69,4 +73,4 @@ export function SymbolGraphic({symbol: {box, content}}: {symbol: MapSymbol}): Re
       );
     }
   }
-}
+});

@@ -1,10 +1,17 @@
 import type {ReactNode} from 'react';
+import {Platform} from 'react-native';
 import {Text} from 'react-native-svg';
 
 import {HALO_WIDTH, TEXT_STYLES, type TextStyleName} from './textMetrics';
 
 /** The distance from the visual center of Hangul to the baseline, in em. */
 const BASELINE_OFFSET = 0.355;
+
+/**
+ * On Android, react-native-svg parses the font file on every draw if the family names an asset.
+ * MainApplication.kt registers each typeface once, under its family name with this suffix.
+ */
+const FONT_FAMILY_SUFFIX = Platform.OS === 'android' ? '-Cached' : '';
 
 interface SymbolTextProps {
   text: string;
@@ -24,11 +31,12 @@ export function SymbolText({
   x = 0,
   y = 0,
 }: SymbolTextProps): ReactNode {
-  const font = TEXT_STYLES[textStyle];
+  const {fontFamily, fontSize} = TEXT_STYLES[textStyle];
   const textProps = {
-    ...font,
+    fontFamily: fontFamily + FONT_FAMILY_SUFFIX,
+    fontSize,
     x,
-    y: y + font.fontSize * BASELINE_OFFSET,
+    y: y + fontSize * BASELINE_OFFSET,
     textAnchor: 'middle',
   } as const;
   // react-native-svg has no paint-order, so the halo is a second text below the first.

@@ -1,7 +1,9 @@
 /** The box of each symbol relative to its map position, shared by drawing and placement. */
-import {type Box, createCenteredBox} from '../geometry';
+import {type Box, createCenteredBox, getBoxCenter, getBoxSize} from '../geometry';
 import type {ClusterMarker, ComplexMarker, MapMarker} from '../types';
 import {measureLabel, truncateText} from './textMetrics';
+
+export const MIN_TARGET_SIZE = 44;
 
 /** A pin's tip is at the origin. */
 export const PIN_BOX: Box = {left: -18, top: -40, right: 18, bottom: 3};
@@ -70,4 +72,15 @@ export function getPointLabelBox(text: string): Box {
     right: width / 2,
     bottom: POINT_LABEL_RADIUS + height,
   };
+}
+
+export function getTouchBox(box: Box): Box {
+  const {width, height} = getBoxSize(box);
+  const {x, y} = getBoxCenter(box);
+  return createCenteredBox(
+    Math.max(width, MIN_TARGET_SIZE),
+    Math.max(height, MIN_TARGET_SIZE),
+    x,
+    y,
+  );
 }

@@ -12,6 +12,7 @@ import {
 import type {TileAddress, TileSetName} from './types';
 
 const CORNER_RADIUS_RATIO = 1 / 40;
+const GRID_CELL_COUNT = 8;
 
 export interface TileShape {
   path: string;
@@ -40,35 +41,38 @@ export function createTileDrawing(
   const {extent, layers, subwayLines} = source.tile;
   const magnification = 2 ** (address.zoom - source.address.zoom);
   const width = extent / magnification;
+  const viewBox = {
+    x: (address.x % magnification) * width,
+    y: (address.y % magnification) * width,
+    width,
+  };
   const getStrokeWidth = (widths: WidthStops): number =>
     (interpolateWidth(widths, address.zoom) * width) / TILE_SIZE;
 
-  const layerShapes = STYLE_RULES[tileSetName].flatMap(
-    ({layer, color, widths, isSmoothed, minZoom = 0}) => {
-      const path = layers[layer];
-      const cornerRadius = isSmoothed ? extent * CORNER_RADIUS_RATIO : undefined;
-      return path && address.zoom >= minZoom
-        ? {
-            path,
-            color: colors[color],
-            opacity: 1,
-            strokeWidth: widths && getStrokeWidth(widths),
-            cornerRadius,
-          }
-        : [];
-    },
-  );
+  const layerShapes = STYLE_RULES[tileSetName].flatMap(rule => {
+    const path = rule.layer === 'grid' ? createGridPath(viewBox) : layers[rule.layer];
+    if (!path || address.zoom < (rule.minZoom ?? 0)) {
+      return [];
+    }
+    return {
+      path,
+      color: colors[rule.color],
+      opacity: rule.opacity ?? 1,
+      strokeWidth: rule.widths && getStrokeWidth(rule.widths),
+      cornerRadius: rule.isSmoothed ? extent * CORNER_RADIUS_RATIO : undefined,
+    };
+  });
   const subwayShapes = subwayLines.map(line => ({
     ...line,
     opacity: SUBWAY_OPACITY,
     strokeWidth: getStrokeWidth(SUBWAY_WIDTHS),
   }));
-  return {
-    viewBox: {
-      x: (address.x % magnification) * width,
-      y: (address.y % magnification) * width,
-      width,
-    },
-    shapes: [...layerShapes, ...subwayShapes],
-  };
+  return {viewBox, shapes: [...layerShapes, ...subwayShapes]};
+}
+
+function createGridPath({x, y, width}: TileDrawing['viewBox']): string {
+  return Array.from({length: GRID_CELL_COUNT + 1}, (_, index) => {
+    const offset = (index * width) / GRID_CELL_COUNT;
+    return `M${x + offset} ${y}v${width}M${x} ${y + offset}h${width}`;
+  }).join('');
 }

@@ -9,32 +9,43 @@ import type {TileAddress} from './types';
 const ZOOM_SWITCH_FRACTION = 0.4;
 /** A viewport that needs more tiles, as on a tablet, uses a lower zoom to fit the image cache. */
 export const MAX_VISIBLE_TILE_COUNT = 30;
+
 const BACKDROP_ZOOM_OFFSET = 3;
+const OVERVIEW_ZOOM_OFFSET = 5;
+/** The additional margin of coarse tiles, in points at their own zoom. */
+const COARSE_TILE_MARGIN = 48;
 
 /** Each list starts at the camera's center. */
 export interface TileSelection {
   visibleTiles: TileAddress[];
   /** The tiles that the next pan reveals. */
   marginTiles: TileAddress[];
-  /** A few coarse tiles that cover the area of a fast gesture until its own tiles are drawn. */
+  /** A few coarse tiles that cover a jump or a fling until its own tiles are drawn. */
   backdropTiles: TileAddress[];
+  /** Still coarser tiles that cover a fast zoom out. */
+  overviewTiles: TileAddress[];
 }
 
 export function selectTiles(layout: MapLayout): TileSelection {
   const zoom = selectTileZoom(layout);
   const visibleTiles = listTiles(layout, zoom, 0);
   if (isStaticLayout(layout)) {
-    return {visibleTiles, marginTiles: [], backdropTiles: []};
+    return {visibleTiles, marginTiles: [], backdropTiles: [], overviewTiles: []};
   }
   const marginTiles = listTiles(layout, zoom, layout.margin).filter(
     ({x, y}) => !visibleTiles.some(tile => tile.x === x && tile.y === y),
   );
-  const backdropZoom = Math.max(MIN_ZOOM, zoom - BACKDROP_ZOOM_OFFSET);
-  return {
-    visibleTiles,
-    marginTiles,
-    backdropTiles: listTiles(layout, backdropZoom, 3 * layout.margin),
-  };
+  const [backdropTiles, overviewTiles] = [BACKDROP_ZOOM_OFFSET, OVERVIEW_ZOOM_OFFSET].map(
+    zoomOffset => {
+      const coarseZoom = Math.max(MIN_ZOOM, zoom - zoomOffset);
+      return listTiles(
+        layout,
+        coarseZoom,
+        layout.margin + COARSE_TILE_MARGIN * 2 ** (zoom - coarseZoom),
+      );
+    },
+  );
+  return {visibleTiles, marginTiles, backdropTiles, overviewTiles};
 }
 
 function selectTileZoom(layout: MapLayout): number {

@@ -6,11 +6,13 @@ import {DISTRICT_LAYERS, type TileLayerName, type TileSetName} from './types';
 export type WidthStops = [zoom: number, width: number][];
 
 export interface StyleRule {
-  layer: TileLayerName;
+  /** No tile stores the grid. It shows motion and scale inside an area without other features. */
+  layer: TileLayerName | 'grid';
   color: keyof MapColors;
   /** A rule with widths strokes its layer; one without fills it. */
   widths?: WidthStops;
   minZoom?: number;
+  opacity?: number;
   /** Rounds the corners of a strongly simplified layer. */
   isSmoothed?: boolean;
 }
@@ -28,6 +30,7 @@ const WIDTHS = {
   buildingOutline: [[16, 0.5], [17, 0.8]],
   streetDistrictBorder: [[9, 0.4], [14, 0.8]],
   streetProvinceBorder: [[6, 0.7], [14, 1.4]],
+  grid: [[14, 0.8]],
   dongBorder: [[10, 0.6], [12, 1.3], [14, 2.2], [17, 3]],
   districtBorder: [[6, 0.4], [8, 0.8], [10, 1.8], [14, 4.5], [17, 6]],
   provinceBorder: [[6, 1.1], [8, 2], [10, 3], [14, 6], [17, 8]],
@@ -73,7 +76,9 @@ export const STYLE_RULES: Record<TileSetName, StyleRule[]> = {
   ],
   boundary: [
     {layer: 'unmappedLand', color: 'unmappedLand'},
+    {layer: 'land', color: 'district0'},
     ...DISTRICT_LAYERS.map(layer => ({layer, color: layer})),
+    {layer: 'grid', color: 'boundaryBorder', opacity: 0.45, widths: WIDTHS.grid, minZoom: 14},
     {layer: 'dongBorder', color: 'boundaryBorder', widths: WIDTHS.dongBorder},
     {layer: 'districtBorder', color: 'boundaryBorder', widths: WIDTHS.districtBorder},
     {layer: 'provinceBorder', color: 'boundaryBorder', widths: WIDTHS.provinceBorder},
