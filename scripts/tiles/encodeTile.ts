@@ -8,18 +8,19 @@ export const MAX_VERTEX_COUNT = 8000;
 
 const TOLERANCE_GROWTH_FACTOR = 1.25;
 
-/** Both values are multiples of the tile's tolerance. */
+/** Both factors are multiples of the tile's tolerance. */
 interface LayerDetail {
   toleranceFactor: number;
   /** A part up to this size is dropped: a line's length, or the square root of a ring's area. */
   minSizeFactor: number;
+  repeatsCrossings?: boolean;
 }
 
 /** Keeps every part, so no island or border disappears. */
 const FULL_DETAIL: LayerDetail = {toleranceFactor: 1, minSizeFactor: 0};
 
 const LAYER_DETAILS: Partial<Record<TileLayerName, LayerDetail>> = {
-  forest: {toleranceFactor: 14, minSizeFactor: 24},
+  forest: {toleranceFactor: 14, minSizeFactor: 24, repeatsCrossings: true},
   green: {toleranceFactor: 2.5, minSizeFactor: 12},
   water: {toleranceFactor: 1, minSizeFactor: 4},
   waterway: {toleranceFactor: 2, minSizeFactor: 4},
@@ -80,10 +81,10 @@ export function encodeTile(
 
 function simplifyFeature(feature: TileFeature, {extent, tolerance}: TilePrecision): TileFeature {
   const layerDetail = 'layer' in feature.target ? LAYER_DETAILS[feature.target.layer] : undefined;
-  const {toleranceFactor, minSizeFactor} = layerDetail ?? FULL_DETAIL;
+  const {toleranceFactor, minSizeFactor, repeatsCrossings} = layerDetail ?? FULL_DETAIL;
   const minSize = minSizeFactor * tolerance;
   const parts = feature.parts.map(part =>
-    simplifyPart(part, (toleranceFactor * tolerance) / extent).map(({x, y}) => ({
+    simplifyPart(part, (toleranceFactor * tolerance) / extent, repeatsCrossings).map(({x, y}) => ({
       x: Math.round(x * extent),
       y: Math.round(y * extent),
     })),

@@ -1,4 +1,5 @@
 import {calculateDistanceMeters} from '@/domain/distance';
+import type {Coordinate} from '@/domain/types';
 import {MIN_ZOOM} from '@/map/camera/cameraMoves';
 import {convertMetersToWorldUnits, getZoom} from '@/map/camera/projection';
 import {HIDDEN_FROM_ZOOM} from '@/map/tiles/labelZooms';

@@ -14,15 +14,20 @@ interface Run {
 
 /**
  * Simplifies a line or ring in tile units. The points at which it crosses the tile's edge are
- * kept, so it meets its continuation in the next tile without a step.
+ * kept, so it meets its continuation in the next tile without a step. `repeatsCrossings` writes
+ * them twice, which stops the app from rounding them as corners.
  */
-export function simplifyPart(points: Point[], tolerance: number): Point[] {
+export function simplifyPart(
+  points: Point[],
+  tolerance: number,
+  repeatsCrossings = false,
+): Point[] {
   if (points.every(point => containsPoint(TILE_BOX, point))) {
     return simplify(points, tolerance, true);
   }
   return splitAtTileEdge(points).flatMap((run, index) => {
     const runTolerance = run.isInside ? tolerance : Math.min(tolerance, MAX_OUTSIDE_TOLERANCE);
-    return simplify(run.points, runTolerance, true).slice(index === 0 ? 0 : 1);
+    return simplify(run.points, runTolerance, true).slice(index === 0 || repeatsCrossings ? 0 : 1);
   });
 }
 

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {isStaticLayout, type MapLayerProps} from './camera/mapLayout';
 import {CircleShape} from './overlays/CircleShape';
 import {CornerNote} from './overlays/CornerNote';
+import {DotShapes} from './overlays/DotShapes';
 import {LayoutSvg} from './overlays/LayoutSvg';
 import {LineShapes} from './overlays/LineShapes';
 import {ScaleBar} from './overlays/ScaleBar';
@@ -26,8 +27,8 @@ interface MapLayersProps extends Pick<MapLayerProps, 'liveCamera'> {
 
 export function MapLayers({BaseMap, scene, liveCamera, onSymbolPress}: MapLayersProps): ReactNode {
   const {t} = useTranslation();
-  const {layout, tileSet, polylines, circles, symbols} = scene;
-  const hasShapes = polylines.length > 0 || circles.length > 0;
+  const {layout, tileSet, polylines, circles, dots, symbols} = scene;
+  const hasShapes = polylines.length > 0 || circles.length > 0 || dots.length > 0;
   return (
     <>
       {tileSet && <BaseMap tileSet={tileSet} layout={layout} liveCamera={liveCamera} />}
@@ -37,6 +38,7 @@ export function MapLayers({BaseMap, scene, liveCamera, onSymbolPress}: MapLayers
             <CircleShape key={`${circle.kind}-${circle.id}`} circle={circle} layout={layout} />
           ))}
           <LineShapes polylines={polylines} layout={layout} />
+          <DotShapes dots={dots} layout={layout} />
         </LayoutSvg>
       )}
       <SymbolLayer

@@ -7,7 +7,7 @@ import type {MapSymbol} from './symbols/types';
 import type {TileSet} from './tiles/TileSet';
 import {useTileLabels} from './tiles/useTileLabels';
 import {useTileSet} from './tiles/useTileSet';
-import type {MapCircle, MapLine, MapViewProps} from './types';
+import type {DotMarker, MapCircle, MapLine, MapViewProps} from './types';
 
 const NO_ITEMS: readonly never[] = [];
 
@@ -18,6 +18,7 @@ export interface MapScene {
   lines: readonly MapLine[];
   polylines: readonly Polyline[];
   circles: readonly MapCircle[];
+  dots: readonly DotMarker[];
   symbols: readonly MapSymbol[];
 }
 
@@ -37,5 +38,6 @@ export function useMapScene(
     () => placeSymbols({markers, polylines, circles, tileLabels}, layout),
     [circles, layout, markers, placeSymbols, polylines, tileLabels],
   );
-  return {layout, tileSet, lines, polylines, circles, symbols};
+  const dots = useMemo(() => markers.filter(marker => marker.kind === 'dot'), [markers]);
+  return {layout, tileSet, lines, polylines, circles, dots, symbols};
 }

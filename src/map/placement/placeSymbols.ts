@@ -9,9 +9,10 @@ import {
   expandBox,
   translateBox,
 } from '../geometry';
-import {type Polyline, samplePolyline} from '../overlays/projectLines';
+import {samplePolyline} from '../overlays/projectLines';
 import type {MapSymbol} from '../symbols/types';
 import {CollisionGrid} from './CollisionGrid';
+import {getMarkerSymbol} from './markerSymbols';
 import {createSymbolTiers, type PlacementInput, type SymbolTier} from './symbolTiers';
 
 export const MAX_SYMBOL_COUNT = 150;
@@ -33,7 +34,7 @@ export function placeSymbols(
 ): MapSymbol[] {
   const {camera, size} = layout;
   const symbolGrid = new CollisionGrid();
-  const lineGrid = createLineGrid(input.polylines);
+  const shapeGrid = createShapeGrid(input, layout);
   const symbolsByGroup = new Map<string, MapSymbol>();
 
   // No gesture can reveal the rest of a label on a static map.
@@ -49,7 +50,7 @@ export function placeSymbols(
 
   const isObstructed = (box: Box, {avoids, spacing = 0}: SymbolTier): boolean =>
     symbolGrid.hasCollision(expandBox(box, spacing)) ||
-    (avoids === 'symbolsAndLines' && lineGrid.hasCollision(box)) ||
+    (avoids === 'symbolsAndShapes' && shapeGrid.hasCollision(box)) ||
     (isStatic && !containsBox(viewportBox, box));
 
   for (const tier of createSymbolTiers(input, layout)) {
@@ -87,12 +88,18 @@ export function createStablePlacer(): (input: PlacementInput, layout: MapLayout)
   };
 }
 
-function createLineGrid(polylines: readonly Polyline[]): CollisionGrid {
+function createShapeGrid(
+  {polylines, markers}: PlacementInput,
+  {camera, size}: MapLayout,
+): CollisionGrid {
   const grid = new CollisionGrid();
   for (const {x, y} of polylines.flatMap(polyline =>
     samplePolyline(polyline, LINE_SAMPLE_SPACING),
   )) {
     grid.insertBox(createCenteredBox(LINE_SAMPLE_SIZE, LINE_SAMPLE_SIZE, x, y));
+  }
+  for (const dot of markers.filter(marker => marker.kind === 'dot').map(getMarkerSymbol)) {
+    grid.insertBox(translateBox(dot.box, toScreenPoint(dot.worldPoint, camera, size)));
   }
   return grid;
 }

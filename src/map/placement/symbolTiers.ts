@@ -32,8 +32,8 @@ export interface PlacementInput {
 
 export interface SymbolTier {
   symbols: MapSymbol[];
-  /** What hides a symbol that overlaps it. */
-  avoids: 'nothing' | 'symbols' | 'symbolsAndLines';
+  /** What hides a symbol that overlaps it. Shapes are lines and dots. */
+  avoids: 'nothing' | 'symbols' | 'symbolsAndShapes';
   /** The free space that each symbol needs around it, in points. */
   spacing?: number;
   /** The distance between two symbols of this tier, in points. */
@@ -55,10 +55,7 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
     marker => marker.kind === 'address' || (marker.kind === 'project' && marker.isSelected),
   );
   const selectionCaptions = selection.flatMap(getCaptionSymbols);
-  const pins = [
-    ...selection,
-    ...selectMarkers('center', 'cluster', 'user', 'home', 'project', 'dot'),
-  ];
+  const pins = [...selection, ...selectMarkers('center', 'cluster', 'user', 'home', 'project')];
   const lineNodes = selectMarkers('station', 'interchange');
 
   return [
@@ -66,7 +63,7 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
     {symbols: selectionCaptions, avoids: 'symbols'},
     {symbols: lineNodes.map(getMarkerSymbol), avoids: 'symbols'},
     {symbols: pins.flatMap(getCaptionSymbols), avoids: 'symbols'},
-    {symbols: lineNodes.flatMap(getCaptionSymbols), avoids: 'symbolsAndLines'},
+    {symbols: lineNodes.flatMap(getCaptionSymbols), avoids: 'symbolsAndShapes'},
     {
       symbols: input.polylines.flatMap(polyline => createLineLabelSymbols(polyline, layout)),
       avoids: 'symbols',
@@ -76,7 +73,7 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
     ...createComplexTiers(selectMarkers('complex'), zoom),
     ...BASE_LABEL_PRIORITY.map((kind): SymbolTier => ({
       symbols: tileLabels.filter(label => label.kind === kind).map(getBaseLabelSymbol),
-      avoids: 'symbolsAndLines',
+      avoids: 'symbolsAndShapes',
       spacing: kind === 'dong' || kind === 'road' ? 10 : 2,
     })),
   ];

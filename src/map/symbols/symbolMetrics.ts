@@ -14,6 +14,7 @@ export const COMPLEX_PADDING = 7;
 const COMPLEX_HEIGHT = 24;
 const MAX_COMPLEX_TEXT_WIDTH = 104;
 
+export const DOT_RADIUS = 6;
 export const POINT_LABEL_RADIUS = 4;
 
 const LINE_LABEL_PADDING = 9;
@@ -59,7 +60,7 @@ export function getMarkerBox(marker: MapMarker): Box {
     case 'interchange':
       return createCenteredBox(18, 18);
     case 'dot':
-      return createCenteredBox(14, 14);
+      return createCenteredBox(2 * DOT_RADIUS, 2 * DOT_RADIUS);
   }
 }
 

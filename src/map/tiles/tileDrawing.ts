@@ -3,6 +3,7 @@ import type {MapColors} from '@/theme/mapColors';
 import {TILE_SIZE} from '../camera/projection';
 import type {SourceTile} from './TileSet';
 import {
+  CORNER_RADII,
   interpolateWidth,
   STYLE_RULES,
   SUBWAY_OPACITY,
@@ -11,7 +12,8 @@ import {
 } from './tileStyle';
 import type {TileAddress, TileSetName} from './types';
 
-const CORNER_RADIUS_RATIO = 1 / 40;
+/** In points. Rounding by less would cost time and not be visible. */
+const MIN_CORNER_RADIUS = 4;
 const GRID_CELL_COUNT = 8;
 
 export interface TileShape {
@@ -46,20 +48,22 @@ export function createTileDrawing(
     y: (address.y % magnification) * width,
     width,
   };
+  const unitsPerPoint = width / TILE_SIZE;
   const getStrokeWidth = (widths: WidthStops): number =>
-    (interpolateWidth(widths, address.zoom) * width) / TILE_SIZE;
+    interpolateWidth(widths, address.zoom) * unitsPerPoint;
 
   const layerShapes = STYLE_RULES[tileSetName].flatMap(rule => {
     const path = rule.layer === 'grid' ? createGridPath(viewBox) : layers[rule.layer];
     if (!path || address.zoom < (rule.minZoom ?? 0)) {
       return [];
     }
+    const cornerRadius = extent * (CORNER_RADII[rule.layer] ?? 0);
     return {
       path,
       color: colors[rule.color],
       opacity: rule.opacity ?? 1,
       strokeWidth: rule.widths && getStrokeWidth(rule.widths),
-      cornerRadius: rule.isSmoothed ? extent * CORNER_RADIUS_RATIO : undefined,
+      cornerRadius: cornerRadius >= MIN_CORNER_RADIUS * unitsPerPoint ? cornerRadius : undefined,
     };
   });
   const subwayShapes = subwayLines.map(line => ({

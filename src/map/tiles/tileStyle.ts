@@ -13,8 +13,6 @@ export interface StyleRule {
   widths?: WidthStops;
   minZoom?: number;
   opacity?: number;
-  /** Rounds the corners of a strongly simplified layer. */
-  isSmoothed?: boolean;
 }
 
 // prettier-ignore
@@ -38,6 +36,17 @@ const WIDTHS = {
 
 const CASING_WIDTH = 0.55;
 
+/** Rounded corners hide the simplification. Radii are fractions of the source tile's width. */
+export const CORNER_RADII: Partial<Record<StyleRule['layer'], number>> = {
+  forest: 1 / 40,
+  waterway: 1 / 100,
+  railway: 1 / 100,
+  highway: 1 / 120,
+  primaryRoad: 1 / 160,
+  secondaryRoad: 1 / 200,
+  minorRoad: 1 / 400,
+};
+
 export const SUBWAY_WIDTHS: WidthStops = WIDTHS.subway;
 export const SUBWAY_OPACITY = 0.3;
 
@@ -50,7 +59,7 @@ export const STYLE_RULES: Record<TileSetName, StyleRule[]> = {
   streets: [
     {layer: 'unmappedLand', color: 'unmappedLand'},
     {layer: 'land', color: 'land'},
-    {layer: 'forest', color: 'forest', isSmoothed: true},
+    {layer: 'forest', color: 'forest'},
     {layer: 'green', color: 'green'},
     {layer: 'districtBorder', color: 'streetBorder', widths: WIDTHS.streetDistrictBorder},
     {layer: 'provinceBorder', color: 'streetBorder', widths: WIDTHS.streetProvinceBorder},
