@@ -47,9 +47,10 @@ function StageColumn({stage, project}: {stage: Stage; project: Project}): ReactN
         variant="caption"
         weight="bold"
         color={nameColor}
+        android_hyphenationFrequency="normal"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="text-center">
-        {name}
+        {stage.name === 'construction' ? t('project.hyphenatedConstruction') : name}
       </AppText>
       <AppText
         variant="badge"

@@ -25,6 +25,8 @@ export const project = {
     construction: 'Under construction',
     completed: 'Completed',
   },
+  // With a soft hyphen, for a column that is narrower than the word in large text.
+  hyphenatedConstruction: 'Under con\u00ADstruction',
   stageStatus: {done: 'done', current: 'current stage', future: 'still ahead'},
   stageStart: {planned: 'plan', confirmed: 'approval', construction: 'start'},
   completion: {

@@ -20,6 +20,7 @@ export const project = {
     remodeling: '리모델링',
   },
   stage: {planned: '계획', confirmed: '확정', construction: '공사 중', completed: '완료'},
+  hyphenatedConstruction: '공사 중',
   stageStatus: {done: '지난 단계', current: '현재 단계', future: '남은 단계'},
   stageStart: {planned: '계획', confirmed: '확정', construction: '착공'},
   completion: {
