@@ -12,13 +12,16 @@
 {% block eyebrow %}
 {% if import_run_id %}
 {{ ui.render_back_link("/imports/" ~ import_run_id, "가져오기 결과") }}
-{% elif review.published %}
-{{ ui.render_back_link(build_record_path(draft.record_kind, draft.record_id), "게시한 내용") }}
+{% else %}
+{{ ui.render_back_link("/drafts", "초안") }}
 {% endif %}
 {{ ui.render_draft_badge(draft) }}{{ ui.render_type_badge(record) }}
 {% endblock %}
 {% block title %}{{ record.title if record.title is defined else record.name }}{% endblock %}
-{% block subtitle %}게시 전 미리보기 · {{ draft.author }} · {{ draft.created_at|time }}{% endblock %}
+{% block subtitle %}
+게시 전 미리보기 · {{ draft.author }} · {{ draft.created_at|time }}
+{% if review.published %}· <a class="link" href="{{ build_record_path(draft.record_kind, draft.record_id) }}">게시한 내용 보기</a>{% endif %}
+{% endblock %}
 
 {% block actions %}
 <button class="button quiet" form="discard-form">초안 버리기</button>
