@@ -5,6 +5,10 @@ const resolveForReanimated = require('react-native-reanimated/jest/resolver');
 const SOURCE_ENTRIES = new Map([
   ['react-native-gesture-handler', 'react-native-gesture-handler/src'],
   ['react-native-gesture-handler/jest-utils', 'react-native-gesture-handler/src/jestUtils'],
+  [
+    'react-native-gesture-handler/ReanimatedSwipeable',
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  ],
   ['@gorhom/bottom-sheet', '@gorhom/bottom-sheet/src'],
 ]);
 

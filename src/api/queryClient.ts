@@ -1,4 +1,7 @@
-import {experimental_createQueryPersister as createQueryPersister} from '@tanstack/query-persist-client-core';
+import {
+  experimental_createQueryPersister as createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
 import {
   hashKey,
   onlineManager,
@@ -22,6 +25,7 @@ import {
   getRegionProjectsQueryKey,
   REGIONS_QUERY_KEY,
 } from './queryKeys';
+import {isNotFoundError} from './responses';
 
 const MAX_CACHE_CHARACTER_COUNT = 24_000_000;
 const STALE_TIME_MS = 5 * 60_000;
@@ -32,6 +36,44 @@ type Store = ReturnType<typeof createStore>;
 /** Returns the key under which the query's result is persisted in the cache storage. */
 export function getQueryStorageKey(queryKey: QueryKey): string {
   return `${STORAGE_KEY_PREFIX}-${hashKey(queryKey)}`;
+}
+
+export interface CachedData<Data> {
+  data: Data;
+  dataUpdatedAt: number;
+}
+
+/** Reads a persisted result without a request, or returns undefined if it is absent or corrupt. */
+export function readPersistedQuery<Data>(
+  cacheStorage: KeyValueStorage,
+  queryKey: QueryKey,
+): CachedData<Data> | undefined {
+  try {
+    const {state}: PersistedQuery = JSON.parse(
+      cacheStorage.getItem(getQueryStorageKey(queryKey)) ?? '',
+    );
+    return state.data ? {data: state.data as Data, dataUpdatedAt: state.dataUpdatedAt} : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Stores `isRemoved` on the favorite whose detail has `queryKey`, if there is one. */
+function updateRemovedFlag(store: Store, queryKey: QueryKey, isRemoved: boolean): void {
+  const [kind, refId] = queryKey;
+  const favorites = store.get(favoritesAtom);
+  const target = favorites.find(favorite => favorite.kind === kind && favorite.refId === refId);
+  if (!target || Boolean(target.isRemoved) === isRemoved) {
+    return;
+  }
+  try {
+    store.set(
+      favoritesAtom,
+      favorites.map(favorite => (favorite === target ? {...favorite, isRemoved} : favorite)),
+    );
+  } catch {
+    // A full disk must not fail the query. The next request for the record stores the flag.
+  }
 }
 
 /** Returns the storage keys of the favorites' and the home's data. */
@@ -66,7 +108,13 @@ export function createQueryClient(cacheStorage: KeyValueStorage, store: Store): 
   });
   return new QueryClient({
     queryCache: new QueryCache({
-      onError: () => {
+      onSuccess: (_data, {queryKey}) => updateRemovedFlag(store, queryKey, false),
+      onError: (error, {queryKey}) => {
+        if (isNotFoundError(error)) {
+          updateRemovedFlag(store, queryKey, true);
+          // Restoring the persisted copy would count as a success and show the record again.
+          cacheStorage.removeItem(getQueryStorageKey(queryKey));
+        }
         if (onlineManager.isOnline()) {
           store.set(trackEventAtom, {name: 'load_failed'});
         }

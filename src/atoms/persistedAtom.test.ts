@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 import type {KeyValueStorage} from '@/services/types';
 
-import {createPersistedAtom, userStorageAtom} from './persistedAtom';
+import {clearUserStorageAtom, createPersistedAtom, userStorageAtom} from './persistedAtom';
 
 const countAtom = createPersistedAtom('count', v.number(), 0);
 
@@ -48,5 +48,23 @@ it('keeps the previous value when the storage refuses a write', () => {
   };
 
   expect(() => store.set(countAtom, 3)).toThrow('No space left');
+  expect(store.get(countAtom)).toBe(0);
+});
+
+it('returns a value that it has read to the default when the storage is cleared', () => {
+  const store = createStoreOn(createMemoryStorage({count: '{"version":1,"value":3}'}));
+  store.get(countAtom);
+
+  store.set(clearUserStorageAtom);
+
+  expect(store.get(countAtom)).toBe(0);
+});
+
+it('returns a value that it has written to the default when the storage is cleared', () => {
+  const store = createStoreOn(createMemoryStorage());
+  store.set(countAtom, 3);
+
+  store.set(clearUserStorageAtom);
+
   expect(store.get(countAtom)).toBe(0);
 });

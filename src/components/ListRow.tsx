@@ -12,6 +12,8 @@ interface ListRowProps extends RowActionProps {
   leading?: ReactNode;
   /** A string, or nested text such as a highlighted match. */
   title: ReactNode;
+  /** A small mark directly after the title. */
+  titleAccessory?: ReactNode;
   subtitle?: string;
   trailing?: ReactNode;
 }
@@ -20,6 +22,7 @@ interface ListRowProps extends RowActionProps {
 export function ListRow({
   leading,
   title,
+  titleAccessory,
   subtitle,
   trailing,
   children,
@@ -32,9 +35,12 @@ export function ListRow({
       {...actionProps}>
       {leading}
       <View className="flex-1 gap-0.5">
-        <AppText variant="item" numberOfLines={2}>
-          {title}
-        </AppText>
+        <View className="flex-row items-center gap-1.5">
+          <AppText variant="item" numberOfLines={2} className="shrink">
+            {title}
+          </AppText>
+          {titleAccessory}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="caption" color="secondary">
             {subtitle}

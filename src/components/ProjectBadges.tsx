@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import type {Project} from '@/domain/types';
 
 import {Badge} from './Badge';
+import {LifecycleBadge} from './LifecycleBadge';
 
 interface ProjectBadgesProps {
   project: Project;
@@ -22,9 +23,7 @@ export function ProjectBadges({project, showsGrade = true}: ProjectBadgesProps):
       />
       {workKind && <Badge label={t(`project.workKind.${workKind}`)} />}
       {showsGrade && <Badge label={t('project.grade', {grade})} />}
-      {lifecycleStatus !== 'active' && (
-        <Badge tone="danger" label={t(`project.lifecycleStatus.${lifecycleStatus}`)} />
-      )}
+      <LifecycleBadge status={lifecycleStatus} />
     </View>
   );
 }

@@ -10,8 +10,8 @@ import {formatNextTarget, formatProjectTitle} from '@/i18n/formatProject';
 import {SUBTYPE_ICONS} from '@/theme/icons';
 
 import {AppText} from './AppText';
-import {Badge} from './Badge';
 import {IconTile} from './IconTile';
+import {LifecycleBadge} from './LifecycleBadge';
 import {ListRow, type RowActionProps} from './ListRow';
 import {StageIndicator} from './StageIndicator';
 
@@ -19,6 +19,7 @@ interface ProjectRowProps extends RowActionProps {
   project: Project;
   /** Defaults to the project's title. */
   title?: ReactNode;
+  titleAccessory?: ReactNode;
   /** Defaults to the project's current stage. */
   stage?: StageName;
   /** The text after the stage. Defaults to the next target. */
@@ -33,7 +34,7 @@ export function ProjectRow({
   stage,
   detail,
   distance,
-  ...actionProps
+  ...rowProps
 }: ProjectRowProps): ReactNode {
   const {t} = useTranslation();
   const today = useToday();
@@ -53,11 +54,9 @@ export function ProjectRow({
         </View>
       }
       onPress={() => openRecord(createProjectReference(project))}
-      {...actionProps}>
+      {...rowProps}>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        {lifecycleStatus !== 'active' && (
-          <Badge tone="danger" label={t(`project.lifecycleStatus.${lifecycleStatus}`)} />
-        )}
+        <LifecycleBadge status={lifecycleStatus} />
         <StageIndicator stage={stage ?? currentStage} type={type} />
         <AppText variant="caption" color="secondary" className="shrink">
           {detail ?? (lifecycleStatus === 'active' ? formatNextTarget(t, project, today) : null)}

@@ -26,6 +26,8 @@ interface SheetProps extends PropsWithChildren, SheetVisibilityProps {
   footerComponent?: BottomSheetModalProps['footerComponent'];
   /** When false there is no backdrop, and the screen behind the sheet still takes touches. */
   isModal?: boolean;
+  /** When false only the handle drags the sheet, so the content can hold plain ScrollViews. */
+  isContentDraggable?: boolean;
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -50,6 +52,7 @@ export function Sheet({
   height,
   footerComponent,
   isModal = true,
+  isContentDraggable = true,
   children,
 }: SheetProps): ReactNode {
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -73,6 +76,7 @@ export function Sheet({
       {...SHEET_APPEARANCE}
       backdropComponent={isModal ? Backdrop : undefined}
       footerComponent={footerComponent}
+      enableContentPanningGesture={isContentDraggable}
       enableDynamicSizing={!height}
       snapPoints={height && [height]}
       stackBehavior="push"

@@ -10,7 +10,7 @@ import {formatProjectTitle, formatStageEvent} from '@/i18n/formatProject';
 import {useTheme} from '@/theme/ThemeProvider';
 
 import {AppText} from './AppText';
-import {Badge} from './Badge';
+import {LifecycleBadge} from './LifecycleBadge';
 import {ListRow} from './ListRow';
 
 interface TargetRowProps {
@@ -59,9 +59,7 @@ export function TargetRow({project, target, title, distance}: TargetRowProps): R
       trailing={distance !== undefined && <AppText weight="bold">{distance}</AppText>}
       onPress={() => openRecord(createProjectReference(project))}>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        {project.lifecycleStatus === 'suspended' && (
-          <Badge tone="danger" label={t('project.lifecycleStatus.suspended')} />
-        )}
+        <LifecycleBadge status={project.lifecycleStatus} />
         <AppText variant="caption" color="secondary" className="shrink">
           <AppText variant="caption" weight="semibold" color={project.type}>
             {t(`project.subtype.${project.subtype}`)}

@@ -27,6 +27,7 @@ export type ProjectDetail = Schemas['ProjectDetail'];
 export type ProjectLocation = Schemas['ProjectLocation'];
 export type ProjectType = Schemas['ProjectType'];
 export type Region = Schemas['Region'];
+export type RegionCount = Schemas['RegionCount'];
 export type RegionDetail = Schemas['RegionDetail'];
 export type SearchResults = Schemas['SearchResults'];
 export type Source = Schemas['Source'];

@@ -25,12 +25,14 @@ export const favoriteSchema = v.object({
   title: v.string(),
   regionLabel: v.nullable(v.string()),
   subtype: v.nullable(v.picklist(SUBTYPES)),
+  /** Whether the latest request for the record was answered with 404. */
+  isRemoved: v.optional(v.boolean()),
 });
 
 export type Favorite = v.InferOutput<typeof favoriteSchema>;
 
 /** Identifies a record that can be opened, shared or added to the favorites. */
-export type RecordReference = Omit<Favorite, 'id' | 'addedAt'>;
+export type RecordReference = Omit<Favorite, 'id' | 'addedAt' | 'isRemoved'>;
 
 export function getFavoriteId({kind, refId}: Pick<Favorite, 'kind' | 'refId'>): string {
   return `${kind}:${refId}`;

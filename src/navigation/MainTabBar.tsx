@@ -10,6 +10,8 @@ import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
+import {UnseenDot} from '@/components/UnseenDot';
+import {useUnseenChanges} from '@/hooks/useUnseenChanges';
 
 import type {TabParamList} from './routes';
 
@@ -22,6 +24,7 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 
 export function MainTabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const {t} = useTranslation();
+  const unseenChanges = useUnseenChanges();
   return (
     <View
       role="tablist"
@@ -31,11 +34,13 @@ export function MainTabBar({state, navigation, insets}: BottomTabBarProps): Reac
         const name = route.name as keyof TabParamList;
         const isSelected = index === state.index;
         const color = isSelected ? 'foreground' : 'secondary';
+        const label = t(`common.tab.${name}`);
+        const hasDot = name === 'Updates' && unseenChanges.length > 0;
         return (
           <Pressable
             key={route.key}
             role="tab"
-            aria-label={t(`common.tab.${name}`)}
+            aria-label={hasDot ? `${label}, ${t('updates.unseen')}` : label}
             aria-selected={isSelected}
             className="flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-60"
             onPress={() => {
@@ -44,14 +49,21 @@ export function MainTabBar({state, navigation, insets}: BottomTabBarProps): Reac
                 navigation.navigate(name, route.params);
               }
             }}>
-            <Icon
-              icon={TAB_ICONS[name]}
-              size={24}
-              color={color}
-              strokeWidth={isSelected ? 2.2 : 1.7}
-            />
+            <View>
+              <Icon
+                icon={TAB_ICONS[name]}
+                size={24}
+                color={color}
+                strokeWidth={isSelected ? 2.2 : 1.7}
+              />
+              {hasDot && (
+                <View className="absolute -right-1.5 -top-0.5">
+                  <UnseenDot />
+                </View>
+              )}
+            </View>
             <AppText variant="footnote" weight={isSelected ? 'bold' : 'medium'} color={color}>
-              {t(`common.tab.${name}`)}
+              {label}
             </AppText>
           </Pressable>
         );

@@ -12,6 +12,8 @@ const TEXT_ON_BACKGROUND: (readonly [ColorName, ColorName])[] = [
   ),
   ['foreground', 'fill'],
   ['secondary', 'fill'],
+  ['on-card', 'card-fill'],
+  ['on-card-secondary', 'card-fill'],
   ['on-primary', 'primary'],
   ['on-primary', 'danger'],
 ];

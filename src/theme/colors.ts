@@ -14,6 +14,11 @@ export const lightColors = {
   outline: '#CDD1D9',
   /** The matched part of a search result. */
   highlight: '#1A64DE',
+  /** The home card, which is dark in both themes. */
+  card: '#172036',
+  'card-fill': '#2E364A',
+  'on-card': '#FFFFFF',
+  'on-card-secondary': '#B9BFCC',
   danger: '#D22B3A',
   'danger-tint': '#FEF3F4',
   transport: '#1A64DE',
@@ -41,6 +46,10 @@ export const darkColors: Colors = {
   border: '#2B3345',
   outline: '#4A546B',
   highlight: '#74AAFF',
+  card: '#232C42',
+  'card-fill': '#353F58',
+  'on-card': '#F1F3F8',
+  'on-card-secondary': '#B9BFCC',
   danger: '#FF7F88',
   'danger-tint': '#3A1C22',
   transport: '#74AAFF',

@@ -1,1 +1,97 @@
-export const notice = {};
+export const notice = {
+  title: 'Data notice',
+  collectionTitle: 'What is collected',
+  statement: {
+    uncertainty: {
+      title: 'Projects may change or stop',
+      text: 'No listed project is certain, even a confirmed one. Read the source before an important decision.',
+    },
+    facts: {
+      title: 'Only published facts',
+      text: 'You see stages, dates and distances, without opinions. An unknown location or date is marked as unknown.',
+    },
+    coverage: {
+      title: 'Some projects may be missing',
+      text: 'Regions publish different data. An empty list does not mean that nothing is planned.',
+    },
+    identity: {
+      title: 'Nothing about who you are',
+      text: 'There is no account, only a random install number. Clearing your local data replaces it.',
+    },
+    local: {
+      title: 'Only on this phone',
+      text: 'Your position, your home’s coordinates, and your lists of favourites and recent searches. Distances from you are calculated on the phone.',
+    },
+    requests: {
+      title: 'Sent to the server',
+      text: 'The install number, map areas of about 14 × 11 km, a record when you open it or add it to favourites, and search text without unit numbers. What you request is not stored.',
+    },
+    analytics: {
+      title: 'Usage statistics',
+      text: 'Screens and region pages you open, features you use and failed loads are kept with the install number for {{retentionDays}} days. You can turn this off in My.',
+    },
+  },
+  stages: {
+    title: 'The four stages',
+    planned: 'In an official source, but not yet confirmed.',
+    confirmed: 'It has the notice or permit set for its kind.',
+    construction: 'Work has really begun, not just a ceremony.',
+    completed: 'Finished and usable.',
+    note: 'A stage changes only when a source reports it, even if its target has passed.',
+  },
+  rules: {
+    title: 'Stage and size rules',
+    introduction:
+      'These rules are this app’s own, not a statute’s. S to C is a size class, not a score.',
+    size: 'Size',
+    fallbackSize: 'If unknown',
+    setByEditor: 'set by an editor',
+    atLeast: '{{value}}+',
+    note: 'A project that is smaller than B, or has no published size, is C. An editor can override a size class.',
+  },
+  confirmedAt: {
+    rail: 'basic plan notice or concession agreement',
+    road: 'basic plan notice, road zone decision or concession agreement',
+    station: 'implementation plan approval',
+    interchange: 'implementation plan approval',
+    industrial_complex: 'designation or approval notice',
+    logistics_complex: 'designation or approval notice',
+    factory: 'factory establishment approval',
+    school: 'fiscal review passed',
+    park: 'implementation plan approval or fiscal review passed',
+    hospital: 'building permit or fiscal review passed',
+    cultural_facility: 'fiscal review passed',
+    public_office: 'fiscal review passed',
+    redevelopment: 'project plan approval',
+    reconstruction: 'project plan approval',
+    small_block: 'project plan approval',
+    remodeling: 'remodelling permit',
+  },
+  metric: {
+    length_km: 'length (km)',
+    site_area_m2: 'site area (㎡)',
+    floor_area_m2: 'new floor area (㎡)',
+    class_count: 'classes',
+    bed_count: 'beds',
+    household_count: 'planned households',
+  },
+  sources: {
+    title: 'Main sources',
+    transport:
+      'Ministry of Land and local notices, Korea National Railway, Korea Expressway Corporation',
+    jobs: 'Industrial Land Information System, National Logistics Information Center',
+    infra: 'Ministry of the Interior fiscal reviews, NEIS, Seoul',
+    housing: 'Renewal project lists of Seoul and Gyeonggi',
+    complexes: 'K-apt, the building register',
+    regions: 'Ministry of the Interior legal-dong codes',
+    note: 'Each project names its own sources. This is not an official app of these agencies.',
+  },
+  credits: {
+    title: 'Attribution',
+    streets: 'Street map and road positions',
+    tileSchema: 'Map data schema',
+    boundaries: 'Simplified district boundaries',
+    font: 'Typeface',
+    icons: 'Icons',
+  },
+};

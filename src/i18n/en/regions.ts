@@ -1,1 +1,51 @@
-export const regions = {};
+export const regions = {
+  wholeProvince: 'Whole province',
+  picker: {
+    hint: 'Project counts and schedules by district',
+    compareHint: 'Pick two regions to compare',
+    startCompare: 'Compare two',
+    whole: 'All {{name}}',
+    otherDistricts: 'Other cities and counties',
+  },
+  table: {
+    title: 'Projects by size and stage',
+    hint: 'Press a count to list its projects.\nS to C: size class, not a score.',
+    cell: 'Size {{grade}}, {{stage}}, {{count}} projects',
+    cell_one: 'Size {{grade}}, {{stage}}, {{count}} project',
+    // A column is too narrow for the full stage names, which each cell's label has instead.
+    stage: {
+      planned: 'Planned',
+      confirmed: 'Confirmed',
+      construction: 'Building',
+      completed: 'Done',
+    },
+    compactStage: {planned: 'Plan', confirmed: 'Conf.', construction: 'Build', completed: 'Done'},
+  },
+  schedule: {
+    title: 'Upcoming targets',
+    count: 'next {{count}}',
+    empty: 'No upcoming target is published',
+  },
+  list: {
+    title: 'Projects',
+    order: 'latest news first',
+    cellFilter: 'Only size {{grade}} · {{stage}}',
+    clearCell: 'Clear',
+    emptyHint: 'There may be projects that are not listed yet.',
+    showAll: 'Show all projects',
+    pickAnother: 'Pick another region',
+  },
+  compare: {
+    title: 'Compare regions',
+    open: 'Compare',
+    submit: 'Compare',
+    first: 'First region',
+    second: 'Second region',
+    remove: 'Deselect {{name}}',
+    change: '{{name}}, change region',
+    pickSecond: 'Compare with',
+    pickOther: 'Change region',
+    sameRegion: 'Pick two different regions',
+    note: 'These are counts of listed projects. S to C is a size class, not a score.',
+  },
+};

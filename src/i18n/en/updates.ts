@@ -1,1 +1,23 @@
-export const updates = {};
+export const updates = {
+  subtitle: 'Changed in the last 30 days',
+  filter: {all: 'All', favorites: 'Favourites', home: '3 km from home'},
+  homeRegion: 'Home region',
+  projectCount: '{{count}} projects',
+  projectCount_one: '{{count}} project',
+  datePattern: 'D MMM',
+  unseen: 'new changes',
+  favorite: 'Favourite',
+  offline: 'Updates need a connection',
+  empty: 'No changes in the last 30 days.',
+  emptyHint: {
+    all: 'Changes of stages and dates will appear here.',
+    favorites: 'This covers only your favourite projects and lines.',
+    home: 'This covers only 3 km around your home.',
+  },
+  noFavorites: 'No favourite projects yet',
+  noFavoritesHint: 'Press the heart on a project or a line to follow its changes here.',
+  noHomeHint: 'Then you can see just the changes within 3 km.',
+  setHome: 'Set my home',
+  showAll: 'Show all updates',
+  openMap: 'Explore the map',
+};

@@ -1,1 +1,41 @@
-export const my = {};
+export const my = {
+  searchToAdd: '검색해서 추가하기',
+  undo: '되돌리기',
+  home: {
+    emptyTitle: '우리 집을 설정해 보세요',
+    emptyHint: '반경 3 km의 사업과 소식을 모아 드려요.\n위치는 이 기기에만 저장돼요.',
+    radius: '반경 3 km의 사업',
+    change: '변경',
+    remove: '삭제',
+    removed: '우리 집을 삭제했어요',
+  },
+  favorites: {
+    title: '즐겨찾기',
+    kind: {project: '사업', line: '노선', complex: '아파트', region: '지역'},
+    emptyTitle: '즐겨찾기가 아직 없어요',
+    emptyHint: '사업, 노선, 아파트, 지역을 담아 둘 수 있어요.',
+    showAll: '{{count}}개 모두 보기',
+    swipeHint: '왼쪽으로 밀면 삭제할 수 있어요.',
+    delete: '삭제',
+    removed: '제공 종료',
+    asOf: '{{date}} 기준',
+  },
+  settings: {
+    language: '언어',
+    languageHint: '사업과 지역의 이름은 원문 그대로 보여요.',
+    theme: '화면 테마',
+    system: '기기 설정',
+    light: '밝게',
+    dark: '어둡게',
+    analytics: '사용 통계 보내기',
+    analyticsHint: '위치와 검색어는 통계에 담지 않아요',
+  },
+  clear: {
+    label: '기기의 데이터 모두 지우기',
+    title: '데이터를 모두 지울까요?',
+    message:
+      '우리 집, 즐겨찾기, 최근 검색, 오프라인용 정보를 지워요. 사용 통계를 포함한 설정도 처음으로 돌아가며, 되돌릴 수 없어요.',
+    confirm: '모두 지우기',
+    done: '기기의 데이터를 모두 지웠어요',
+  },
+};

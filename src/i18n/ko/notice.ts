@@ -1,1 +1,96 @@
-export const notice = {};
+export const notice = {
+  title: '데이터 안내',
+  collectionTitle: '수집하는 정보',
+  statement: {
+    uncertainty: {
+      title: '사업은 바뀌거나 멈출 수 있어요',
+      text: '확정된 사업도 늦어지거나 취소되곤 해요. 중요한 결정 전에는 출처 원문을 확인해 주세요.',
+    },
+    facts: {
+      title: '공개된 사실만 보여 드려요',
+      text: '단계와 날짜, 거리만 전하고 의견은 덧붙이지 않아요. 모르는 위치와 날짜는 모른다고 적어요.',
+    },
+    coverage: {
+      title: '빠진 사업이 있을 수 있어요',
+      text: '지역마다 공개하는 자료가 달라요. 목록에 없다고 계획이 없는 것은 아니에요.',
+    },
+    identity: {
+      title: '누구인지 묻지 않아요',
+      text: '계정 없이 무작위 설치 번호만 써요. 기기의 데이터를 지우면 번호도 새로 바뀌어요.',
+    },
+    local: {
+      title: '이 기기에만 있는 것',
+      text: '내 위치와 우리 집의 좌표, 즐겨찾기와 최근 검색 목록이에요. 내 주변 거리도 기기에서 계산해요.',
+    },
+    requests: {
+      title: '서버로 보내는 것',
+      text: '설치 번호, 약 14 × 11 km 단위의 지도 구역, 열거나 즐겨찾기에 담는 항목, 동·호수를 뺀 검색어예요. 정보를 불러오는 데만 쓰고 요청 내용은 남기지 않아요.',
+    },
+    analytics: {
+      title: '사용 통계',
+      text: '열어 본 화면과 지역 화면의 시·군·구, 사용한 기능, 불러오기 실패를 설치 번호와 함께 {{retentionDays}}일 동안 보관해요. 마이에서 끌 수 있어요.',
+    },
+  },
+  stages: {
+    title: '네 가지 단계',
+    planned: '공식 자료에 나왔지만 아직 확정 전이에요.',
+    confirmed: '유형별로 정한 고시나 인허가를 마쳤어요.',
+    construction: '기공식이 아니라 실제 공사가 시작됐어요.',
+    completed: '공사를 마치고 이용할 수 있어요.',
+    note: '목표 시기가 지나도 출처로 확인되기 전에는 단계를 바꾸지 않아요.',
+  },
+  rules: {
+    title: '유형별 단계·규모 기준',
+    introduction:
+      '법으로 정한 것이 아닌 동네예정의 기준이에요. 규모는 크기 분류이며 점수가 아니에요.',
+    size: '규모',
+    fallbackSize: '미공개라면',
+    setByEditor: '편집자가 정해요',
+    atLeast: '{{value}} 이상',
+    note: 'B보다 작거나 규모가 공개되지 않은 사업은 C예요. 편집자가 규모를 따로 정하기도 해요.',
+  },
+  confirmedAt: {
+    rail: '기본계획 고시 또는 실시협약',
+    road: '기본계획 고시, 도로구역 결정 또는 실시협약',
+    station: '실시계획 승인',
+    interchange: '실시계획 승인',
+    industrial_complex: '지정·승인 고시',
+    logistics_complex: '지정·승인 고시',
+    factory: '공장설립 승인',
+    school: '투자심사 통과',
+    park: '실시계획인가 또는 투자심사 통과',
+    hospital: '건축허가 또는 투자심사 통과',
+    cultural_facility: '투자심사 통과',
+    public_office: '투자심사 통과',
+    redevelopment: '사업시행계획인가',
+    reconstruction: '사업시행계획인가',
+    small_block: '사업시행계획인가',
+    remodeling: '리모델링 허가',
+  },
+  metric: {
+    length_km: '길이 (km)',
+    site_area_m2: '부지 면적 (㎡)',
+    floor_area_m2: '새로 짓는 연면적 (㎡)',
+    class_count: '학급 수',
+    bed_count: '병상 수',
+    household_count: '계획 세대수',
+  },
+  sources: {
+    title: '주요 출처',
+    transport: '국토교통부·지자체 고시, 국가철도공단, 한국도로공사',
+    jobs: '산업입지정보시스템, 국가물류통합정보센터',
+    infra: '행정안전부 중앙투자심사, 나이스(NEIS), 서울특별시',
+    housing: '서울특별시·경기도 정비사업 현황',
+    complexes: '공동주택관리정보시스템(K-apt), 건축물대장',
+    regions: '행정안전부 법정동 코드',
+    note: '사업마다 상세 화면에 출처를 밝혀요. 동네예정은 이 기관들의 공식 앱이 아니에요.',
+  },
+  credits: {
+    title: '저작권 표시',
+    streets: '거리 지도와 도로 위치',
+    tileSchema: '지도 데이터 형식',
+    boundaries: '간략화한 행정구역 경계',
+    font: '글꼴',
+    icons: '아이콘',
+  },
+};

@@ -1,1 +1,44 @@
-export const regions = {};
+export const regions = {
+  wholeProvince: '시·도 전체',
+  picker: {
+    hint: '시·군·구의 사업 수와 일정을 살펴보세요',
+    compareHint: '비교할 두 지역을 골라 주세요',
+    startCompare: '두 지역 비교',
+    whole: '{{name}} 전체',
+    otherDistricts: '그 밖의 시·군',
+  },
+  table: {
+    title: '규모·단계별 사업 수',
+    hint: '숫자를 누르면 그 사업만 보여요.\n규모는 크기 분류이며 점수가 아니에요.',
+    cell: '규모 {{grade}}, {{stage}}, {{count}}건',
+    stage: {planned: '계획', confirmed: '확정', construction: '공사 중', completed: '완료'},
+    compactStage: {planned: '계획', confirmed: '확정', construction: '공사 중', completed: '완료'},
+  },
+  schedule: {
+    title: '다가오는 일정',
+    count: '목표 기준 {{count}}건',
+    empty: '공개된 목표 일정이 없어요',
+  },
+  list: {
+    title: '사업 목록',
+    order: '최근 소식순',
+    cellFilter: '규모 {{grade}} · {{stage}} 단계만 보고 있어요',
+    clearCell: '해제',
+    emptyHint: '아직 등록되지 않은 사업이 있을 수 있어요.',
+    showAll: '전체 사업 보기',
+    pickAnother: '다른 지역 고르기',
+  },
+  compare: {
+    title: '지역 비교',
+    open: '지역 비교',
+    submit: '비교하기',
+    first: '첫 번째 지역',
+    second: '두 번째 지역',
+    remove: '{{name}} 선택 해제',
+    change: '{{name}}, 지역 바꾸기',
+    pickSecond: '어느 지역과 비교할까요?',
+    pickOther: '지역 바꾸기',
+    sameRegion: '서로 다른 두 지역을 골라 주세요',
+    note: '등록된 사업 건수만 보여 드려요. 규모는 점수가 아니에요.',
+  },
+};
