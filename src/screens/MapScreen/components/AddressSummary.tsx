@@ -43,7 +43,7 @@ export function AddressSummary({address, isApproximate, onClose}: AddressSummary
           icon={isHome ? Check : House}
           label={t(isHome ? 'map.address.isHome' : 'common.home.set')}
           isDisabled={isHome}
-          onPress={() => setHome(address)}
+          onPress={() => setHome(address, onClose)}
         />
       </View>
     </>

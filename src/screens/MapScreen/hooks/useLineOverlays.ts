@@ -17,7 +17,7 @@ function formatLineLabel(t: TFunction, line: Line): string {
   return line.precision === 'approximate' ? t('map.marker.approximateRoute', {name}) : name;
 }
 
-/** Returns the lines of the whole country and, outside the overview, their stations. */
+/** Returns the lines and their stations. In the overview only a selected line has stations. */
 export function useLineOverlays(
   {zoom, isOverview, linesQuery: {data: lines}}: MapData,
   filters: MapFilters,
@@ -42,7 +42,9 @@ export function useLineOverlays(
     );
     return {
       lines: shownOverlays.map(({mapLine}) => mapLine),
-      markers: isOverview ? [] : shownOverlays.flatMap(({nodeMarkers}) => nodeMarkers),
+      markers: shownOverlays
+        .filter(({line}) => !isOverview || line.id === selectedLineId)
+        .flatMap(({nodeMarkers}) => nodeMarkers),
     };
   }, [filters, isOverview, overlays, selectedLineId]);
 }

@@ -64,6 +64,18 @@ export function useMapPress({
     }
   }
 
+  /** Pins overlap only when one of them is the selection, which is left out of the clusters. */
+  function openMarkers(markers: MapMarker[]): void {
+    const projects = markers
+      .filter(({kind}) => kind === 'project')
+      .flatMap(({id}) => data.projects.loadedRecords.get(id) ?? []);
+    if (projects.length > 1) {
+      openChooser(projects);
+    } else {
+      openMarker(markers[0]);
+    }
+  }
+
   function openLines(pressedLines: MapLine[]): void {
     if (pressedLines.length === 1) {
       openRecord({kind: 'line', refId: pressedLines[0].id});
@@ -75,7 +87,7 @@ export function useMapPress({
 
   return press => {
     if (press.target === 'markers') {
-      openMarker(press.markers[0]);
+      openMarkers(press.markers);
     } else if (press.target === 'lines') {
       openLines(press.lines);
     } else {

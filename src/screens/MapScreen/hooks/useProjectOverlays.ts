@@ -2,11 +2,12 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {type MapFilters, matchesProject} from '@/domain/mapFilters';
+import {containsCoordinate} from '@/map/camera/projection';
 import type {MapFocus} from '@/navigation/routes';
 
 import {createProjectMembers, createRowMembers} from '../overlays/clusterMembers';
 import {createProjectOverlays, type ProjectOverlays} from '../overlays/projectOverlays';
-import {containsCoordinate, hasPin} from '../overlays/viewportArea';
+import {hasPin} from '../overlays/viewportArea';
 import type {MapData} from './useMapData';
 
 /** Returns the pins, clusters and radius circles around the viewport. */

@@ -1,10 +1,10 @@
 import {getSubtypes, PROJECT_TYPES} from '@/domain/classification';
 import type {MapFilters} from '@/domain/mapFilters';
 import type {Bounds, Cluster, Project} from '@/domain/types';
-import {projectCoordinate} from '@/map/camera/projection';
+import {containsCoordinate, projectCoordinate} from '@/map/camera/projection';
 import type {WeightedPoint} from '@/map/clustering';
 
-import {containsCoordinate, hasPin, type PinnedProject} from './viewportArea';
+import {hasPin, type PinnedProject} from './viewportArea';
 
 type TypeCounts = Cluster['counts'];
 

@@ -1,9 +1,8 @@
 import {shortenComplexName} from '@/domain/mapLabels';
 import type {Bounds, ComplexMarker as ComplexRecord} from '@/domain/types';
+import {containsCoordinate} from '@/map/camera/projection';
 import {memoizeByIdentity} from '@/map/memoizeByIdentity';
 import type {ComplexMarker} from '@/map/types';
-
-import {containsCoordinate} from './viewportArea';
 
 const getComplexMarker = memoizeByIdentity(
   ({id, name, lat, lng}: ComplexRecord): ComplexMarker => ({

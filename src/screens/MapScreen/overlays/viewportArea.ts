@@ -3,7 +3,12 @@ import {calculateDistanceMeters} from '@/domain/distance';
 import {getCellBounds, getGridCells} from '@/domain/gridCells';
 import type {Bounds, Coordinate, Line, Project} from '@/domain/types';
 import {intersectsBounds} from '@/domain/unknownLocation';
-import {getResolution, projectCoordinate, unprojectPoint} from '@/map/camera/projection';
+import {
+  containsCoordinate,
+  getResolution,
+  projectCoordinate,
+  unprojectPoint,
+} from '@/map/camera/projection';
 import {clipSegment} from '@/map/geometry';
 import type {MapViewport, PlottedPrecision} from '@/map/types';
 
@@ -15,10 +20,6 @@ export type PinnedProject = Project & Coordinate & {precision: PlottedPrecision}
 /** The project of a line is drawn as that line. */
 export function hasPin(project: Project): project is PinnedProject {
   return project.precision !== 'unknown' && project.lineId === null;
-}
-
-export function containsCoordinate(bounds: Bounds, {lat, lng}: Coordinate): boolean {
-  return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
 }
 
 export function getMarkerBounds({camera, bounds}: MapViewport): Bounds {
