@@ -45,6 +45,14 @@ it("keeps the point at which a straight road crosses the tile's edge", () => {
   });
 });
 
+it("repeats the point at which a forest's outline crosses the tile's edge", () => {
+  const {tile} = encodeLayer('forest', true, [
+    createSquare(0.5).map(({x, y}) => ({x: x + 0.6, y: y + 0.1})),
+  ]);
+
+  expect(tile.layers.forest).toBe('M600 100l400 0 0 0 100 0 0 500-100 0 0 0-400 0z');
+});
+
 it('simplifies any dense tile to 8,000 vertices', () => {
   fc.assert(
     fc.property(arbitraryNumber(0.004, 0.02), amplitude => {

@@ -9,7 +9,6 @@ import {
   type Box,
   containsBox,
   createCenteredBox,
-  createViewportBox,
   measureDistance,
   type Size,
   translateBox,
@@ -19,13 +18,15 @@ import {type Polyline, samplePolyline} from '../overlays/projectLines';
 import {getLineLabelBox, getPointLabelBox} from '../symbols/symbolMetrics';
 import {measureLabel, type TextStyleName} from '../symbols/textMetrics';
 import type {MapSymbol} from '../symbols/types';
-import type {TileLabel} from '../tiles/types';
+import type {TileLabel, TileLabelKind} from '../tiles/types';
 import type {MapCircle} from '../types';
+import {createOffsetSymbols} from './offsetSymbols';
 
-const LINE_LABEL_SPACING = 24;
+const LINE_LABEL_SPACING = 16;
 /** A line's name starts near this fraction of the viewport, away from the record in the center. */
 const LINE_LABEL_FOCUS = {x: 0.3, y: 0.6};
-const LINE_LABEL_INSET = 8;
+/** Keeps a line's name clear of the controls that float at the top and bottom of the map. */
+const LINE_LABEL_AREA = {width: 0.96, height: 0.78};
 
 const BASE_LABEL_STYLES = {
   province: 'region',
@@ -36,7 +37,18 @@ const BASE_LABEL_STYLES = {
   road: 'detail',
 } satisfies Record<string, TextStyleName>;
 
-export const getBaseLabelSymbol = memoizeByIdentity((label: TileLabel): MapSymbol => {
+/** The name of a large area can move aside for a cluster at its center. */
+const BASE_LABEL_OFFSETS: Partial<Record<TileLabelKind, number[]>> = {
+  province: [0, 18, -18],
+  city: [0, 18, -18],
+  district: [0, 18, -18],
+};
+
+export const getBaseLabelSymbols = memoizeByIdentity((label: TileLabel) =>
+  createOffsetSymbols(createBaseLabelSymbol(label), BASE_LABEL_OFFSETS[label.kind] ?? [0]),
+);
+
+function createBaseLabelSymbol(label: TileLabel): MapSymbol {
   const {kind, text, lat, lng, angle} = label;
   const key = `base-${kind}-${text}:${lat},${lng}`;
   // Nearby labels of one road or station repeat it, while different areas can share a name.
@@ -60,7 +72,7 @@ export const getBaseLabelSymbol = memoizeByIdentity((label: TileLabel): MapSymbo
     box,
     content: {kind: 'text', text, style, color: 'secondary', angle},
   };
-});
+}
 
 function getRotatedBox({width, height}: Size, angle: number): Box {
   const cosine = Math.abs(Math.cos((angle * Math.PI) / 180));
@@ -80,13 +92,18 @@ export function createLineLabelSymbols(polyline: Polyline, {camera, size}: MapLa
   }
   const box = getLineLabelBox(text);
   const groupKey = `line-${line.id}`;
-  const viewportBox = createViewportBox(size, -LINE_LABEL_INSET);
+  const labelArea = createCenteredBox(
+    size.width * LINE_LABEL_AREA.width,
+    size.height * LINE_LABEL_AREA.height,
+    size.width / 2,
+    size.height / 2,
+  );
   const focus = {x: size.width * LINE_LABEL_FOCUS.x, y: size.height * LINE_LABEL_FOCUS.y};
-  // The spacing scales with the map within a zoom level, so a label keeps its place in a pinch.
+  // The spacing scales with the map within a zoom level, so a label keeps its position in a pinch.
   const spacing = LINE_LABEL_SPACING * 2 ** (getZoom(camera.resolution) % 1);
 
   return samplePolyline(polyline, spacing)
-    .filter(point => containsBox(viewportBox, translateBox(box, point)))
+    .filter(point => containsBox(labelArea, translateBox(box, point)))
     .sort((first, second) => measureDistance(first, focus) - measureDistance(second, focus))
     .map(point => {
       const worldPoint = toWorldPoint(point, camera, size);

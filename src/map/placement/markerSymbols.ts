@@ -1,12 +1,13 @@
 import type {ColorName} from '@/theme/colors';
 
 import {projectCoordinate} from '../camera/projection';
-import {type Box, createCenteredBox, type Size, translateBox} from '../geometry';
+import {type Box, createCenteredBox, type Size} from '../geometry';
 import {memoizeByIdentity} from '../memoizeByIdentity';
 import {getMarkerBox} from '../symbols/symbolMetrics';
 import {measureLabel, truncateText} from '../symbols/textMetrics';
 import type {MapSymbol, TextContent} from '../symbols/types';
 import type {MapMarker} from '../types';
+import {createOffsetSymbols} from './offsetSymbols';
 
 /** A complex shares its point with its own renewal project, so it can move aside when zoomed in. */
 const COMPLEX_OFFSETS = [-18, 18, 36, -56];
@@ -22,14 +23,9 @@ export const getMarkerSymbol = memoizeByIdentity((marker: MapMarker): MapSymbol 
   };
 });
 
-export const getOffsetComplexSymbols = memoizeByIdentity((marker: MapMarker): MapSymbol[] => {
-  const symbol = getMarkerSymbol(marker);
-  return COMPLEX_OFFSETS.map(offset => ({
-    ...symbol,
-    key: `${symbol.key}:${offset}`,
-    box: translateBox(symbol.box, {x: 0, y: offset}),
-  }));
-});
+export const getOffsetComplexSymbols = memoizeByIdentity((marker: MapMarker) =>
+  createOffsetSymbols(getMarkerSymbol(marker), COMPLEX_OFFSETS),
+);
 
 /** Returns the alternative positions of the marker's caption, best first. */
 export const getCaptionSymbols = memoizeByIdentity((marker: MapMarker): MapSymbol[] => {

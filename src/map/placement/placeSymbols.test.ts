@@ -133,6 +133,15 @@ it('hides a base map label under a complex', () => {
   expect(listPlacedGroups(input)).toEqual(['complex-a']);
 });
 
+it('moves the name of a district aside for a marker', () => {
+  const label: TileLabel = {...createDongLabel(195, 345), kind: 'district', minZoom: 8};
+  const input = {markers: [createComplexLabel('a', 195, 320)], tileLabels: [label]};
+
+  expect(listPlacedGroups(input, createLayout({zoom: 12}))).toContainEqual(
+    expect.stringMatching(/^base-district/),
+  );
+});
+
 it('leaves room between complexes at zoom 14', () => {
   const markers = [100, 140, 180].map(y => createComplexLabel(String(y), 100, y));
 
@@ -164,7 +173,7 @@ it("moves a station's caption off its line", () => {
 
 it('names a line once, inside the viewport', () => {
   const polylines = projectLines(
-    [{...createMapLine('a', [-2000, 50], [150, 50]), label: '한빛선'}],
+    [{...createMapLine('a', [-2000, 200], [150, 200]), label: '한빛선'}],
     LAYOUT,
   );
 

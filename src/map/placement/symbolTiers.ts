@@ -5,7 +5,7 @@ import type {MapSymbol} from '../symbols/types';
 import {isLabelVisible} from '../tiles/labelZooms';
 import type {TileLabel, TileLabelKind} from '../tiles/types';
 import type {MapCircle, MapMarker} from '../types';
-import {createLineLabelSymbols, getBaseLabelSymbol, getRingLabelSymbols} from './labelSymbols';
+import {createLineLabelSymbols, getBaseLabelSymbols, getRingLabelSymbols} from './labelSymbols';
 import {getCaptionSymbols, getMarkerSymbol, getOffsetComplexSymbols} from './markerSymbols';
 
 /** From this zoom every complex that fits is shown. Below it they leave room for the base map. */
@@ -63,16 +63,16 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
     {symbols: selectionCaptions, avoids: 'symbols'},
     {symbols: lineNodes.map(getMarkerSymbol), avoids: 'symbols'},
     {symbols: pins.flatMap(getCaptionSymbols), avoids: 'symbols'},
-    {symbols: lineNodes.flatMap(getCaptionSymbols), avoids: 'symbolsAndShapes'},
     {
       symbols: input.polylines.flatMap(polyline => createLineLabelSymbols(polyline, layout)),
       avoids: 'symbols',
       spacing: 4,
     },
+    {symbols: lineNodes.flatMap(getCaptionSymbols), avoids: 'symbolsAndShapes'},
     {symbols: input.circles.flatMap(getRingLabelSymbols), avoids: 'symbols'},
     ...createComplexTiers(selectMarkers('complex'), zoom),
     ...BASE_LABEL_PRIORITY.map((kind): SymbolTier => ({
-      symbols: tileLabels.filter(label => label.kind === kind).map(getBaseLabelSymbol),
+      symbols: tileLabels.filter(label => label.kind === kind).flatMap(getBaseLabelSymbols),
       avoids: 'symbolsAndShapes',
       spacing: kind === 'dong' || kind === 'road' ? 10 : 2,
     })),
