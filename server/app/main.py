@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from typing import Any
 
 from fastapi import APIRouter, Depends, FastAPI
+from fastapi.exceptions import RequestValidationError
 from fastapi.middleware import Middleware
 from fastapi.middleware.gzip import GZipMiddleware
 from limits.storage import MemoryStorage
@@ -16,10 +17,11 @@ from app.changes.listener import RevisionListener
 from app.changes.router import revision_router
 from app.changes.router import router as changes_router
 from app.complexes.router import router as complexes_router
-from app.core.database import create_api_engine
-from app.core.errors import EXCEPTION_HANDLERS, describe_errors
+from app.core.api_database import create_api_engine, create_listener_engine
+from app.core.errors import describe_errors, handle_validation_error
 from app.core.etag import ETagMiddleware
 from app.core.install_id import parse_install_id
+from app.core.reconnect import ReconnectMiddleware
 from app.core.request_logging import RequestLoggingMiddleware, configure_logging
 from app.lines.router import router as lines_router
 from app.projects.router import router as projects_router
@@ -36,11 +38,12 @@ async def open_resources(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
     """Create a worker's resources, which routes read from `request.state`."""
     configure_logging()
     engine = create_api_engine()
-    revision_listener = RevisionListener(engine)
+    revision_listener = RevisionListener(create_listener_engine())
     async with asyncio.TaskGroup() as tasks:
         listener_task = tasks.create_task(revision_listener.listen_forever())
         yield {
             "engine": engine,
+            "snapshot_engine": engine.execution_options(isolation_level="REPEATABLE READ"),
             "revision_listener": revision_listener,
             "rate_limiter": FixedWindowRateLimiter(MemoryStorage()),
         }
@@ -65,8 +68,9 @@ app = FastAPI(
         Middleware(RequestLoggingMiddleware),
         Middleware(GZipMiddleware, compresslevel=GZIP_LEVEL),
         Middleware(ETagMiddleware),
+        Middleware(ReconnectMiddleware),
     ],
-    exception_handlers=EXCEPTION_HANDLERS,
+    exception_handlers={RequestValidationError: handle_validation_error},
     responses=describe_errors(503),
     max_body_size=MAX_BODY_SIZE_BYTES,
     generate_unique_id_function=lambda route: route.name,

@@ -10,6 +10,8 @@ from benchmarks.servers import HOST, find_free_port
 class TcpProxy:
     def __init__(self, connect_upstream):
         self.port = find_free_port()
+        # False simulates a frozen server: connections stay open, and nothing is answered.
+        self.is_forwarding = True
         self._connect_upstream = connect_upstream
         self._stopped = threading.Event()
         self._sockets = []
@@ -36,12 +38,12 @@ class TcpProxy:
                 with suppress(TimeoutError):
                     pair = [listener.accept()[0], self._connect_upstream()]
                     self._sockets += pair
-                    threading.Thread(target=forward_bytes, args=pair).start()
-                    threading.Thread(target=forward_bytes, args=pair[::-1]).start()
+                    threading.Thread(target=self._forward_bytes, args=pair).start()
+                    threading.Thread(target=self._forward_bytes, args=pair[::-1]).start()
 
-
-def forward_bytes(source, destination):
-    with suppress(OSError):
-        while data := source.recv(65_536):
-            destination.sendall(data)
-        destination.shutdown(socket.SHUT_WR)
+    def _forward_bytes(self, source, destination):
+        with suppress(OSError):
+            while data := source.recv(65_536):
+                if self.is_forwarding:
+                    destination.sendall(data)
+            destination.shutdown(socket.SHUT_WR)

@@ -4,7 +4,7 @@ from limits.strategies import RateLimiter
 
 from app.analytics.queries import insert_events
 from app.analytics.schemas import AnalyticsBatch
-from app.core.database import ApiSession
+from app.core.api_database import ApiSession
 from app.core.errors import describe_errors
 from app.core.install_id import InstallId
 

@@ -20,7 +20,7 @@ HEARTBEAT_INTERVAL_S = 15
 
 class RevisionListener:
     def __init__(self, engine: AsyncEngine) -> None:
-        self._engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+        self._engine = engine
         self._revision: int | None = None
         self._changed = asyncio.Condition()
 
@@ -56,7 +56,7 @@ class RevisionListener:
                     ):
                         pass
             finally:
-                # A listening connection must not return to the pool.
+                # Closing normally would attempt a rollback, which fails on a lost connection.
                 await connection.invalidate()
 
     async def _set_revision(self, revision: int) -> None:

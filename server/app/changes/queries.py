@@ -1,16 +1,18 @@
 from datetime import date
 from itertools import chain
+from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import JSON, ColumnElement, Text, cast, func, tuple_
+from sqlalchemy import JSON, ColumnElement, Text, bindparam, cast, func, tuple_
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.changes.models import ChangeEventRow, DatasetRevisionRow
 from app.changes.schemas import ChangeEvent
 from app.core.enums import ChangeKind
-from app.core.pagination import AnyRow, fetch_page_json
+from app.core.pagination import ROW_LIMIT, AnyRow, fetch_page_json
 from app.projects.models import ProjectRegionRow, ProjectRow
 
 # The ordinal of an event's date, then its ID.
@@ -36,12 +38,15 @@ def build_json_text(fields: dict[str, Any]) -> ColumnElement[str]:
     return cast(func.json_build_object(*chain.from_iterable(fields.items())), Text)
 
 
+SELECT_PROJECT_CHANGES = (
+    select(build_json_text(CHANGE_EVENT_FIELDS))
+    .where(ChangeEventRow.project_id == bindparam("project_id"))
+    .order_by(*NEWEST_FIRST)
+)
+
+
 async def list_project_changes(session: AsyncSession, project_id: str) -> list[ChangeEvent]:
-    events = await session.exec(
-        select(build_json_text(CHANGE_EVENT_FIELDS))
-        .where(ChangeEventRow.project_id == project_id)
-        .order_by(*NEWEST_FIRST)
-    )
+    events = await session.exec(SELECT_PROJECT_CHANGES, params={"project_id": project_id})
     return [ChangeEvent.model_validate_json(event_json) for event_json in events]
 
 
@@ -54,7 +59,7 @@ def parse_change_cursor(cursor: str) -> tuple[date, int]:
     return date.fromordinal(ordinal), event_id
 
 
-async def fetch_change_page_json(session: AsyncSession, since: date, cursor: str | None) -> str:
+async def fetch_change_page_json(engine: AsyncEngine, since: date, cursor: str | None) -> str:
     region_code = col(ProjectRegionRow.region_code)
     region_codes = select(func.array_agg(aggregate_order_by(region_code, region_code))).where(
         ProjectRegionRow.project_id == ProjectRow.id
@@ -74,5 +79,5 @@ async def fetch_change_page_json(session: AsyncSession, since: date, cursor: str
         sort_key = tuple_(col(ChangeEventRow.at), col(ChangeEventRow.id))
         statement = statement.where(sort_key < parse_change_cursor(cursor))
     return await fetch_page_json(
-        session, statement, lambda row: row.change_json, format_change_cursor
+        engine, statement.limit(ROW_LIMIT), {}, attrgetter("change_json"), format_change_cursor
     )

@@ -8,8 +8,8 @@ from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect
 from app.changes.listener import RevisionListener
 from app.changes.queries import CHANGE_CURSOR_PATTERN, SELECT_REVISION, fetch_change_page_json
 from app.changes.schemas import DatasetRevision
+from app.core.api_database import ApiEngine, ApiSession
 from app.core.clock import Today
-from app.core.database import ApiSession
 from app.core.parameters import CURSOR_DESCRIPTION
 from app.core.raw_json import RawJsonResponse
 from app.core.schemas import Page
@@ -22,7 +22,7 @@ revision_router = APIRouter(tags=["changes"])
 
 @router.get("/changes", response_model=Page[ProjectChange])
 async def list_changes(
-    session: ApiSession,
+    engine: ApiEngine,
     today: Today,
     since: Annotated[
         str, Query(pattern=r"^[1-9][0-9]{0,2}d$", description="A day count from 1d to 999d.")
@@ -33,7 +33,7 @@ async def list_changes(
 ) -> RawJsonResponse:
     """List recent changes of every kind except `source`, newest first."""
     first_date = today - timedelta(days=int(since.removesuffix("d")))
-    return RawJsonResponse(await fetch_change_page_json(session, first_date, cursor))
+    return RawJsonResponse(await fetch_change_page_json(engine, first_date, cursor))
 
 
 @revision_router.get("/health")

@@ -2,17 +2,16 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
+from app.complexes.nearby import fetch_nearby_projects_json
 from app.complexes.queries import (
     fetch_complex_page_json,
-    fetch_nearby_projects_json,
-    fetch_unknown_location_projects_json,
     find_complex,
 )
 from app.complexes.schemas import Complex, ComplexMarker, ComplexProjects
-from app.core.database import ApiSession
+from app.core.api_database import ApiEngine, ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors
 from app.core.parameters import BboxListParameters
-from app.core.raw_json import RawJsonResponse, join_json_object
+from app.core.raw_json import RawJsonResponse
 from app.core.schemas import Page
 from app.publishing.field_types import RecordId
 
@@ -21,9 +20,9 @@ router = APIRouter(tags=["complexes"])
 
 @router.get("/complexes", response_model=Page[ComplexMarker])
 async def list_complexes(
-    session: ApiSession, parameters: Annotated[BboxListParameters, Query()]
+    engine: ApiEngine, parameters: Annotated[BboxListParameters, Query()]
 ) -> RawJsonResponse:
-    return RawJsonResponse(await fetch_complex_page_json(session, parameters))
+    return RawJsonResponse(await fetch_complex_page_json(engine, parameters))
 
 
 @router.get("/complexes/{id}", responses=describe_errors(404))
@@ -44,6 +43,4 @@ async def list_complex_projects(session: ApiSession, id: RecordId) -> RawJsonRes
     the 3 km circle.
     """
     center = await get_complex(session, id)
-    items = await fetch_nearby_projects_json(session, center.lat, center.lng)
-    unknown = await fetch_unknown_location_projects_json(session, center.lat, center.lng)
-    return RawJsonResponse(join_json_object({"items": items, "unknownLocationProjects": unknown}))
+    return RawJsonResponse(await fetch_nearby_projects_json(session, center.lat, center.lng))

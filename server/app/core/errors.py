@@ -1,17 +1,13 @@
 """Error responses of the public API and their OpenAPI descriptions."""
 
-import logging
 from http import HTTPStatus
 from typing import Any
 
 from fastapi import HTTPException, Request, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc
 
 from app.core.schemas import ErrorMessage
-
-logger = logging.getLogger(__name__)
 
 
 class RecordNotFoundError(HTTPException):
@@ -31,19 +27,3 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
     # FastAPI's own handler echoes each input, and fails on one that JSON cannot hold, such as NaN.
     details = [{key: item[key] for key in ("loc", "msg", "type")} for item in error.errors()]
     return JSONResponse({"detail": details}, status.HTTP_422_UNPROCESSABLE_CONTENT)
-
-
-async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
-    logger.warning("Database unavailable: %s", type(error.__cause__ or error).__name__)
-    return JSONResponse(
-        {"detail": "the database is unavailable"},
-        status.HTTP_503_SERVICE_UNAVAILABLE,
-        headers={"Retry-After": "5"},
-    )
-
-
-EXCEPTION_HANDLERS: dict[Any, Any] = {
-    RequestValidationError: handle_validation_error,
-    exc.OperationalError: handle_database_error,
-    exc.TimeoutError: handle_database_error,
-}

@@ -2,43 +2,39 @@
 
 import json
 from collections.abc import Callable
+from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import Row, Select
-from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlalchemy import Integer, Row, Select, String, bindparam, or_
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
 
 PAGE_SIZE = 2_000
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
+
+
+def paginate_by_id(statement: AnySelect) -> AnySelect:
+    """Order `statement` by its `id` column, from the `cursor` parameter, which can be None."""
+    id_column, cursor = statement.selected_columns.id, bindparam("cursor", type_=String)
+    is_after_cursor = or_(cursor.is_(None), id_column > cursor)
+    return statement.where(is_after_cursor).order_by(id_column).limit(ROW_LIMIT)
 
 
 async def fetch_page_json(
-    session: AsyncSession,
+    engine: AsyncEngine,
     statement: AnySelect,
+    bind_values: dict[str, Any],
     serialize_item: Callable[[AnyRow], str],
-    format_cursor: Callable[[AnyRow], str],
+    format_cursor: Callable[[AnyRow], str] = attrgetter("id"),
 ) -> str:
-    """Serialize the first rows of the ordered `statement` as a `Page`."""
-    connection = await session.connection()
-    # The extra row tells whether a next page exists.
-    rows = (await connection.execute(statement.limit(PAGE_SIZE + 1))).all()
+    """Serialize the rows of `statement`, which is ordered and limited to ROW_LIMIT, as a `Page`."""
+    async with engine.connect() as connection:
+        # The extra row tells whether a next page exists.
+        result = await connection.execute(statement, bind_values | {"row_limit": PAGE_SIZE + 1})
+    rows = result.all()
     page_rows = rows[:PAGE_SIZE]
     next_cursor = format_cursor(page_rows[-1]) if len(rows) > PAGE_SIZE else None
     items = ",".join(map(serialize_item, page_rows))
     return f'{{"items":[{items}],"nextCursor":{json.dumps(next_cursor)}}}'
-
-
-async def fetch_page_json_by_id(
-    session: AsyncSession,
-    statement: AnySelect,
-    cursor: str | None,
-    serialize_item: Callable[[AnyRow], str],
-) -> str:
-    """Order `statement` by its `id` column and serialize the page that follows `cursor`."""
-    id_column = statement.selected_columns.id
-    if cursor is not None:
-        statement = statement.where(id_column > cursor)
-    return await fetch_page_json(
-        session, statement.order_by(id_column), serialize_item, lambda row: row.id
-    )

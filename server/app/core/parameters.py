@@ -1,6 +1,6 @@
 """Query parameters that several routes share."""
 
-from typing import Annotated, TypeVar
+from typing import Annotated, Any, TypeVar
 
 from pydantic import BeforeValidator, Field, PlainValidator, WithJsonSchema
 
@@ -45,3 +45,7 @@ class BboxListParameters(ApiModel):
         examples=["127,37.5,127.125,37.625"],
     )
     cursor: RecordId | None = Field(default=None, description=CURSOR_DESCRIPTION)
+
+    def get_bind_values(self) -> dict[str, Any]:
+        """Return each field by its name, and the edges of `bbox` by the names that `BBOX` binds."""
+        return dict(self) | (vars(self.bbox) if self.bbox else {})

@@ -1,26 +1,33 @@
 import json
+from functools import cache
+from operator import attrgetter
 
 from sqlalchemy import func
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.core.pagination import fetch_page_json_by_id
+from app.core.pagination import AnySelect, fetch_page_json, paginate_by_id
 from app.core.parameters import BboxListParameters
-from app.core.spatial import build_envelope
+from app.core.spatial import BBOX, build_envelope
 from app.lines.models import LineRow
 from app.lines.schemas import LineDetail
 from app.projects.models import ProjectRow
 from app.projects.queries import IS_NOT_CANCELLED, find_project_detail
 
 
-async def fetch_line_page_json(session: AsyncSession, parameters: BboxListParameters) -> str:
+@cache
+def select_line_page(*, has_bbox: bool) -> AnySelect:
     statement = select(LineRow.id, LineRow.summary_json).join(ProjectRow).where(IS_NOT_CANCELLED)
-    if parameters.bbox is not None:
-        statement = statement.where(
-            func.ST_Intersects(LineRow.route, build_envelope(parameters.bbox))
-        )
-    return await fetch_page_json_by_id(
-        session, statement, parameters.cursor, lambda row: row.summary_json
+    if has_bbox:
+        statement = statement.where(func.ST_Intersects(LineRow.route, build_envelope(BBOX)))
+    return paginate_by_id(statement)
+
+
+async def fetch_line_page_json(engine: AsyncEngine, parameters: BboxListParameters) -> str:
+    statement = select_line_page(has_bbox=parameters.bbox is not None)
+    return await fetch_page_json(
+        engine, statement, parameters.get_bind_values(), attrgetter("summary_json")
     )
 
 

@@ -1,16 +1,18 @@
 """Project counts per grid cell, which the map shows when it is zoomed out."""
 
+from functools import cache
+
 from pydantic_core import to_json
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col, select
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.enums import Precision, ProjectType
-from app.core.pagination import AnyRow, fetch_page_json
+from app.core.pagination import ROW_LIMIT, AnyRow, AnySelect, fetch_page_json
 from app.lines.models import LineRow
 from app.projects.models import ProjectRow
 from app.projects.parameters import ClusterListParameters
-from app.projects.queries import build_project_conditions
+from app.projects.queries import IS_NOT_CANCELLED, build_filter_conditions, list_given_names
 
 CENTROID_DECIMAL_COUNT = 5
 
@@ -25,7 +27,8 @@ def serialize_cluster(row: AnyRow) -> str:
     return to_json(cluster).decode()
 
 
-async def fetch_cluster_page_json(session: AsyncSession, parameters: ClusterListParameters) -> str:
+@cache
+def select_cluster_page(parameter_names: tuple[str, ...]) -> AnySelect:
     cell = col(ProjectRow.cluster_cell)
     columns = [
         cell,
@@ -33,14 +36,19 @@ async def fetch_cluster_page_json(session: AsyncSession, parameters: ClusterList
         func.avg(ProjectRow.lng),
         *(func.count().filter(col(ProjectRow.type) == member) for member in ProjectType),
     ]
-    statement = select(*columns).where(
-        *build_project_conditions(parameters),
+    statement: AnySelect = select(*columns).where(
+        IS_NOT_CANCELLED,
+        *build_filter_conditions(parameter_names),
+        cell > bindparam("cursor"),
         ProjectRow.precision != Precision.UNKNOWN,
         col(ProjectRow.id).not_in(select(LineRow.id)),
     )
-    if parameters.cursor is not None:
-        statement = statement.where(cell > int(parameters.cursor))
-    statement = statement.group_by(cell).order_by(cell)
+    return statement.group_by(cell).order_by(cell).limit(ROW_LIMIT)
+
+
+async def fetch_cluster_page_json(engine: AsyncEngine, parameters: ClusterListParameters) -> str:
+    statement = select_cluster_page(list_given_names(parameters))
+    bind_values = dict(parameters) | {"cursor": int(parameters.cursor or 0)}
     return await fetch_page_json(
-        session, statement, serialize_cluster, lambda row: str(row.cluster_cell)
+        engine, statement, bind_values, serialize_cluster, lambda row: str(row.cluster_cell)
     )

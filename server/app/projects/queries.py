@@ -1,17 +1,18 @@
 import json
-from collections.abc import Sequence
+from functools import cache
+from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import ColumnElement, union_all
+from sqlalchemy import ColumnElement, bindparam, union_all
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlalchemy.orm import Mapped
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from app.changes.queries import list_project_changes
 from app.core.enums import LifecycleStatus, Precision, RegionLevel
-from app.core.pagination import fetch_page_json_by_id
-from app.core.spatial import BoundingBox, build_point_filter
+from app.core.pagination import AnySelect, fetch_page_json, paginate_by_id
+from app.core.spatial import BBOX, build_point_filter
 from app.projects.models import ProcedureStepRow, ProjectLocationRow, ProjectRegionRow, ProjectRow
 from app.projects.parameters import ProjectFilters, ProjectListParameters
 from app.projects.schemas import ProcedureStep, ProjectDetail
@@ -21,52 +22,65 @@ from app.regions.models import RegionRow
 IS_NOT_CANCELLED = col(ProjectRow.lifecycle_status) != LifecycleStatus.CANCELLED
 
 
-def build_project_conditions(filters: ProjectFilters) -> list[ColumnElement[bool]]:
-    accepted_values: list[tuple[Mapped[Any], Sequence[str]]] = [
-        (col(ProjectRow.type), filters.types),
-        (col(ProjectRow.subtype), filters.subtypes),
-        (col(ProjectRow.current_stage), filters.stages),
-        (col(ProjectRow.grade), filters.grades),
-        (col(ProjectRow.precision), filters.precisions),
+# The column that each field of `ProjectFilters` restricts.
+FILTER_COLUMNS: dict[str, Mapped[Any]] = {
+    "types": col(ProjectRow.type),
+    "subtypes": col(ProjectRow.subtype),
+    "stages": col(ProjectRow.current_stage),
+    "grades": col(ProjectRow.grade),
+    "precisions": col(ProjectRow.precision),
+}
+
+SELECT_LOCATED_IDS = select(ProjectLocationRow.project_id).where(
+    build_point_filter(ProjectLocationRow, BBOX)
+)
+# The unknown-location projects of the cities and districts that intersect the box.
+SELECT_UNKNOWN_LOCATION_IDS = (
+    select(ProjectRow.id)
+    .join(RegionRow)
+    .where(
+        ProjectRow.precision == Precision.UNKNOWN,
+        RegionRow.level != RegionLevel.PROVINCE,
+        col(RegionRow.west) <= BBOX.east,
+        col(RegionRow.east) >= BBOX.west,
+        col(RegionRow.south) <= BBOX.north,
+        col(RegionRow.north) >= BBOX.south,
+    )
+)
+
+
+def list_given_names(parameters: ProjectFilters) -> tuple[str, ...]:
+    return tuple(name for name, value in parameters if value)
+
+
+def build_filter_conditions(parameter_names: tuple[str, ...]) -> list[ColumnElement[bool]]:
+    return [
+        column.in_(bindparam(name))
+        for name, column in FILTER_COLUMNS.items()
+        if name in parameter_names
     ]
-    return [IS_NOT_CANCELLED, *(column.in_(values) for column, values in accepted_values if values)]
 
 
-def select_unknown_location_ids(bbox: BoundingBox) -> SelectOfScalar[str]:
-    """Select the unknown-location projects of the cities and districts that intersect `bbox`."""
-    return (
-        select(ProjectRow.id)
-        .join(RegionRow)
-        .where(
-            ProjectRow.precision == Precision.UNKNOWN,
-            RegionRow.level != RegionLevel.PROVINCE,
-            RegionRow.west <= bbox.east,
-            RegionRow.east >= bbox.west,
-            RegionRow.south <= bbox.north,
-            RegionRow.north >= bbox.south,
-        )
-    )
-
-
-def build_bbox_condition(bbox: BoundingBox) -> ColumnElement[bool]:
-    located_ids = select(ProjectLocationRow.project_id).where(
-        build_point_filter(ProjectLocationRow, bbox)
-    )
-    return col(ProjectRow.id).in_(union_all(located_ids, select_unknown_location_ids(bbox)))
-
-
-async def fetch_project_page_json(session: AsyncSession, parameters: ProjectListParameters) -> str:
+@cache
+def select_project_page(parameter_names: tuple[str, ...]) -> AnySelect:
+    """Building this statement takes longer than running it, so it holds no values and is cached."""
     statement = select(ProjectRow.id, ProjectRow.summary_json).where(
-        *build_project_conditions(parameters)
+        IS_NOT_CANCELLED, *build_filter_conditions(parameter_names)
     )
-    if parameters.bbox is not None:
-        statement = statement.where(build_bbox_condition(parameters.bbox))
-    if parameters.region_code is not None:
+    if "bbox" in parameter_names:
+        project_ids = union_all(SELECT_LOCATED_IDS, SELECT_UNKNOWN_LOCATION_IDS)
+        statement = statement.where(col(ProjectRow.id).in_(project_ids))
+    if "region_code" in parameter_names:
         statement = statement.join(ProjectRegionRow).where(
-            ProjectRegionRow.region_code == parameters.region_code
+            ProjectRegionRow.region_code == bindparam("region_code")
         )
-    return await fetch_page_json_by_id(
-        session, statement, parameters.cursor, lambda row: row.summary_json
+    return paginate_by_id(statement)
+
+
+async def fetch_project_page_json(engine: AsyncEngine, parameters: ProjectListParameters) -> str:
+    statement = select_project_page(list_given_names(parameters))
+    return await fetch_page_json(
+        engine, statement, parameters.get_bind_values(), attrgetter("summary_json")
     )
 
 

@@ -1,7 +1,8 @@
 from datetime import date
+from functools import cache
 from itertools import product
 
-from sqlalchemy import literal, true, union_all
+from sqlalchemy import bindparam, literal, true, union_all
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,27 +11,28 @@ from app.core.schemas import Coordinate
 from app.projects.models import ProjectRegionRow, ProjectRow
 from app.projects.queries import IS_NOT_CANCELLED
 from app.projects.schemas import Project
-from app.regions.models import RegionCountRow, RegionRow
+from app.regions.directory import BundledRegion, get_region_directory
+from app.regions.models import RegionCountRow
 from app.regions.schemas import Bounds, Region, RegionCount, RegionDetail, UpcomingTarget
 
 UPCOMING_TARGET_COUNT = 10
 
 
-def build_region(row: RegionRow) -> Region:
+def build_region(region: BundledRegion) -> Region:
     return Region(
-        code=row.code,
-        name=row.name,
-        label=row.label,
-        level=row.level,
-        parent_code=row.parent_code,
-        center=Coordinate(lat=row.lat, lng=row.lng),
-        bbox=Bounds(west=row.west, south=row.south, east=row.east, north=row.north),
+        code=region.code,
+        name=region.name,
+        label=region.label,
+        level=region.level,
+        parent_code=region.parent_code,
+        center=Coordinate(lat=region.lat, lng=region.lng),
+        bbox=Bounds(west=region.west, south=region.south, east=region.east, north=region.north),
     )
 
 
-async def list_all_regions(session: AsyncSession) -> list[Region]:
-    rows = await session.exec(select(RegionRow).order_by(RegionRow.code))
-    return [build_region(row) for row in rows]
+@cache
+def list_all_regions() -> list[Region]:
+    return [build_region(region) for region in get_region_directory().regions]
 
 
 async def list_region_counts(session: AsyncSession, region_code: str) -> list[RegionCount]:
@@ -61,18 +63,25 @@ FUTURE_STAGES = union_all(
 ).lateral()
 
 
+SELECT_UPCOMING_TARGETS = (
+    select(ProjectRow.summary_json, *FUTURE_STAGES.c)
+    .join_from(ProjectRow, ProjectRegionRow)
+    .join(FUTURE_STAGES, true())
+    .where(
+        ProjectRegionRow.region_code == bindparam("region_code"),
+        FUTURE_STAGES.c.date >= bindparam("today"),
+        IS_NOT_CANCELLED,
+    )
+    .order_by(FUTURE_STAGES.c.date, col(ProjectRow.id), FUTURE_STAGES.c.stage_order)
+    .limit(UPCOMING_TARGET_COUNT)
+)
+
+
 async def list_upcoming_targets(
     session: AsyncSession, region_code: str, today: date
 ) -> list[UpcomingTarget]:
-    target = FUTURE_STAGES.c
-    rows = await session.exec(
-        select(ProjectRow.summary_json, target.stage_order, target.date, target.date_precision)
-        .join_from(ProjectRow, ProjectRegionRow)
-        .join(FUTURE_STAGES, true())
-        .where(ProjectRegionRow.region_code == region_code, IS_NOT_CANCELLED, target.date >= today)
-        .order_by(target.date, col(ProjectRow.id), target.stage_order)
-        .limit(UPCOMING_TARGET_COUNT)
-    )
+    bind_values = {"region_code": region_code, "today": today}
+    rows = await session.exec(SELECT_UPCOMING_TARGETS, params=bind_values)
     return [
         UpcomingTarget(
             project=Project.model_validate_json(summary_json),
@@ -87,12 +96,12 @@ async def list_upcoming_targets(
 async def find_region_detail(
     session: AsyncSession, region_code: str, today: date
 ) -> RegionDetail | None:
-    row = await session.get(RegionRow, region_code)
-    if row is None:
+    region = get_region_directory().get_region(region_code)
+    if region is None:
         return None
     return RegionDetail(
-        **dict(build_region(row)),
-        parent_name=row.parent_name,
+        **dict(build_region(region)),
+        parent_name=region.parent_name,
         counts=await list_region_counts(session, region_code),
         upcoming_targets=await list_upcoming_targets(session, region_code, today),
     )

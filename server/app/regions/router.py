@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
+from app.core.api_database import ApiSession
 from app.core.clock import Today
-from app.core.database import ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors
 from app.core.schemas import Page
 from app.publishing.field_types import RegionCode
@@ -12,9 +12,9 @@ router = APIRouter(tags=["regions"])
 
 
 @router.get("/regions")
-async def list_regions(session: ApiSession) -> Page[Region]:
+async def list_regions() -> Page[Region]:
     """List every province, city and district by code. They fit on one page."""
-    return Page[Region](items=await list_all_regions(session), next_cursor=None)
+    return Page[Region](items=list_all_regions(), next_cursor=None)
 
 
 @router.get("/regions/{code}", responses=describe_errors(404))

@@ -2,9 +2,9 @@
 
 from sqlmodel import Session
 
+from app.complexes.queries import build_complex
 from app.complexes.schemas import Complex
 from app.projects.schemas import Project
-from app.regions.directory import get_region_directory
 from app.search.query import SearchQuery
 from app.search.schemas import ProjectResult
 from app.search.statements import parameterize_query, select_complexes, select_projects
@@ -21,6 +21,5 @@ def search_projects(session: Session, query: SearchQuery) -> list[ProjectResult]
 
 def search_complexes(session: Session, query: SearchQuery) -> list[Complex]:
     shape, parameters = parameterize_query(query)
-    rows = session.connection().execute(select_complexes(shape), parameters).mappings().all()
-    directory = get_region_directory()
-    return [Complex(**row, region_label=directory.get_label(row["region_code"])) for row in rows]
+    rows = session.connection().execute(select_complexes(shape), parameters).all()
+    return [build_complex(row) for row in rows]

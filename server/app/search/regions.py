@@ -5,7 +5,6 @@ from functools import cache
 from app.regions.directory import get_region_directory
 from app.regions.dongs import Dong, list_dongs
 from app.regions.former_names import list_former_names
-from app.regions.models import RegionRow
 from app.regions.queries import build_region
 from app.regions.schemas import Region
 from app.search.name_index import NameEntry, NameIndex
@@ -40,7 +39,7 @@ def get_region_name_index() -> NameIndex[Region]:
     )
     return NameIndex(
         NameEntry(
-            build_region(RegionRow.model_validate(region)),
+            build_region(region),
             name,
             get_region_context_key(region.code),
         )

@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, FastAPI, Query
 from pydantic import BeforeValidator
 
-from app.core.database import ApiSession
+from app.core.api_database import ApiSession
 from app.publishing.field_types import normalize_text
 from app.regions.boundaries import get_boundary_index
 from app.regions.bundled_files import preload_bundled_files

@@ -13,7 +13,7 @@ from sqlalchemy.orm import Mapped
 from sqlmodel import and_, case, col, func, or_, select
 
 from app.complexes.models import ComplexRow
-from app.complexes.schemas import Complex
+from app.complexes.queries import COMPLEX_COLUMNS
 from app.projects.models import ProjectRow
 from app.search.hangul import convert_to_initials, convert_to_keystrokes
 from app.search.models import SearchEntryRow
@@ -22,7 +22,6 @@ from app.search.normalization import APARTMENT_SUFFIX
 from app.search.query import MatchRank, SearchQuery, Term
 
 MAX_RECORD_COUNT = 20
-COMPLEX_FIELDS = [name for name in Complex.model_fields if name in ComplexRow.model_fields]
 
 
 class TermPlaceholder(NamedTuple):
@@ -74,7 +73,7 @@ def select_projects(shape: QueryShape) -> Executable:
 def select_complexes(shape: QueryShape) -> Executable:
     matches = select_best_matches(col(SearchEntryRow.complex_id), shape)
     statement: Executable = (
-        select(*(getattr(ComplexRow, name) for name in COMPLEX_FIELDS))
+        select(*COMPLEX_COLUMNS)
         .join_from(matches, ComplexRow, matches.c.record_id == ComplexRow.id)
         .order_by(*list_sort_columns(matches))
     )
