@@ -39,6 +39,8 @@ class AnalyticsEvent(ApiModel):
     def validate_screen(self) -> Self:
         if self.name is AnalyticsEventName.SCREEN_VIEWED and self.screen is None:
             raise ValueError("screen is required when name is 'screen_viewed'")
+        if self.region_code is not None and self.screen != "RegionDetail":
+            raise ValueError("regionCode is allowed only when screen is 'RegionDetail'")
         return self
 
 

@@ -43,7 +43,8 @@ class ETagMiddleware:
         if start["status"] == status.HTTP_200_OK:
             etag = calculate_etag(body)
             headers = MutableHeaders(scope=start)
-            headers.update({"ETag": etag, "Cache-Control": "private, no-cache"})
+            headers["ETag"] = etag
+            headers.setdefault("Cache-Control", "private, no-cache")
             if matches_etag(Headers(scope=scope).get("If-None-Match", ""), etag):
                 start["status"] = status.HTTP_304_NOT_MODIFIED
                 del headers["Content-Length"]

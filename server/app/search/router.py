@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Query
+from fastapi import APIRouter, FastAPI, Query, Response
 from pydantic import BeforeValidator
 
 from app.core.api_database import ApiSession
@@ -37,6 +37,10 @@ router = APIRouter(tags=["search"], lifespan=build_bundled_indexes)
 
 
 @router.get("/search")
-async def get_search_results(session: ApiSession, q: SearchText) -> SearchResults:
+async def get_search_results(
+    session: ApiSession, q: SearchText, response: Response
+) -> SearchResults:
     """Search addresses, regions, projects and complexes. A line is found as its project."""
+    # The URL holds the search text, which the phone's HTTP cache would otherwise keep.
+    response.headers["Cache-Control"] = "no-store"
     return await session.run_sync(lambda _: search_all_groups(session.sync_session, q))

@@ -42,3 +42,7 @@ def test_counts_length_after_composing_hangul(client):
 @given(st.text(max_size=60) | st.text("송파구잠실동로길산 0129-%_\\'ㄻㅏrkhl", max_size=60))
 def test_no_text_causes_a_server_error(client, text):
     assert client.get("/search", params={"q": text}).status_code in {200, 422}
+
+
+def test_forbids_caching_the_response(client):
+    assert client.get("/search", params={"q": "송파"}).headers["Cache-Control"] == "no-store"
