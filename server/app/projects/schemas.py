@@ -29,43 +29,45 @@ class Stage(ApiModel):
 
 
 class Source(ApiModel):
-    title: str
     issuer: str
+    title: str
     published_at: date
-    url: str
     is_dataset: bool = Field(description="True for a dataset page, false for a notice.")
+    url: str
 
 
 class ProjectLocation(ApiModel):
     kind: LocationKind
     name: str | None = Field(description="Set for a station or an interchange.")
+    stage: StageName | None = Field(description="On a line, the stage of the location's section.")
+    precision: Precision
+    radius_m: int | None
     lat: float
     lng: float
-    precision: Precision
-    radius_m: int | None
-    stage: StageName | None = Field(description="On a line, the stage of the location's section.")
 
 
+# The field order reduces the gzipped size of a list: fields that rarely vary are adjacent, and a
+# site's location repeats the four fields before it.
 class Project(ApiModel):
     id: str
+    title: str
     type: ProjectType
     subtype: Subtype
-    title: str
-    region_code: str
-    region_label: str = Field(examples=["서울 송파구"])
     grade: Grade
-    precision: Precision
-    lat: float | None
-    lng: float | None
-    radius_m: int | None
-    locations: list[ProjectLocation]
-    current_stage: StageName
-    stages: list[Stage]
     lifecycle_status: LifecycleStatus
-    last_activity_at: date
     work_kind: WorkKind | None
     is_provisional_name: bool
     line_id: str | None
+    precision: Precision
+    radius_m: int | None
+    lat: float | None
+    lng: float | None
+    locations: list[ProjectLocation]
+    current_stage: StageName
+    stages: list[Stage]
+    last_activity_at: date
+    region_code: str
+    region_label: str = Field(examples=["서울 송파구"])
     sources: list[Source]
 
 
