@@ -1,8 +1,10 @@
 """Searches buildings, lots, roads and dongs."""
 
+import heapq
 import sys
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from itertools import islice
+from operator import itemgetter
 from typing import NamedTuple
 
 from sqlalchemy import bindparam
@@ -50,21 +52,28 @@ def search_addresses(session: Session, text: str, query: SearchQuery) -> list[Ad
     address_text = move_region_names_first(text)
     parsed = parse_address(address_text)
     is_complete = parsed.number or (parsed.dong_name and not parsed.remainder)
-    matches = (
+    parsed_matches = (
         list(islice(match_parsed_address(session, parsed), MAX_ADDRESS_COUNT))
         if is_complete
         else []
     )
-    if not any(match.location.precision is Precision.EXACT for match in matches):
-        matches += islice(match_dongs(query), MAX_ADDRESS_COUNT)
-        matches += match_roads(session, address_text)
+    if any(match.location.precision is Precision.EXACT for match in parsed_matches):
+        return build_results(parsed_matches)
+    # Each input is ordered by rank, and the merge is lazy, so unused roads are not located.
+    inputs = (parsed_matches, match_dongs(query), match_roads(session, address_text))
+    return build_results(heapq.merge(*inputs, key=lambda match: match.rank))
 
+
+def build_results(matches: Iterable[AddressMatch]) -> list[AddressResult]:
+    """Return the first MAX_ADDRESS_COUNT of `matches` that differ in their label or region."""
     result_by_key: dict[tuple[str, str], AddressResult] = {}
-    for _, label, location in sorted(matches, key=lambda match: match.rank):
+    for _, label, location in matches:
         region_label = get_region_directory().get_label(location.region_code)
         result = AddressResult(label=label, region_label=region_label, **vars(location))
         result_by_key.setdefault((label, region_label), result)
-    return list(result_by_key.values())[:MAX_ADDRESS_COUNT]
+        if len(result_by_key) == MAX_ADDRESS_COUNT:
+            break
+    return list(result_by_key.values())
 
 
 def move_region_names_first(text: str) -> str:
@@ -118,7 +127,10 @@ def match_roads(session: Session, text: str) -> Iterator[AddressMatch]:
         "max_key": road_term.key + LAST_CODE_POINT,
         "district_codes": list(district_codes),
     }
-    for point in session.exec(ROADS_IN_KEY_RANGE, params=parameters):
+    ranked_points = [
+        (NameEntry(point, point.street_name, "").calculate_rank(road_term, []), point)
+        for point in session.exec(ROADS_IN_KEY_RANGE, params=parameters)
+    ]
+    for rank, point in sorted(ranked_points, key=itemgetter(0)):
         if location := locate_on_road([point], stated_dongs=[]):
-            rank = NameEntry(point, point.street_name, "").calculate_rank(road_term, [])
             yield AddressMatch(rank, point.street_name, location)

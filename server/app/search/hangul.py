@@ -41,6 +41,11 @@ def convert_to_keystrokes(text: str) -> str:
     return text.translate(KEYSTROKE_TABLE)
 
 
+def get_first_keystrokes(character: str) -> str:
+    """Return the first two keystrokes of `character`, which 래 and 램 share."""
+    return convert_to_keystrokes(character)[:2]
+
+
 def convert_to_initials(text: str) -> str:
     """Replace each syllable by its initial consonant. Keyboards join ㄹㅁ to ㄻ, which is split."""
     return text.translate(INITIAL_TABLE)

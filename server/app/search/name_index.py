@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from itertools import pairwise
 from typing import Generic, TypeVar
 
-from app.search.hangul import convert_to_initials, convert_to_keystrokes
+from app.search.hangul import convert_to_initials, convert_to_keystrokes, get_first_keystrokes
 from app.search.normalization import normalize_name
 from app.search.query import MatchRank, SearchQuery, Term
 
@@ -46,11 +46,11 @@ class NameIndex(Generic[ValueT]):
 
     def __init__(self, entries: Iterable[NameEntry[ValueT]]) -> None:
         self._entries = list(entries)
-        self._indexes_by_initials: dict[str, list[int]] = {}
+        self._indexes_by_ngram: dict[str, list[int]] = {}
         for index, entry in enumerate(self._entries):
             pairs = map("".join, pairwise(entry.initials))
-            for initials in {*entry.initials, *pairs}:
-                self._indexes_by_initials.setdefault(initials, []).append(index)
+            for ngram in {*entry.initials, *pairs, *map(get_first_keystrokes, entry.name)}:
+                self._indexes_by_ngram.setdefault(ngram, []).append(index)
 
     def find_matches(self, query: SearchQuery) -> list[tuple[MatchRank, ValueT]]:
         """Return the values whose name has a token and whose context has the others, best first."""
@@ -64,5 +64,7 @@ class NameIndex(Generic[ValueT]):
         return [(rank, self._entries[index].value) for rank, index in sorted(ranked_indexes)]
 
     def _find_name_indexes(self, token: Term) -> list[int]:
-        candidates = self._indexes_by_initials.get(token.initials[:2], [])
+        has_pair = len(token.initials) > 1
+        ngram = token.initials[:2] if has_pair else get_first_keystrokes(token.text[0])
+        candidates = self._indexes_by_ngram.get(ngram, [])
         return [index for index in candidates if token.key in self._entries[index].get_key(token)]

@@ -7,7 +7,7 @@ from collections.abc import Iterable
 from itertools import pairwise
 from zlib import crc32
 
-from app.search.hangul import convert_to_initials, convert_to_keystrokes
+from app.search.hangul import convert_to_initials, get_first_keystrokes
 from app.search.normalization import APARTMENT_SUFFIX
 
 
@@ -26,8 +26,7 @@ def hash_initial_pairs(words: Iterable[str]) -> set[int]:
 
 
 def hash_character(character: str) -> int:
-    """Hash the first two keystrokes of `character`, which 래 and 램 share."""
-    return hash_ngram(convert_to_keystrokes(character)[:2])
+    return hash_ngram(get_first_keystrokes(character))
 
 
 def hash_name_ngrams(normalized_name: str) -> set[int]:
