@@ -29,6 +29,7 @@ from app.imports.terminal import ImportReport, console, error_console, print_rep
 from app.publishing.inputs import SourceInput
 from app.publishing.publish import PublishError
 from app.regions.loading import load_bundled_regions
+from app.search.rebuilding import rebuild_stale_search_entries
 
 EXIT_REJECTED_ROWS = 1
 EXIT_FAILURE = 2
@@ -123,10 +124,11 @@ def finish_imports(reports: list[ImportReport], max_line_count: int) -> None:
 
 @cli.command("migrate")
 def migrate_database() -> None:
-    """Apply the migrations and load the bundled regions."""
+    """Apply the migrations, load the bundled regions and rebuild a stale search index."""
     with report_failures(), Session(get_configured_engine()) as session:
         apply_migrations()
         load_bundled_regions(session)
+        rebuild_stale_search_entries(session)
         session.commit()
 
 

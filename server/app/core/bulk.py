@@ -1,13 +1,24 @@
-"""Statements whose count does not grow with the number of rows."""
+"""Reading and writing many rows with few statements."""
 
-from collections.abc import Iterable, Mapping, Sequence
-from typing import Any, cast
+from collections.abc import Iterable, Iterator, Mapping, Sequence
+from itertools import islice
+from typing import Any, TypeVar, cast
 
 import psycopg
 from psycopg import sql
 from pydantic_core import to_json
 from sqlalchemy import ARRAY, ColumnElement, any_, literal
 from sqlmodel import Session, SQLModel
+
+ItemT = TypeVar("ItemT")
+# Bounds the memory of an import, a publish or a rebuild. All batches share one transaction.
+BATCH_SIZE = 1_000
+
+
+def split_into_batches(items: Iterable[ItemT]) -> Iterator[list[ItemT]]:
+    iterator = iter(items)
+    while batch := list(islice(iterator, BATCH_SIZE)):
+        yield batch
 
 
 def copy_rows(
