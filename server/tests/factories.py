@@ -2,8 +2,10 @@
 
 from datetime import date
 
-from app.publishing.drafts import publish_records
+from app.publishing.drafts import build_withdrawal_draft, publish_records
 from app.publishing.inputs import ComplexInput, LineInput, ProjectInput, SourceInput
+from app.publishing.publish import publish_drafts
+from app.publishing.records import load_published_records
 
 TODAY = date(2027, 1, 9)
 SONGPA_CODE = "1171000000"
@@ -90,3 +92,8 @@ def build_stage_fields(current_stage):
 
 def publish(session, *records):
     return publish_records(session, records, "editor", TODAY)
+
+
+def withdraw(session, kind, record_id):
+    version = load_published_records(session, kind, [record_id])[record_id].version
+    publish_drafts(session, [build_withdrawal_draft(kind, record_id, version, "editor")], TODAY)

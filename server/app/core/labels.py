@@ -1,4 +1,4 @@
-"""The Korean label of every enum value.
+"""The Korean labels of the enum values that editors and files use.
 
 Each enum has a mapping of its own, because members of different enums can be equal strings
 (`Subtype.RAIL == LineMode.RAIL`).
@@ -6,18 +6,14 @@ Each enum has a mapping of its own, because members of different enums can be eq
 
 from app.core.enums import (
     ChangeKind,
-    DatePrecision,
     LifecycleStatus,
     LineMode,
-    LocationKind,
     NodeKind,
     Precision,
     ProjectType,
     RecordKind,
-    RegionLevel,
     SizeMetric,
     StageName,
-    StageStatus,
     Subtype,
     WorkKind,
 )
@@ -64,21 +60,6 @@ STAGE_LABELS = {
 # The event with which each stage begins, as in 착공일 and 착공 목표.
 STAGE_EVENT_LABELS = STAGE_LABELS | {StageName.CONSTRUCTION: "착공"}
 
-STAGE_STATUS_LABELS = {
-    StageStatus.DONE: "지난 단계",
-    StageStatus.CURRENT: "현재 단계",
-    StageStatus.FUTURE: "남은 단계",
-}
-
-DATE_PRECISION_LABELS = {
-    DatePrecision.DAY: "일",
-    DatePrecision.MONTH: "월",
-    DatePrecision.QUARTER: "분기",
-    DatePrecision.HALF: "반기",
-    DatePrecision.YEAR: "연도",
-    DatePrecision.UPPER_BOUND: "날짜 미공개",
-}
-
 LIFECYCLE_STATUS_LABELS = {
     LifecycleStatus.ACTIVE: "진행",
     LifecycleStatus.SUSPENDED: "중단",
@@ -114,13 +95,6 @@ LINE_MODE_LABELS = {LineMode.RAIL: "철도", LineMode.ROAD: "도로"}
 
 NODE_KIND_LABELS = {NodeKind.STATION: "역", NodeKind.INTERCHANGE: "나들목"}
 
-LOCATION_KIND_LABELS = {
-    LocationKind.SITE: "부지",
-    LocationKind.STATION: "역",
-    LocationKind.INTERCHANGE: "나들목",
-    LocationKind.ROUTE: "노선",
-}
-
 CHANGE_KIND_LABELS = {
     ChangeKind.CREATED: "신규",
     ChangeKind.STAGE: "단계",
@@ -129,12 +103,6 @@ CHANGE_KIND_LABELS = {
     ChangeKind.SOURCE: "출처",
     ChangeKind.PROCEDURE: "절차",
     ChangeKind.STATUS: "상태",
-}
-
-REGION_LEVEL_LABELS = {
-    RegionLevel.PROVINCE: "시·도",
-    RegionLevel.CITY: "시",
-    RegionLevel.DISTRICT: "시·군·구",
 }
 
 RECORD_KIND_LABELS = {

@@ -10,7 +10,7 @@ from app.core.enums import RecordKind
 from app.publishing.inputs import RecordInput
 from app.publishing.models import DraftRow
 from app.publishing.publish import PublishResult, publish_drafts
-from app.publishing.records import load_published_records, load_records_of_every_kind
+from app.publishing.records import load_records_of_every_kind
 
 
 def build_draft(
@@ -70,13 +70,3 @@ def publish_records(
 ) -> PublishResult:
     """Publish `records` over their current versions."""
     return publish_drafts(session, build_drafts(session, records, author), today)
-
-
-def withdraw_record(
-    session: Session, kind: RecordKind, record_id: str, author: str, today: date
-) -> PublishResult:
-    """Withdraw the current version of a published record."""
-    version = load_published_records(session, kind, [record_id])[record_id].version
-    return publish_drafts(
-        session, [build_withdrawal_draft(kind, record_id, version, author)], today
-    )

@@ -3,9 +3,8 @@ from datetime import timedelta
 import pytest
 
 from app.core.enums import RecordKind
-from app.publishing.drafts import withdraw_record
 from tests.api_helpers import fetch_json, fetch_pages
-from tests.factories import TODAY, build_line, build_project, build_source
+from tests.factories import TODAY, build_line, build_project, build_source, withdraw
 
 
 def build_announced_project(project_id, age_days):
@@ -64,7 +63,7 @@ def test_feed_reports_a_cancellation(client, publish):
 
 def test_feed_omits_withdrawn_projects(client, publish, session):
     publish(build_announced_project("P-1", age_days=1))
-    withdraw_record(session, RecordKind.PROJECT, "P-1", "editor", TODAY)
+    withdraw(session, RecordKind.PROJECT, "P-1")
 
     assert fetch_json(client, "/changes")["items"] == []
 

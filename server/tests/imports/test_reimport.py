@@ -5,9 +5,9 @@ from sqlmodel import select
 
 from app.changes.models import ChangeEventRow
 from app.core.enums import RecordKind
-from app.publishing.drafts import publish_records, withdraw_record
+from app.publishing.drafts import publish_records
 from app.publishing.models import DraftRow, RecordRow, RecordVersionRow
-from tests.factories import TODAY, build_project
+from tests.factories import TODAY, build_project, withdraw
 from tests.imports.files import (
     PROJECT_ROW,
     build_csv,
@@ -120,7 +120,7 @@ def test_a_field_that_the_format_lacks_is_kept(session):
 
 def test_a_withdrawn_record_stays_withdrawn(session):
     import_rows(session, "projects", PROJECT_ROW)
-    withdraw_record(session, RecordKind.PROJECT, "P-1", "editor", TODAY)
+    withdraw(session, RecordKind.PROJECT, "P-1")
 
     [result] = import_rows(session, "projects", CONSTRUCTION_ROW)
 

@@ -3,7 +3,6 @@ from datetime import date
 import pytest
 
 from app.core.enums import RecordKind
-from app.publishing.drafts import withdraw_record
 from tests.api_helpers import (
     GANGNAM_CODE,
     SEOUL_CODE,
@@ -13,7 +12,7 @@ from tests.api_helpers import (
     fetch_json,
     fetch_pages,
 )
-from tests.factories import TODAY, build_line, build_project
+from tests.factories import build_line, build_project, withdraw
 
 JAMSIL_CELL = "127,37.5,127.125,37.625"
 CONFIRMED = {
@@ -175,6 +174,6 @@ def test_detail_of_a_cancelled_project_stays_readable(client, publish):
 
 def test_detail_of_a_withdrawn_project_is_404(client, publish, session):
     publish(build_project())
-    withdraw_record(session, RecordKind.PROJECT, "P-1", "editor", TODAY)
+    withdraw(session, RecordKind.PROJECT, "P-1")
 
     assert client.get("/projects/P-1").status_code == 404

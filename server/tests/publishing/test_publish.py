@@ -7,7 +7,7 @@ from sqlmodel import Session, select
 from app.complexes.models import ComplexRow
 from app.core.enums import RecordKind
 from app.projects.models import ProjectRow
-from app.publishing.drafts import build_draft, create_drafts, withdraw_record
+from app.publishing.drafts import build_draft, create_drafts
 from app.publishing.models import DraftRow, RecordRow, RecordVersionRow
 from app.publishing.publish import PublishError, PublishResult, publish_drafts
 from tests.factories import (
@@ -17,6 +17,7 @@ from tests.factories import (
     build_project,
     build_stage_fields,
     publish,
+    withdraw,
 )
 
 
@@ -138,14 +139,14 @@ def test_stage_moves_back_with_a_reason(session):
 def test_withdrawal_removes_the_published_row(session):
     publish(session, build_project())
 
-    withdraw_record(session, RecordKind.PROJECT, "P-1", "editor", TODAY)
+    withdraw(session, RecordKind.PROJECT, "P-1")
 
     assert session.exec(select(ProjectRow.id)).all() == []
 
 
 def test_publishing_the_last_payload_restores_a_withdrawn_record(session):
     publish(session, build_project())
-    withdraw_record(session, RecordKind.PROJECT, "P-1", "editor", TODAY)
+    withdraw(session, RecordKind.PROJECT, "P-1")
 
     result = publish(session, build_project())
 

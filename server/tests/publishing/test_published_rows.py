@@ -6,9 +6,8 @@ from sqlmodel import select
 from app.core.enums import RecordKind
 from app.lines.models import LineRow
 from app.projects.models import ProcedureStepRow, ProjectRegionRow, ProjectRow
-from app.publishing.drafts import withdraw_record
 from app.regions.models import RegionCountRow
-from tests.factories import TODAY, build_line, build_project, build_stage_fields, publish
+from tests.factories import build_line, build_project, build_stage_fields, publish, withdraw
 
 
 def get_counts_by_region(session):
@@ -97,6 +96,6 @@ def test_cancelled_project_is_not_counted(session):
 def test_withdrawn_project_is_not_counted(session):
     publish(session, build_project())
 
-    withdraw_record(session, RecordKind.PROJECT, "P-1", "editor", TODAY)
+    withdraw(session, RecordKind.PROJECT, "P-1")
 
     assert get_counts_by_region(session) == {}

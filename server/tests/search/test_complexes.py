@@ -1,8 +1,7 @@
 import pytest
 
 from app.core.enums import RecordKind
-from app.publishing.drafts import withdraw_record
-from tests.factories import TODAY, build_complex, publish
+from tests.factories import build_complex, publish, withdraw
 
 GANGNAM_LOCATION = {"region_code": "1168000000", "lat": 37.5, "lng": 127.04}
 
@@ -127,7 +126,7 @@ def test_renamed_complex_is_found_only_by_its_new_name(publish_complexes, search
 def test_withdrawn_complex_is_not_found(session, search):
     publish(session, build_complex(id="A1", name="솔빛타운"))
 
-    withdraw_record(session, RecordKind.COMPLEX, "A1", "editor", TODAY)
+    withdraw(session, RecordKind.COMPLEX, "A1")
 
     assert list_names(search("솔빛")) == []
 
