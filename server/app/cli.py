@@ -198,7 +198,7 @@ def publish_run(run_id: RunId) -> None:
 
 @cli.command("discard")
 def discard_run(run_id: RunId) -> None:
-    """Delete the unpublished drafts of an earlier import."""
+    """Delete the drafts of an earlier import, and revert its unpublished address points."""
     with open_transaction() as session:
         draft_count = discard_import(session, get_run(session, run_id).id)
     console.print(f"Discarded drafts: {draft_count:,}.")

@@ -1,4 +1,4 @@
-from sqlalchemy import Index, PrimaryKeyConstraint, String, text
+from sqlalchemy import BigInteger, Index, PrimaryKeyConstraint, String, text
 from sqlmodel import Field, SQLModel
 
 from app.addresses.parser import AddressNumber
@@ -35,3 +35,23 @@ class AddressPointRow(SQLModel, table=True):
     @property
     def number(self) -> AddressNumber:
         return AddressNumber(self.main_number, self.sub_number, self.number_prefix)
+
+
+class AddressPointChangeRow(SQLModel, table=True):
+    """The undo log of the points that an unpublished import created or moved."""
+
+    __tablename__ = "address_point_change"
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    import_run_id: int
+    street_name: str = Field(sa_type=CODE_POINT_STRING)
+    main_number: int
+    sub_number: int
+    number_prefix: str
+    district_code: str
+    new_lat: float
+    new_lng: float
+    # All three are None for a created point.
+    old_lat: float | None
+    old_lng: float | None
+    was_inferred: bool | None

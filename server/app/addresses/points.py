@@ -27,6 +27,13 @@ SELECT point_index, CASE
     ELSE 'updated' END
 FROM staged_point AS staged LEFT JOIN address_point AS stored USING ({KEY_COLUMNS})
 """
+LOG_CHANGES_SQL = f"""
+INSERT INTO address_point_change
+    (import_run_id, {KEY_COLUMNS}, new_lat, new_lng, old_lat, old_lng, was_inferred)
+SELECT :run_id, {KEY_COLUMNS}, staged.lat, staged.lng, stored.lat, stored.lng, stored.is_inferred
+FROM staged_point AS staged LEFT JOIN address_point AS stored USING ({KEY_COLUMNS})
+WHERE (stored.lat, stored.lng, stored.is_inferred) IS DISTINCT FROM (staged.lat, staged.lng, false)
+"""
 UPSERT_SQL = f"""
 INSERT INTO address_point AS stored ({KEY_COLUMNS}, {VALUE_COLUMNS})
 SELECT {KEY_COLUMNS}, lat, lng, CASE WHEN main_number = 0 THEN road_key END, is_inferred
@@ -42,6 +49,29 @@ SELECT DISTINCT ON (street_name, district_code)
 FROM staged_point WHERE road_key IS NOT NULL AND main_number > 0
 ORDER BY street_name, district_code, point_index
 ON CONFLICT DO NOTHING
+"""
+
+
+# Matches each point that an import changed, unless a later import has moved it again.
+IS_CHANGED_POINT_SQL = """
+change.import_run_id = :run_id AND (point.lat, point.lng) = (change.new_lat, change.new_lng)
+AND (point.street_name, point.district_code) = (change.street_name, change.district_code)
+AND (point.main_number, point.sub_number) = (change.main_number, change.sub_number)
+AND point.number_prefix = change.number_prefix
+"""
+RESTORE_MOVED_SQL = f"""
+UPDATE address_point AS point SET lat = old_lat, lng = old_lng, is_inferred = was_inferred
+FROM address_point_change AS change WHERE old_lat IS NOT NULL AND {IS_CHANGED_POINT_SQL}
+"""
+DELETE_CREATED_SQL = f"""
+DELETE FROM address_point AS point
+USING address_point_change AS change WHERE old_lat IS NULL AND {IS_CHANGED_POINT_SQL}
+"""
+DELETE_EMPTY_ROADS_SQL = """
+DELETE FROM address_point AS road WHERE is_inferred AND NOT EXISTS (
+    SELECT FROM address_point
+    WHERE (street_name, district_code) = (road.street_name, road.district_code) AND main_number > 0
+)
 """
 
 
@@ -75,10 +105,13 @@ def build_address_point(address: str, lat: float, lng: float) -> AddressPoint:
     )
 
 
-def upsert_address_points(session: Session, points: Sequence[AddressPoint]) -> list[UpsertOutcome]:
+def upsert_address_points(
+    session: Session, points: Sequence[AddressPoint], import_run_id: int | None = None
+) -> list[UpsertOutcome]:
     """Store `points` and return the outcome of each, in order. The caller commits.
 
     A point with the same address as an earlier one of `points` is "merged" and is not stored.
+    With `import_run_id`, the changes are logged for `revert_address_points`.
     """
     connection = session.connection()
     connection.execute(text(LOCK_SQL))
@@ -87,10 +120,18 @@ def upsert_address_points(session: Session, points: Sequence[AddressPoint]) -> l
     outcomes: list[UpsertOutcome] = ["merged"] * len(points)
     for point_index, outcome in connection.execute(text(SELECT_OUTCOMES_SQL)).all():
         outcomes[point_index] = outcome
+    if import_run_id is not None:
+        connection.execute(text(LOG_CHANGES_SQL), {"run_id": import_run_id})
     connection.execute(text(UPSERT_SQL))
     connection.execute(text(INFER_ROAD_POINTS_SQL))
     connection.execute(text("DROP TABLE staged_point"))
     return outcomes
+
+
+def revert_address_points(session: Session, import_run_id: int) -> None:
+    """Undo the logged changes of an import. The caller commits."""
+    for statement in (RESTORE_MOVED_SQL, DELETE_CREATED_SQL, DELETE_EMPTY_ROADS_SQL):
+        session.connection().execute(text(statement), {"run_id": import_run_id})
 
 
 def stage_distinct_points(session: Session, points: Sequence[AddressPoint]) -> None:

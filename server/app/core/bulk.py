@@ -12,7 +12,7 @@ from sqlmodel import Session, SQLModel
 
 ItemT = TypeVar("ItemT")
 # Bounds the memory of an import, a publish or a rebuild. All batches share one transaction.
-BATCH_SIZE = 1_000
+BATCH_SIZE = 2_500
 
 
 def split_into_batches(items: Iterable[ItemT]) -> Iterator[list[ItemT]]:

@@ -24,6 +24,7 @@ from app.publishing.models import RecordRow
 @dataclass(frozen=True)
 class ImportContext:
     session: Session
+    run_id: int
     today: date
     # Every data row of the file, for rules that compare rows.
     rows: Sequence[Row]
@@ -61,6 +62,8 @@ class ImportedRecord:
     review_note: str | None = None
     # The date as of which the values hold. By default, the date of the record's newest source.
     stated_at: date | None = None
+    # True if the location is inexact only because the row has no usable coordinates.
+    is_location_estimated: bool = False
     # JSON that an adapter accumulates over several files. A record that has it was rebuilt from
     # all those files, so it applies even when the current file is older than they are.
     evidence: dict[str, Any] | None = None

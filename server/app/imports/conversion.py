@@ -4,10 +4,11 @@ from collections.abc import Iterator, Sequence
 
 from pydantic import ValidationError
 
+from app.core.bulk import split_into_batches
 from app.imports.adapter import Adapter, ImportedRecord
 from app.imports.errors import RowError
 from app.imports.field_values import get_field_label
-from app.imports.models import Outcome
+from app.imports.models import ImportStateChangeRow, Outcome
 from app.imports.reconciliation import reconcile_record
 from app.imports.record_ids import group_rows_by_record_id
 from app.imports.results import RowResult
@@ -16,16 +17,13 @@ from app.imports.table.rows import Row, build_schema_rejection
 from app.publishing.inputs import ComplexInput
 from app.publishing.records import load_published_records
 
-# Bounds the number of published records in memory.
-BATCH_SIZE = 5_000
-
 
 def convert_rows(adapter: Adapter, author: str) -> Iterator[RowResult]:
     rows = adapter.context.rows
-    groups = list(group_rows_by_record_id(adapter, rows).items())
+    rows_by_id = group_rows_by_record_id(adapter, rows)
     yield from (RowResult.from_error(row, row.error) for row in rows if row.error)
-    for start in range(0, len(groups), BATCH_SIZE):
-        yield from convert_batch(adapter, dict(groups[start : start + BATCH_SIZE]), author)
+    for batch in split_into_batches(rows_by_id.items()):
+        yield from convert_batch(adapter, dict(batch), author)
 
 
 def convert_batch(
@@ -35,7 +33,7 @@ def convert_batch(
     published_records = load_published_records(session, adapter.record_kind, rows_by_id)
     pending_drafts = load_pending_drafts(session, adapter.namespace, rows_by_id)
     obsolete_drafts = []
-    import_states = {}
+    state_changes = []
 
     for record_id, rows in rows_by_id.items():
         first_row, pending = rows[0], pending_drafts.get(record_id)
@@ -49,8 +47,16 @@ def convert_batch(
 
         if pending and decision.draft is not pending and not decision.is_outdated:
             obsolete_drafts.append(pending)
-        if decision.import_state:
-            import_states[record_id] = decision.import_state
+        if published and decision.import_state:
+            state_changes.append(
+                ImportStateChangeRow(
+                    run_id=adapter.context.run_id,
+                    record_id=record_id,
+                    record_kind=adapter.record_kind,
+                    old_state=published.import_state,
+                    new_state=decision.import_state,
+                )
+            )
         record = imported.record
         title = record.name if isinstance(record, ComplexInput) else record.title
         yield RowResult(
@@ -69,7 +75,7 @@ def convert_batch(
                 yield RowResult(row, Outcome.MERGED, record_id, title, reason=reason)
 
     delete_drafts(session, obsolete_drafts)
-    save_import_states(session, adapter.record_kind, import_states)
+    save_import_states(session, state_changes)
 
 
 def build_record(adapter: Adapter, record_id: str, rows: Sequence[Row]) -> ImportedRecord:

@@ -7,6 +7,7 @@ from typing import Any
 from sqlmodel import Field, SQLModel
 
 from app.core.columns import define_creation_time_field, define_enum_field, define_json_field
+from app.core.enums import RecordKind
 
 
 class Outcome(StrEnum):
@@ -74,3 +75,17 @@ class ImportKeyRow(SQLModel, table=True):
     format_name: str = Field(primary_key=True)
     key: str = Field(primary_key=True)
     record_id: str
+    # The import that first stated the key.
+    run_id: int = Field(foreign_key="import_run.id")
+
+
+class ImportStateChangeRow(SQLModel, table=True):
+    """The undo log of the import states that an unpublished import saved without a draft."""
+
+    __tablename__ = "import_state_change"
+
+    run_id: int = Field(foreign_key="import_run.id", ondelete="CASCADE", primary_key=True)
+    record_id: str = Field(primary_key=True)
+    record_kind: RecordKind = define_enum_field(RecordKind)
+    old_state: dict[str, Any] | None = define_json_field(nullable=True)
+    new_state: dict[str, Any] = define_json_field()

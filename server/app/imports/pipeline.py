@@ -6,23 +6,25 @@ from collections.abc import Callable, Collection, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from sqlmodel import Session
+from sqlmodel import Session, col, delete, select
 
-from app.core.bulk import copy_rows
-from app.imports.adapter import Adapter, ImportContext
+from app.core.bulk import BATCH_SIZE, copy_rows, split_into_batches
+from app.imports.adapter import Adapter, ImportContext, ImportFormat
 from app.imports.conversion import convert_rows
+from app.imports.editions import load_missing_records
 from app.imports.errors import ImportFileError, MissingSourceError
 from app.imports.field_values import get_payload_title
 from app.imports.formats.address_points import save_address_points
 from app.imports.models import ImportResultRow, ImportRunRow, Outcome
-from app.imports.queries import list_recent_record_ids, list_run_drafts
+from app.imports.queries import match_run_drafts
 from app.imports.registry import get_format
 from app.imports.results import RowResult
-from app.imports.stored_records import delete_drafts, load_evidence
+from app.imports.stored_records import load_evidence
 from app.imports.table.rows import Row
+from app.imports.undo import apply_undo_log, delete_record_keys, delete_undo_log
 from app.publishing.inputs import SourceInput
+from app.publishing.models import DraftRow
 from app.publishing.publish import PublishResult, acquire_publish_lock, publish_drafts
-from app.publishing.records import load_published_records
 
 # Receives the results and their total count, and yields the results, like `Progress.track`.
 ProgressTracker = Callable[[Iterable[RowResult], int], Iterable[RowResult]]
@@ -58,24 +60,30 @@ def import_file(
 
     # Two concurrent imports of one file would each create a draft of every record.
     acquire_publish_lock(session)
-    results = list(track_progress(process_rows(session, request, rows, today), len(rows)))
     run = ImportRunRow(
         format_name=request.format_name,
         file_name=request.file_name,
         author=request.author,
         source=request.source.model_dump(mode="json") if request.source else None,
-        outcome_counts=dict.fromkeys(Outcome, 0) | Counter(result.outcome for result in results),
+        outcome_counts={},
         absent_columns=import_format.list_absent_columns(rows[0]) if rows else [],
-        missing_titles=find_missing_titles(session, request.format_name, results),
+        missing_titles={},
     )
-
-    drafts = [result.draft for result in results if result.draft]
     session.add(run)
-    session.add_all(draft for draft in drafts if draft.review_note or not publish)
     session.flush()
-    save_results(session, run.id, results)
+
+    results = track_progress(process_rows(session, run.id, request, rows, today), len(rows))
+    outcome_counts: Counter[str] = Counter(dict.fromkeys(Outcome, 0))
+    listed_ids: set[str | None] = set()
+    for batch in split_into_batches(results):
+        save_results(session, run.id, batch)
+        outcome_counts.update(result.outcome for result in batch)
+        listed_ids.update(result.record_id for result in batch)
+    run.outcome_counts = dict(outcome_counts)
+    run.missing_titles = find_missing_titles(session, import_format, listed_ids)
+
     if publish:
-        publish_drafts(session, [draft for draft in drafts if not draft.review_note], today)
+        publish_import(session, run.id, today)
     session.commit()
     return run
 
@@ -84,58 +92,58 @@ def publish_import(
     session: Session, run_id: int, today: date, row_numbers: Collection[int] | None = None
 ) -> PublishResult:
     """Publish the drafts of `row_numbers`, or by default all that are not held for review."""
-    drafts = list_run_drafts(session, run_id, row_numbers)
+    acquire_publish_lock(session)
+    delete_undo_log(session, run_id)
+    statement = select(DraftRow).where(match_run_drafts(run_id, row_numbers))
     if row_numbers is None:
-        drafts = [draft for draft in drafts if not draft.review_note]
-    return publish_drafts(session, drafts, today)
+        statement = statement.where(col(DraftRow.review_note).is_(None))
+    statement = statement.order_by(col(DraftRow.id)).execution_options(yield_per=BATCH_SIZE)
+    return publish_drafts(session, session.exec(statement), today)
 
 
 def discard_import(
     session: Session, run_id: int, row_numbers: Collection[int] | None = None
 ) -> int:
-    """Delete the drafts of `row_numbers`, or by default all. Returns their count."""
-    drafts = list_run_drafts(session, run_id, row_numbers)
-    delete_drafts(session, drafts)
+    """Delete the drafts of `row_numbers`, or by default all. Returns their count.
+
+    Discarding all of an import that was never published also reverts its other changes.
+    """
+    acquire_publish_lock(session)
+    statement = delete(DraftRow).where(match_run_drafts(run_id, row_numbers))
+    record_ids = session.scalars(statement.returning(col(DraftRow.record_id))).all()
+    delete_record_keys(session, run_id, record_ids)
+    if row_numbers is None:
+        apply_undo_log(session, run_id)
     session.commit()
-    return len(drafts)
+    return len(record_ids)
 
 
 def process_rows(
-    session: Session, request: ImportRequest, rows: Sequence[Row], today: date
+    session: Session, run_id: int, request: ImportRequest, rows: Sequence[Row], today: date
 ) -> Iterable[RowResult]:
     import_format = get_format(request.format_name)
     if not issubclass(import_format, Adapter):
-        return save_address_points(session, rows)
+        return save_address_points(session, run_id, rows)
     source = request.source.model_copy(update={"is_dataset": True}) if request.source else None
     evidence_by_id = (
         load_evidence(session, import_format.id_prefix) if import_format.id_prefix else {}
     )
-    context = ImportContext(session, today, rows, source, evidence_by_id)
+    context = ImportContext(session, run_id, today, rows, source, evidence_by_id)
     return convert_rows(import_format(context), request.author)
 
 
 def find_missing_titles(
-    session: Session, format_name: str, results: Sequence[RowResult]
+    session: Session, import_format: type[ImportFormat], listed_ids: set[str | None]
 ) -> dict[str, str]:
-    """Return the published records that an earlier edition lists and this file does not."""
-    import_format = get_format(format_name)
     if not issubclass(import_format, Adapter) or not import_format.has_editions:
         return {}
-    listed_ids = {result.record_id for result in results}
-    missing_ids = set()
-    for earlier_ids in list_recent_record_ids(session, format_name):
-        # Unrelated files share the product's own formats, so an edition must list half again.
-        if import_format.requires_source or 2 * len(earlier_ids & listed_ids) >= len(earlier_ids):
-            missing_ids |= earlier_ids - listed_ids
-    records = load_published_records(session, import_format.record_kind, missing_ids)
-    return {
-        record_id: get_payload_title(record.payload)
-        for record_id, record in records.items()
-        if not record.is_withdrawn
-    }
+    records = load_missing_records(session, import_format, listed_ids)
+    return {record_id: get_payload_title(record.payload) for record_id, record in records.items()}
 
 
 def save_results(session: Session, run_id: int, results: Sequence[RowResult]) -> None:
+    session.add_all(result.draft for result in results if result.draft)
+    session.flush()
     result_rows = [
         {
             "run_id": run_id,

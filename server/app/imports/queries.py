@@ -2,8 +2,10 @@
 
 from collections.abc import Collection, Sequence
 
+from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, func, or_, select
 
+from app.core.bulk import match_any
 from app.imports.models import ImportResultRow, ImportRunRow, Outcome
 from app.publishing.models import DraftRow
 
@@ -15,15 +17,13 @@ def list_results(
     run_id: int,
     *,
     outcomes: Collection[Outcome] = tuple(Outcome),
-    offset: int = 0,
-    limit: int | None = None,
 ) -> Sequence[ImportResultRow]:
     statement = (
         select(ImportResultRow)
         .where(ImportResultRow.run_id == run_id, col(ImportResultRow.outcome).in_(outcomes))
         .order_by(col(ImportResultRow.row_number))
     )
-    return session.exec(statement.offset(offset).limit(limit)).all()
+    return session.exec(statement).all()
 
 
 def list_problem_results(session: Session, run_id: int) -> Sequence[ImportResultRow]:
@@ -38,14 +38,12 @@ def list_problem_results(session: Session, run_id: int) -> Sequence[ImportResult
     return session.exec(statement).all()
 
 
-def list_run_drafts(
-    session: Session, run_id: int, row_numbers: Collection[int] | None = None
-) -> Sequence[DraftRow]:
-    """Return the unpublished drafts of an import, or only those of `row_numbers`."""
-    statement = select(DraftRow).join(ImportResultRow).where(ImportResultRow.run_id == run_id)
+def match_run_drafts(run_id: int, row_numbers: Collection[int] | None) -> ColumnElement[bool]:
+    """Match the unpublished drafts of an import, or only those of `row_numbers`."""
+    draft_ids = select(ImportResultRow.draft_id).where(ImportResultRow.run_id == run_id)
     if row_numbers is not None:
-        statement = statement.where(col(ImportResultRow.row_number).in_(row_numbers))
-    return session.exec(statement.order_by(col(ImportResultRow.row_number))).all()
+        draft_ids = draft_ids.where(match_any(ImportResultRow.row_number, row_numbers))
+    return col(DraftRow.id).in_(draft_ids)
 
 
 def count_run_drafts(session: Session, run_id: int) -> int:

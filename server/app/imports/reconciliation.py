@@ -31,6 +31,7 @@ from app.publishing.validation import find_record_problems
 
 COMPLETED_RETENTION_YEARS = 3
 STAGE_REGRESSION_NOTE = "가져온 파일의 단계가 게시된 단계보다 앞 단계예요."
+REVERSION_NOTE = "예전에 가져왔던 내용으로 되돌리는 행이에요. 옛 파일이 아닌지 확인해 주세요."
 CORRECTED_STAGE_NOTE = (
     "편집자가 고친 단계나 절차가 파일에서도 바뀌었어요. 서로 맞는지 확인해 주세요."
 )
@@ -62,7 +63,7 @@ def reconcile_record(
         pending = None
     # An editor can correct a draft before publishing it, so a pending draft is the merge base.
     base = pending or published
-    state = ImportState.model_validate((base and base.import_state) or {})
+    state = read_import_state(base)
     current_values = flatten_payload((base and base.payload) or {})
 
     statement = build_statement(adapter, row, imported, state, current_values)
@@ -81,10 +82,15 @@ def reconcile_record(
         if {"current_stage", "procedure_steps"}.intersection(merge_result.corrected_paths):
             review_note = review_note or CORRECTED_STAGE_NOTE
 
+    # A pending draft supersedes nothing until it is published.
+    published_state = read_import_state(published) if pending else state
+    if published and statement.hash_values() in published_state.superseded_hashes:
+        review_note = review_note or REVERSION_NOTE
     new_state = ImportState(
         namespace=adapter.namespace,
         statements=state.statements | {adapter.namespace: statement},
         evidence=imported.evidence or state.evidence,
+        superseded_hashes=published_state.list_superseded_hashes(adapter.namespace, statement),
     )
     regression_note = STAGE_REGRESSION_NOTE if is_stage_regression(record, published) else None
     draft = build_draft(
@@ -101,6 +107,10 @@ def reconcile_record(
     return decision
 
 
+def read_import_state(record: DraftRow | PublishedRecord | None) -> ImportState:
+    return ImportState.model_validate((record and record.import_state) or {})
+
+
 def validate_scope(record: RecordInput, published: PublishedRecord | None, today: date) -> None:
     if published and published.is_withdrawn:
         raise RowSkippedError(None, "편집자가 게시를 철회한 항목이에요.")
@@ -108,11 +118,8 @@ def validate_scope(record: RecordInput, published: PublishedRecord | None, today
         return
     if completion := record.actual_dates.get(StageName.COMPLETED):
         end = completion.date
-        if (end.year + COMPLETED_RETENTION_YEARS, end.month, end.day) < (
-            today.year,
-            today.month,
-            today.day,
-        ):
+        retention_end = (end.year + COMPLETED_RETENTION_YEARS, end.month, end.day)
+        if retention_end < (today.year, today.month, today.day):
             raise RowSkippedError("완료일", f"완료일 ‘{end.year}년’: 완료된 지 3년이 넘었어요.")
 
 

@@ -22,8 +22,7 @@ def group_rows_by_record_id(adapter: Adapter, rows: Sequence[Row]) -> dict[str, 
             except RowError as error:
                 row.error = error
 
-    session = adapter.context.session
-    known_ids = load_record_ids(session, adapter.name)
+    known_ids = load_record_ids(adapter.context.session, adapter.name)
     used_ids = {known_ids.get(key) or adapter.build_record_id(key) for key in rows_by_key}
     new_ids = {}
     rows_by_id = defaultdict(list)
@@ -38,7 +37,7 @@ def group_rows_by_record_id(adapter: Adapter, rows: Sequence[Row]) -> dict[str, 
             new_ids[key] = record_id
             new_ids.setdefault(fallback_key, record_id)
         rows_by_id[record_id].extend(key_rows)
-    save_record_ids(session, adapter.name, new_ids)
+    save_record_ids(adapter, new_ids)
     return rows_by_id
 
 
@@ -47,9 +46,10 @@ def load_record_ids(session: Session, format_name: str) -> dict[str, str]:
     return dict(session.exec(statement.where(ImportKeyRow.format_name == format_name)).all())
 
 
-def save_record_ids(session: Session, format_name: str, ids_by_key: dict[str, str]) -> None:
+def save_record_ids(adapter: Adapter, ids_by_key: dict[str, str]) -> None:
+    session, run_id = adapter.context.session, adapter.context.run_id
     key_rows = [
-        {"format_name": format_name, "key": key, "record_id": record_id}
+        {"format_name": adapter.name, "key": key, "record_id": record_id, "run_id": run_id}
         for key, record_id in ids_by_key.items()
     ]
     if key_rows:

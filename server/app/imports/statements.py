@@ -1,11 +1,13 @@
 """What a file states about a record, as stored in the record's `import_state`."""
 
+import json
 from datetime import date
+from hashlib import sha256
 from typing import Any
 
 from pydantic import BaseModel
 
-from app.core.enums import DatePrecision
+from app.core.enums import DatePrecision, Precision
 from app.imports.adapter import Adapter, ImportedRecord
 from app.imports.field_values import FieldValues, flatten_payload, list_changed_paths
 from app.imports.table.rows import Row
@@ -17,12 +19,24 @@ class Statement(BaseModel):
     # The optional columns that no edition has had so far.
     unused_columns: list[str] = []
 
+    def hash_values(self) -> str:
+        return sha256(json.dumps(self.values, sort_keys=True).encode()).hexdigest()[:16]
+
 
 class ImportState(BaseModel):
     # The `Adapter.namespace` of the import that wrote this state.
     namespace: str | None = None
     statements: dict[str, Statement] = {}
     evidence: dict[str, Any] | None = None
+    # The hashes of the published statements that later ones replaced.
+    superseded_hashes: list[str] = []
+
+    def list_superseded_hashes(self, namespace: str, statement: Statement) -> list[str]:
+        """Return the value that `superseded_hashes` has once `statement` is published."""
+        previous = self.statements.get(namespace)
+        if previous is None or previous.values == statement.values:
+            return self.superseded_hashes
+        return sorted({*self.superseded_hashes, previous.hash_values()} - {statement.hash_values()})
 
 
 def build_statement(
@@ -49,6 +63,8 @@ def build_statement(
         # An emptied cell retracts a value. A dropped column or an unreadable cell does not.
         if row.warnings or absent_columns != unused_columns:
             values = retain_omitted_values(values, previous.values)
+            if imported.is_location_estimated:
+                values = retain_exact_location(values, previous.values)
         if is_repeated_by_new_edition(previous.values, values):
             values = previous.values
         if values == previous.values:
@@ -77,6 +93,14 @@ def retain_omitted_values(stated_values: FieldValues, previous_values: FieldValu
         for path, value in previous_values.items()
         if path.replace("target_dates.", "target_texts.") not in stated_values
     } | stated_values
+
+
+def retain_exact_location(stated_values: FieldValues, previous_values: FieldValues) -> FieldValues:
+    location = previous_values["location"]
+    is_same_address = stated_values["address"] == previous_values["address"]
+    if is_same_address and location["precision"] == Precision.EXACT:
+        return stated_values | {"location": location}
+    return stated_values
 
 
 def retain_known_dates(stated_values: FieldValues, known_values: FieldValues) -> FieldValues:

@@ -6,8 +6,7 @@ from typing import Any
 from sqlmodel import Session, col, delete, func, select, update
 
 from app.core.bulk import match_any
-from app.core.enums import RecordKind
-from app.imports.field_values import Payload
+from app.imports.models import ImportStateChangeRow
 from app.publishing.models import DraftRow, RecordRow
 
 
@@ -35,13 +34,14 @@ def load_evidence(session: Session, id_prefix: str) -> dict[str, dict[str, Any]]
     return evidence_by_id
 
 
-def save_import_states(session: Session, kind: RecordKind, states: dict[str, Payload]) -> None:
+def save_import_states(session: Session, changes: Sequence[ImportStateChangeRow]) -> None:
     """Record what a file stated about records that it leaves unchanged."""
     parameters = [
-        {"kind": kind, "id": record_id, "import_state": state}
-        for record_id, state in states.items()
+        {"kind": change.record_kind, "id": change.record_id, "import_state": change.new_state}
+        for change in changes
     ]
     if parameters:
+        session.add_all(changes)
         session.exec(update(RecordRow), params=parameters)
 
 

@@ -1,14 +1,14 @@
 """The only entry point that writes published records."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
 
 from sqlmodel import Session, delete, func, select
 
 from app.changes.models import REVISION_CHANNEL, DatasetRevisionRow
-from app.core.bulk import match_any
+from app.core.bulk import match_any, split_into_batches
 from app.publishing.draft_review import review_drafts
 from app.publishing.models import DraftRow
 from app.publishing.problems import RecordProblem
@@ -16,8 +16,6 @@ from app.publishing.region_counts import rebuild_region_counts
 from app.publishing.table_writer import write_published_rows, write_record_rows
 from app.search.indexing import update_search_entries
 
-# Bounds the memory of a large publish. All batches share one transaction.
-BATCH_SIZE = 5_000
 PUBLISH_LOCK_NAME = "publish_drafts"
 
 
@@ -41,7 +39,7 @@ class PublishError(Exception):
         self.problems = problems
 
 
-def publish_drafts(session: Session, drafts: Sequence[DraftRow], today: date) -> PublishResult:
+def publish_drafts(session: Session, drafts: Iterable[DraftRow], today: date) -> PublishResult:
     """Publish all of `drafts` and commit `session`, or roll it back and raise PublishError.
 
     A draft can be unsaved. A saved draft is deleted once it is published.
@@ -55,12 +53,17 @@ def publish_drafts(session: Session, drafts: Sequence[DraftRow], today: date) ->
     return result
 
 
-def write_drafts(session: Session, drafts: Sequence[DraftRow], today: date) -> PublishResult:
+def write_drafts(session: Session, drafts: Iterable[DraftRow], today: date) -> PublishResult:
     acquire_publish_lock(session)
-    problems = find_duplicate_drafts(drafts)
+    problems: dict[str, list[RecordProblem]] = {}
+    draft_counts: Counter[str] = Counter()
+    saved_ids: list[int] = []
     record_count = change_event_count = 0
-    for start in range(0, len(drafts), BATCH_SIZE):
-        reviews = review_drafts(session, drafts[start : start + BATCH_SIZE], today)
+    for batch in split_into_batches(drafts):
+        draft_counts.update(draft.record_id for draft in batch)
+        saved_ids += [draft.id for draft in batch if draft.id is not None]
+        reviews = review_drafts(session, batch, today)
+        problems |= find_duplicate_drafts(batch, draft_counts)
         problems |= {
             review.draft.record_id: review.problems for review in reviews if review.problems
         }
@@ -77,7 +80,6 @@ def write_drafts(session: Session, drafts: Sequence[DraftRow], today: date) -> P
     if problems:
         raise PublishError(problems)
 
-    saved_ids = [draft.id for draft in drafts if draft.id is not None]
     session.exec(delete(DraftRow).where(match_any(DraftRow.id, saved_ids)))
     if record_count == 0:
         return PublishResult(None, 0, 0)
@@ -90,12 +92,13 @@ def acquire_publish_lock(session: Session) -> None:
     session.exec(select(func.pg_advisory_xact_lock(func.hashtext(PUBLISH_LOCK_NAME))))
 
 
-def find_duplicate_drafts(drafts: Sequence[DraftRow]) -> dict[str, list[RecordProblem]]:
-    draft_counts = Counter(draft.record_id for draft in drafts)
+def find_duplicate_drafts(
+    drafts: Iterable[DraftRow], draft_counts: Counter[str]
+) -> dict[str, list[RecordProblem]]:
     return {
         record_id: [RecordProblem("id", f"같은 코드의 초안이 {draft_count}개예요: {record_id}")]
-        for record_id, draft_count in draft_counts.items()
-        if draft_count > 1
+        for record_id in (draft.record_id for draft in drafts)
+        if (draft_count := draft_counts[record_id]) > 1
     }
 
 

@@ -34,6 +34,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("road_key IS NOT NULL"),
     )
     op.create_table(
+        "address_point_change",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("import_run_id", sa.Integer(), nullable=False),
+        sa.Column("street_name", sa.String(collation="C"), nullable=False),
+        sa.Column("main_number", sa.Integer(), nullable=False),
+        sa.Column("sub_number", sa.Integer(), nullable=False),
+        sa.Column("number_prefix", sa.String(), nullable=False),
+        sa.Column("district_code", sa.String(), nullable=False),
+        sa.Column("new_lat", sa.Float(), nullable=False),
+        sa.Column("new_lng", sa.Float(), nullable=False),
+        sa.Column("old_lat", sa.Float(), nullable=True),
+        sa.Column("old_lng", sa.Float(), nullable=True),
+        sa.Column("was_inferred", sa.Boolean(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "analytics_event",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("install_id", sa.Uuid(), nullable=False),
@@ -96,13 +112,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(op.f("ix_draft_record_id"), "draft", ["record_id"], unique=False)
-    op.create_table(
-        "import_key",
-        sa.Column("format_name", sa.String(), nullable=False),
-        sa.Column("key", sa.String(), nullable=False),
-        sa.Column("record_id", sa.String(), nullable=False),
-        sa.PrimaryKeyConstraint("format_name", "key"),
-    )
     op.create_table(
         "import_run",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -304,6 +313,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_complex_region_code"), "complex", ["region_code"], unique=False)
     op.create_table(
+        "import_key",
+        sa.Column("format_name", sa.String(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("record_id", sa.String(), nullable=False),
+        sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["import_run.id"],
+        ),
+        sa.PrimaryKeyConstraint("format_name", "key"),
+    )
+    op.create_table(
         "import_result",
         sa.Column("run_id", sa.Integer(), nullable=False),
         sa.Column("row_number", sa.Integer(), nullable=False),
@@ -336,6 +357,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("run_id", "row_number"),
     )
     op.create_index(op.f("ix_import_result_draft_id"), "import_result", ["draft_id"], unique=False)
+    op.create_table(
+        "import_state_change",
+        sa.Column("run_id", sa.Integer(), nullable=False),
+        sa.Column("record_id", sa.String(), nullable=False),
+        sa.Column(
+            "record_kind",
+            sa.Enum("project", "line", "complex", name="record_kind_enum"),
+            nullable=False,
+        ),
+        sa.Column(
+            "old_state", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "new_state", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(["run_id"], ["import_run.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("run_id", "record_id"),
+    )
     op.create_table(
         "project",
         sa.Column("id", sa.String(), nullable=False),

@@ -136,6 +136,43 @@ def test_an_older_file_does_not_overwrite_newer_facts(session):
     assert get_only_record(session).title == "나루도서관 건립"
 
 
+def test_the_uncorrected_copy_of_a_file_is_held_for_review(session):
+    import_rows(session, "projects", PROJECT_ROW)
+    import_rows(session, "projects", PROJECT_ROW | {"사업명": "고친 이름"})
+
+    [result] = import_rows(session, "projects", PROJECT_ROW)
+
+    assert "옛 파일" in result.reason
+    assert get_only_record(session).title == "고친 이름"
+
+
+def test_the_published_file_replaces_a_pending_draft_without_review(session):
+    import_rows(session, "projects", PROJECT_ROW)
+    import_rows(session, "projects", PROJECT_ROW | {"사업명": "틀린 이름"}, publish=False)
+
+    import_rows(session, "projects", PROJECT_ROW, publish=False)
+
+    assert count_rows(session, DraftRow) == 0
+
+
+@pytest.mark.parametrize(
+    ("row", "expected_precision"),
+    [
+        (drop_columns(PROJECT_ROW, "위도", "경도"), "exact"),
+        (PROJECT_ROW | {"위도": "#REF!"}, "exact"),
+        (PROJECT_ROW | {"위도": "#REF!", "위치정확도": "미확인"}, "unknown"),
+        (PROJECT_ROW | {"위도": "#REF!", "주소": "서울 송파구 방이동 1"}, "approximate"),
+        (PROJECT_ROW | {"위도": "", "경도": ""}, "approximate"),
+    ],
+)
+def test_an_exact_location_stays_until_the_file_retracts_it(session, row, expected_precision):
+    import_rows(session, "projects", PROJECT_ROW)
+
+    import_rows(session, "projects", row)
+
+    assert get_only_record(session).precision == expected_precision
+
+
 def test_a_stage_regression_is_held_for_review_once(session):
     import_rows(session, "projects", PROJECT_ROW)
 

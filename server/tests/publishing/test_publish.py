@@ -88,7 +88,7 @@ def test_only_the_published_drafts_are_deleted(session):
 
 
 def test_problem_in_a_later_batch_publishes_nothing(session, monkeypatch):
-    monkeypatch.setattr("app.publishing.publish.BATCH_SIZE", 1)
+    monkeypatch.setattr("app.core.bulk.BATCH_SIZE", 1)
 
     with pytest.raises(PublishError):
         publish(session, build_project(id="P-1"), build_project(id="P-2", lat=35.0))

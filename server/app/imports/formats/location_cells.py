@@ -54,10 +54,8 @@ class BuildingLocation(TypedDict):
 def read_site_location(session: Session, row: Row) -> SiteLocation:
     """Read the location columns of the `projects` format."""
     address = row.require_text("주소")
-    stated_precision = row.get_value("위치정확도", parse_precision)
+    stated_precision = read_stated_precision(row)
     radius_m = row.get_value("반경", parse_radius_m)
-    if stated_precision is None and (row.get_text("반경") or row.get_text("위치정확도")):
-        stated_precision = Precision.APPROXIMATE
     result = read_stated_point(row, address) or geocode_addresses(session, row, "주소", [address])
 
     if stated_precision is Precision.UNKNOWN:
@@ -68,6 +66,13 @@ def read_site_location(session: Session, row: Row) -> SiteLocation:
         label = PRECISION_LABELS[result.precision]
         row.add_warning("위치정확도", f"좌표가 없어 주소로 찾았고, 정확도는 ‘{label}’이에요.")
     return build_site_location(address, result)
+
+
+def read_stated_precision(row: Row) -> Precision | None:
+    """A radius without a precision, or an unreadable precision, means approximate."""
+    if precision := row.get_value("위치정확도", parse_precision):
+        return precision
+    return Precision.APPROXIMATE if row.get_text("반경") or row.get_text("위치정확도") else None
 
 
 def read_building_location(

@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 
-from app.core.enums import Grade, SizeMetric, StageName, Subtype
+from app.core.enums import Grade, Precision, SizeMetric, StageName, Subtype
 from app.core.labels import SIZE_METRIC_UNITS, STAGE_EVENT_LABELS, STAGE_LABELS, SUBTYPE_LABELS
 from app.imports.adapter import Adapter, ImportedRecord, reject_conflicting_rows
-from app.imports.formats.location_cells import read_site_location
+from app.imports.formats.location_cells import read_site_location, read_stated_precision
 from app.imports.formats.stage_cells import read_stage_fields
 from app.imports.formats.titles import split_title
 from app.imports.table.dates import parse_date
@@ -73,7 +73,10 @@ class ProjectsAdapter(Adapter):
                 row, stage, ACTUAL_COLUMNS, TARGET_COLUMNS, source.published_at, today
             ),
         )
-        return ImportedRecord(project)
+        is_estimated = project.precision is not Precision.EXACT and (
+            read_stated_precision(row) in (None, Precision.EXACT)
+        )
+        return ImportedRecord(project, is_location_estimated=is_estimated)
 
 
 def read_facts(row: Row, subtype: Subtype) -> FactsInput:

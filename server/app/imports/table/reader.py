@@ -4,6 +4,7 @@ import csv
 import re
 import unicodedata
 from collections.abc import Sequence
+from functools import lru_cache
 from io import StringIO
 from itertools import islice
 
@@ -128,6 +129,8 @@ def clean_cells(cells: Sequence[str]) -> list[str]:
     return [clean_text(text) if text else "" for text in cells]
 
 
+# Most cells repeat a recent value, and the cache lets them share one string.
+@lru_cache(maxsize=8_192)
 def clean_text(text: str) -> str:
     """Return `text` in NFC with single spaces, or "" if it marks a missing value."""
     visible_text = INVISIBLE_CHARACTER_PATTERN.sub("", text)

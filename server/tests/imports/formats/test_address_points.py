@@ -1,15 +1,13 @@
 import pytest
 
-from tests.imports.files import import_rows
-
-POINT = {"주소": "서울특별시 송파구 예시로 99", "위도": "37.51", "경도": "127.08"}
+from tests.imports.files import POINT_ROW, import_rows
 
 
 @pytest.mark.parametrize(("lat", "outcome"), [("37.51", "unchanged"), ("37.511", "updated")])
 def test_a_known_address_is_compared_with_its_point(session, lat, outcome):
-    import_rows(session, "address-points", POINT)
+    import_rows(session, "address-points", POINT_ROW)
 
-    [result] = import_rows(session, "address-points", POINT | {"위도": lat})
+    [result] = import_rows(session, "address-points", POINT_ROW | {"위도": lat})
 
     assert result.outcome == outcome
 
@@ -19,6 +17,6 @@ def test_a_known_address_is_compared_with_its_point(session, lat, outcome):
     [({"주소": "서울특별시 송파구"}, "주소"), ({"위도": "35.1"}, "주소"), ({"경도": ""}, "경도")],
 )
 def test_an_invalid_point_is_rejected(session, cells, column):
-    [result] = import_rows(session, "address-points", POINT | cells)
+    [result] = import_rows(session, "address-points", POINT_ROW | cells)
 
     assert (result.outcome, result.column_name) == ("rejected", column)

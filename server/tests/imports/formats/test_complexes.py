@@ -2,6 +2,7 @@
 
 import pytest
 
+from app.complexes.models import ComplexRow
 from tests.imports.files import COMPLEX_ROW, correct_only_record, get_only_record, import_rows
 
 APARTMENT_ROW = {
@@ -124,3 +125,25 @@ def test_a_complex_that_only_an_older_file_lists_is_held_for_review(session):
 
     assert "철거" in result.reason
     assert get_only_record(session).id == "A2"
+
+
+def test_an_undated_file_that_a_later_one_replaced_is_held_for_review(session):
+    import_rows(session, "complexes", COMPLEX_ROW | {"용적률": "276"})
+    import_rows(session, "complexes", COMPLEX_ROW | {"용적률": "280"})
+
+    [result] = import_rows(session, "complexes", COMPLEX_ROW | {"용적률": "276"})
+
+    assert "옛 파일" in result.reason
+    assert get_only_record(session).floor_area_ratio == 280
+
+
+@pytest.mark.parametrize(("missing_year", "expected_households"), [("2026", 1200), ("1979", 900)])
+def test_an_edition_is_held_for_review_only_if_it_lacks_the_newest_complexes(
+    session, missing_year, expected_households
+):
+    other_row = COMPLEX_ROW | {"단지코드": "A2", "사용승인일": missing_year}
+    import_rows(session, "complexes", COMPLEX_ROW, other_row)
+
+    import_rows(session, "complexes", COMPLEX_ROW | {"세대수": "900"})
+
+    assert session.get(ComplexRow, "A00000001").households == expected_households
