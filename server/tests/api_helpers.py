@@ -4,6 +4,7 @@ from tests.factories import build_project
 INSTALL_ID = "7b0f6f0e-4a53-4c0b-9d1e-2f6a8c3d5e71"
 INSTALL_ID_HEADERS = {"X-Install-Id": INSTALL_ID}
 
+REGION_EVENT = {"name": "screen_viewed", "screen": "RegionDetail", "regionCode": "1171000000"}
 SEOUL_CODE = "1100000000"
 GANGNAM_CODE = "1168000000"
 

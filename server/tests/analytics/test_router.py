@@ -5,10 +5,9 @@ from limits import RateLimitItemPerMinute
 from sqlmodel import select
 
 from app.analytics.models import AnalyticsEventRow
-from tests.api_helpers import INSTALL_ID
+from tests.api_helpers import INSTALL_ID, REGION_EVENT
 
 EVENT = {"name": "filter_changed"}
-REGION_EVENT = {"name": "screen_viewed", "screen": "RegionDetail", "regionCode": "1171000000"}
 
 
 def post_events(client, *events, install_id=INSTALL_ID):

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from websockets.sync.client import connect
 
 from benchmarks.servers import run_uvicorn
-from tests.api_helpers import INSTALL_ID, INSTALL_ID_HEADERS
+from tests.api_helpers import INSTALL_ID, INSTALL_ID_HEADERS, REGION_EVENT
 
 # PostgreSQL quotes the failing row, InstallId included, in the message of this violation.
 ADD_CONSTRAINT = "ALTER TABLE analytics_event ADD CONSTRAINT always_fails CHECK (false)"
@@ -19,9 +19,7 @@ def post_failing_event(client, engine):
     with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text(ADD_CONSTRAINT))
         try:
-            client.post(
-                "/events", json={"events": [{"name": "load_failed", "regionCode": "1171000000"}]}
-            )
+            client.post("/events", json={"events": [REGION_EVENT]})
         finally:
             connection.execute(text(DROP_CONSTRAINT))
 
