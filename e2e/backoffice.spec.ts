@@ -1,9 +1,8 @@
-import {randomUUID} from 'node:crypto';
-
 import {expect, test} from '@playwright/test';
 
 import {TEST_EDITOR} from '../dev/backoffice/settings';
 import {createEnvironment, formatLocalUrl} from '../dev/runner/environment';
+import {launchApp} from './support/phone';
 
 const {ports} = createEnvironment(!process.env.PREVIEW_URL);
 
@@ -17,7 +16,7 @@ function buildProjectsFile(projectId: string, title: string) {
   return {name: '사업 목록.csv', mimeType: 'text/csv', buffer: Buffer.from(rows.join('\n'))};
 }
 
-test('an editor takes an uploaded project to a published stage change', async ({page, request}) => {
+test('a stage change of an uploaded project reaches Updates', async ({page}) => {
   const projectId = `e2e-${Date.now()}`;
   const title = '별뜰도서관 건립';
   const today = new Date().toLocaleDateString('ko-KR', {timeZone: 'Asia/Seoul'});
@@ -45,6 +44,8 @@ test('an editor takes an uploaded project to a published stage change', async ({
     await map.click();
     await page.getByRole('button', {name: '저장하고 미리보기'}).click();
     await page.getByRole('button', {name: '게시하기'}).click();
+    await expect(page.getByRole('status')).toContainText('게시했어요');
+    await expect(page.getByText('정확', {exact: true})).toBeVisible();
   });
 
   await test.step('record a stage change', async () => {
@@ -63,15 +64,9 @@ test('an editor takes an uploaded project to a published stage change', async ({
     await expect(page.getByRole('status')).toContainText('게시했어요');
   });
 
-  await test.step('find the change in the feed of the Updates screen', async () => {
-    const response = await request.get(`${formatLocalUrl(ports.api)}/changes?since=30d`, {
-      headers: {'X-Install-Id': randomUUID()},
-    });
-    expect((await response.json()).items[0]).toMatchObject({
-      projectId,
-      kind: 'stage',
-      text: '계획 → 확정',
-      project: {title, precision: 'exact', regionLabel: '대전 유성구'},
-    });
+  await test.step('see the change in Updates', async () => {
+    await page.setViewportSize({width: 390, height: 844});
+    await launchApp(page, '/updates', {language: 'ko'});
+    await expect(page.getByTestId(`change-row-${projectId}`)).toContainText('계획 → 확정');
   });
 });
