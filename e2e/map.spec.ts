@@ -60,6 +60,18 @@ test('moves a tapped pin above its sheet', async ({page}) => {
   await expect.poll(() => getBottomEdge(pin)).toBeLessThan(sheetTop - 80);
 });
 
+test('opens a sheet again after a tap on its backdrop closed it', async ({page}) => {
+  const resetButton = page.getByRole('button', {name: 'Reset'});
+  await page.getByRole('button', {name: 'Filters'}).tap();
+  await resetButton.tap({trial: true});
+  await page.touchscreen.tap(200, 30);
+  await expect(resetButton).toBeHidden();
+
+  await page.getByRole('button', {name: 'Filters'}).tap();
+
+  await expect(resetButton).toBeInViewport();
+});
+
 test('restores the filters after a restart', async ({page}) => {
   await page.getByRole('checkbox', {name: 'Housing'}).tap();
   await page.getByRole('button', {name: 'Filters'}).tap();

@@ -5,7 +5,7 @@ import {
   type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
-import {type PropsWithChildren, type ReactNode, useEffect, useRef} from 'react';
+import {type PropsWithChildren, type ReactNode, useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -42,6 +42,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** Counts the changes of `isVisible` from false to true. */
+function usePresentationCount(isVisible: boolean): number {
+  const [state, setState] = useState({isVisible, count: 0});
+  if (state.isVisible !== isVisible) {
+    setState({isVisible, count: isVisible ? state.count + 1 : state.count});
+  }
+  return state.count;
+}
+
 /**
  * A bottom sheet whose child is SheetContent or a scrollable from @gorhom/bottom-sheet.
  * An open sheet hides while another screen covers its own, and returns with it.
@@ -58,6 +67,10 @@ export function Sheet({
   const sheetRef = useRef<BottomSheetModal>(null);
   const {top} = useSafeAreaInsets();
   const isVisible = useIsFocused() && isOpen;
+  // BottomSheetModal ignores present() while it closes, and permanently after a dismiss() that follows
+  // a swipe or a backdrop press. Each presentation therefore gets a new instance.
+  const presentationCount = usePresentationCount(isVisible);
+  const activePresentationRef = useRef<number | null>(null);
   useAndroidBack(isVisible, onClose);
 
   useEffect(() => {
@@ -67,11 +80,23 @@ export function Sheet({
     const sheet = sheetRef.current;
     Keyboard.dismiss();
     sheet?.present();
-    return () => sheet?.dismiss();
-  }, [isVisible]);
+    activePresentationRef.current = presentationCount;
+    return () => {
+      activePresentationRef.current = null;
+      sheet?.dismiss();
+    };
+  }, [isVisible, presentationCount]);
+
+  // Only a dismissal by the user is reported, not the one that the effect's cleanup starts.
+  function handleDismiss(): void {
+    if (activePresentationRef.current === presentationCount) {
+      onClose();
+    }
+  }
 
   return (
     <BottomSheetModal
+      key={presentationCount}
       ref={sheetRef}
       {...SHEET_APPEARANCE}
       backdropComponent={isModal ? Backdrop : undefined}
@@ -81,7 +106,7 @@ export function Sheet({
       snapPoints={height && [height]}
       stackBehavior="push"
       topInset={top + GAP_BELOW_STATUS_BAR}
-      onDismiss={isVisible ? onClose : undefined}>
+      onDismiss={handleDismiss}>
       {children}
     </BottomSheetModal>
   );
