@@ -112,17 +112,20 @@ describe('loading and failure', () => {
     );
   });
 
-  it('shows the pins of a loaded cell, but no count, while another cell loads', async () => {
+  it('shows the pins of a loaded cell, but no count, until every cell has loaded', async () => {
     const server = createMapServer();
+    let resolveSouthCell: (page: object) => void = () => undefined;
     server.routes['/projects'] = (url: URL) =>
       url.searchParams.get('bbox')?.endsWith('37.625')
         ? buildPage([SCHOOL])
-        : new Promise(() => undefined);
+        : new Promise(resolve => (resolveSouthCell = resolve));
 
     renderScreen(MapScreen, {server});
     await screen.findByTestId('map-project-school');
 
     expect(screen.getByRole('button', {name: 'List'})).toBeOnTheScreen();
+    resolveSouthCell(buildPage([FACTORY]));
+    expect(await screen.findByText('List 2')).toBeOnTheScreen();
   });
 
   it('recovers from a server error on retry', async () => {

@@ -1,9 +1,9 @@
-import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
+import {SwitchTrack} from '@/components/SwitchTrack';
 import {findSoleType} from '@/domain/mapFilters';
 
 import type {FilterProps} from '../hooks/useMapFilters';
@@ -24,13 +24,7 @@ export function ComplexSwitch({filters, updateFilters}: FilterProps): ReactNode 
           {t(findSoleType(filters) ? 'map.filter.complexesHidden' : 'map.filter.complexesHint')}
         </AppText>
       </View>
-      <View
-        className={clsx(
-          'w-12 rounded-full p-0.5',
-          showsComplexes ? 'items-end bg-primary' : 'items-start bg-outline',
-        )}>
-        <View className="size-6 rounded-full bg-raised" />
-      </View>
+      <SwitchTrack isOn={showsComplexes} />
     </Pressable>
   );
 }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {Badge} from '@/components/Badge';
 import {IconTile} from '@/components/IconTile';
+import {LifecycleBadge} from '@/components/LifecycleBadge';
 import {ListRow} from '@/components/ListRow';
 import {ProjectRow} from '@/components/ProjectRow';
 import {StageIndicator} from '@/components/StageIndicator';
@@ -35,9 +35,7 @@ export function RecordRow({record}: {record: Line | Project}): ReactNode {
       }
       onPress={() => openRecord({kind: 'line', refId: id})}>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        {lifecycleStatus !== 'active' && (
-          <Badge tone="danger" label={t(`project.lifecycleStatus.${lifecycleStatus}`)} />
-        )}
+        <LifecycleBadge status={lifecycleStatus} />
         <StageIndicator stage={currentStage} type="transport" />
         <AppText variant="caption" color="secondary" className="shrink">
           {t(precision === 'approximate' ? 'map.list.approximateRoute' : `project.subtype.${mode}`)}
