@@ -154,16 +154,20 @@ def list_step_names(
 def read_step_dates(
     context: ImportContext, record_id: str, row: Row, step_columns: Mapping[str, str]
 ) -> dict[str, date]:
-    """A step whose column this edition lacks keeps its published date."""
+    """A step whose column is absent or whose cell is unreadable keeps its published date."""
     source_date = context.require_source().published_at
     dates = {
         name: read_past_date(row, column, source_date) for name, column in step_columns.items()
     }
-    absent_names = {name for name, column in step_columns.items() if column not in row.cells}
-    if absent_names and (published := context.get_published_project(record_id)):
+    unread_names = {
+        name
+        for name, column in step_columns.items()
+        if not row.is_readable(column, parse_partial_date)
+    }
+    if unread_names and (published := context.get_published_project(record_id)):
         for step in published.procedure_steps:
             name = DIAGNOSIS if step.name == FORMER_DIAGNOSIS else step.name
-            if name in absent_names:
+            if name in unread_names:
                 dates[name] = step.started_at
     return {name: value for name, value in dates.items() if value}
 

@@ -53,16 +53,22 @@ def parse_length_km(text: str) -> float | None:
 
 
 def parse_floor_area_ratio(text: str) -> float | None:
-    return parse_percentage(text, maximum=5_000)
+    return parse_percentage(text, minimum=15, maximum=5_000)
 
 
 def parse_coverage_ratio(text: str) -> float | None:
-    return parse_percentage(text, maximum=100)
+    return parse_percentage(text, minimum=1, maximum=100)
 
 
-def parse_percentage(text: str, maximum: float) -> float | None:
+def parse_percentage(text: str, minimum: float, maximum: float) -> float | None:
     """Round to one decimal place, so that sources with more digits agree with the others."""
-    return round(parse_quantity(text, ("%",), maximum) or 0, 1) or None
+    percentage = parse_quantity(text, ("%",), maximum)
+    if percentage is None:
+        return None
+    if percentage < minimum:
+        # A workbook stores a cell that shows 276% as the number 2.76.
+        raise CellError("너무 작아요. 백분율 서식을 풀고 276%는 276으로 적어 주세요.")
+    return round(percentage, 1)
 
 
 def parse_radius_m(text: str) -> int | None:

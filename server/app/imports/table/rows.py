@@ -53,6 +53,10 @@ class Row:
         if self.get_text(column):
             self.require_value(column, parse)
 
+    def is_readable(self, column: str, parse: Callable[[str], object]) -> bool:
+        """Return whether the file has `column`, and its cell is empty or valid."""
+        return self.cells.get(column) == "" or self.get_value(column, parse) is not None
+
     def omit_value(self, column: str, reason: str) -> None:
         """Warn that the row is imported without the value of `column`."""
         self.add_warning(column, f"{reason} 이 값은 빼고 가져왔어요.")

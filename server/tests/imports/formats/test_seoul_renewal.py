@@ -119,10 +119,11 @@ def test_two_codes_with_one_name_and_lot_are_two_zones(session):
     assert [result.outcome for result in results] == ["created", "created"]
 
 
-def test_an_edition_that_drops_a_step_column_changes_nothing(session):
+@pytest.mark.parametrize("row", [drop_columns(ZONE, "추진위원회"), ZONE | {"추진위원회": "#REF!"}])
+def test_a_dropped_or_unreadable_step_date_changes_nothing(session, row):
     import_zones(session, ZONE)
 
-    [result] = import_zones(session, drop_columns(ZONE, "추진위원회"), published_at="2026-12-31")
+    [result] = import_zones(session, row, published_at="2026-12-31")
 
     assert result.outcome == "unchanged"
 

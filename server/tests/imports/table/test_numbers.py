@@ -5,6 +5,7 @@ from app.imports.table.numbers import (
     parse_area_m2,
     parse_count,
     parse_coverage_ratio,
+    parse_floor_area_ratio,
     parse_latitude,
     parse_number,
 )
@@ -38,6 +39,14 @@ def test_parse_count_refuses_a_fraction():
 def test_parse_coverage_ratio_refuses_more_than_the_whole_site():
     with pytest.raises(CellError):
         parse_coverage_ratio("276%")
+
+
+@pytest.mark.parametrize(
+    ("parse_ratio", "text"), [(parse_floor_area_ratio, "2.76"), (parse_coverage_ratio, "0.164")]
+)
+def test_a_ratio_that_a_workbook_stores_as_a_fraction_is_refused(parse_ratio, text):
+    with pytest.raises(CellError, match="백분율 서식"):
+        parse_ratio(text)
 
 
 def test_parse_latitude_refuses_a_longitude():
