@@ -45,7 +45,7 @@ def geocode_address(session: Session, address: str) -> GeocodeResult | None:
     if not parsed.district_codes:
         return None
     dongs = find_stated_dongs(parsed)
-    # Points cover only some lots, so a match does not tell dongs of the same name apart.
+    # Points cover only some lots, so a match does not distinguish dongs of the same name.
     is_ambiguous = len({dong.id for dong in dongs}) > 1
     points = [] if is_ambiguous else list_closest_points(session, parsed)
     result = locate_address(parsed, points, dongs)

@@ -9,6 +9,8 @@ from sqlalchemy import Column, Computed, DateTime, Enum, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
+from app.core.spatial import SRID
+
 
 def define_enum_field(enum_class: type[StrEnum], *, nullable: bool = False) -> Any:
     """Define a column of a PostgreSQL enum type that holds the values of `enum_class`."""
@@ -29,8 +31,8 @@ def define_point_field() -> Any:
     return Field(
         default=None,
         sa_column=Column(
-            Geometry("POINT", srid=4326),
-            Computed("ST_SetSRID(ST_MakePoint(lng, lat), 4326)", persisted=True),
+            Geometry("POINT", srid=SRID),
+            Computed(f"ST_SetSRID(ST_MakePoint(lng, lat), {SRID})", persisted=True),
         ),
     )
 

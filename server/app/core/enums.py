@@ -1,4 +1,4 @@
-"""Closed vocabularies shared by the tables, the input schemas and the API."""
+"""Enumerations shared by the tables, the input schemas and the API."""
 
 from enum import StrEnum, auto
 

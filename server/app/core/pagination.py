@@ -31,7 +31,7 @@ async def fetch_page_json(
 ) -> str:
     """Serialize the rows of `statement`, which is ordered and limited to ROW_LIMIT, as a `Page`."""
     async with engine.connect() as connection:
-        # The extra row tells whether a next page exists.
+        # The extra row indicates whether a next page exists.
         result = await connection.execute(statement, bind_values | {"row_limit": PAGE_SIZE + 1})
     rows = result.all()
     page_rows = rows[:PAGE_SIZE]

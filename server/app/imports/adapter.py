@@ -58,7 +58,7 @@ class ImportedRecord:
     """What a file states about one record. The pipeline merges it with the published version."""
 
     record: RecordInput
-    # Holds the draft for an editor, who reads this note. `--publish` leaves such a draft alone.
+    # Holds the draft for an editor, who reads this note. `--publish` skips such a draft.
     review_note: str | None = None
     # The date as of which the values hold. By default, the date of the record's newest source.
     stated_at: date | None = None
@@ -138,6 +138,6 @@ def reject_conflicting_rows(rows: Sequence[Row], key_column: str) -> None:
             row.error = row.build_rejection(key_column, message)
 
 
-def join_key_parts(*parts: str) -> str:
+def build_record_key(*parts: str) -> str:
     """Build a record key that ignores spaces, case and character width."""
     return re.sub(r"\s", "", unicodedata.normalize("NFKC", "|".join(parts))).casefold()

@@ -13,6 +13,8 @@ NESTED_FIELDS = ("actual_dates", "target_dates", "target_texts", "facts")
 # These fields are valid only together, so they form the single value "location".
 LOCATION_FIELDS = ("region_code", "precision", "lat", "lng", "radius_m")
 
+ACTUAL_DATE_LABELS = {stage: f"{label}일" for stage, label in STAGE_EVENT_LABELS.items()}
+TARGET_LABELS = {stage: f"{label}목표" for stage, label in STAGE_EVENT_LABELS.items()}
 FIELD_LABELS = {
     "id": "코드",
     "title": "사업명",
@@ -39,9 +41,9 @@ FIELD_LABELS = {
     "completion_year": "사용승인일",
     **dict.fromkeys(LOCATION_FIELDS, "위치"),
     **{f"facts.{metric}": label for metric, label in SIZE_METRIC_LABELS.items()},
-    **{f"actual_dates.{stage}": f"{label}일" for stage, label in STAGE_EVENT_LABELS.items()},
-    **{f"target_dates.{stage}": f"{label}목표" for stage, label in STAGE_EVENT_LABELS.items()},
-    **{f"target_texts.{stage}": f"{label}목표" for stage, label in STAGE_EVENT_LABELS.items()},
+    **{f"actual_dates.{stage}": label for stage, label in ACTUAL_DATE_LABELS.items()},
+    **{f"target_dates.{stage}": label for stage, label in TARGET_LABELS.items()},
+    **{f"target_texts.{stage}": label for stage, label in TARGET_LABELS.items()},
 }
 
 

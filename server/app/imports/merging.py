@@ -1,7 +1,7 @@
 """The three-way merge of a re-import.
 
 A record's `import_state` holds what each format last stated about it. A value that differs from
-every statement was corrected by an editor, and a value that a file repeats is not news.
+every statement was corrected by an editor, and a value that a file repeats is not applied.
 """
 
 from dataclasses import dataclass

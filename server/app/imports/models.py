@@ -68,7 +68,7 @@ class ImportResultRow(SQLModel, table=True):
 
 
 class ImportKeyRow(SQLModel, table=True):
-    """Maps both keys of a record to its ID, for formats whose ID column comes and goes."""
+    """Maps both keys of a record to its ID, for formats whose ID column is optional."""
 
     __tablename__ = "import_key"
 

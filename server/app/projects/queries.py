@@ -18,7 +18,7 @@ from app.projects.parameters import ProjectFilters, ProjectListParameters
 from app.projects.schemas import ProcedureStep, ProjectDetail
 from app.regions.models import RegionRow
 
-# A cancelled project leaves the map, distance lists, counts and schedules.
+# A cancelled project is excluded from the map, distance lists, counts and schedules.
 IS_NOT_CANCELLED = col(ProjectRow.lifecycle_status) != LifecycleStatus.CANCELLED
 
 

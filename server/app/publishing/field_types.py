@@ -1,9 +1,10 @@
 """Constrained scalar types of the input schemas."""
 
-import unicodedata
 from typing import Annotated
 
 from pydantic import AfterValidator, Field, HttpUrl, StringConstraints
+
+from app.core.text import normalize_spacing
 
 MAX_RADIUS_M = 8_000
 RECORD_ID_PATTERN = r"^[0-9A-Za-z가-힣][0-9A-Za-z가-힣_.-]{0,63}$"
@@ -11,8 +12,8 @@ REGION_CODE_PATTERN = r"^[0-9]{10}$"
 
 
 def normalize_text(value: str) -> str:
-    """Return `value` in NFC, with each run of whitespace replaced by one space."""
-    text = " ".join(unicodedata.normalize("NFC", value).split())
+    """Normalize `value`. Raises ValueError for a NUL, which PostgreSQL cannot store."""
+    text = normalize_spacing(value)
     if "\x00" in text:
         raise ValueError(f"text must not contain a NUL character, got {value!r}")
     return text

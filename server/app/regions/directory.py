@@ -1,7 +1,6 @@
 """The region hierarchy and its names, in memory and without geometry."""
 
 import re
-import unicodedata
 from collections import defaultdict
 from collections.abc import Collection
 from functools import cache
@@ -11,6 +10,7 @@ from pydantic import TypeAdapter
 
 from app.core.enums import RegionLevel
 from app.core.schemas import ApiModel
+from app.core.text import normalize_spacing
 from app.regions.bundled_files import BundledFile, read_bundled_file
 from app.regions.former_names import FORMER_SHORT_NAMES, map_former_names
 
@@ -60,7 +60,7 @@ class RegionDirectory:
         }
         for region in regions:
             if region.level is RegionLevel.DISTRICT:
-                for code in (region.code, *self.list_ancestor_codes(region.code)):
+                for code in self.list_enclosing_codes(region.code):
                     self._district_codes_by_code[code] |= {region.code}
         self.district_codes_by_name = self._index_names()
         self._short_names = FORMER_SHORT_NAMES | {
@@ -92,14 +92,17 @@ class RegionDirectory:
     def list_ancestor_codes(self, code: str) -> list[str]:
         """Return the codes of the regions that contain `code`, nearest first."""
         parent_code = self._region_by_code[code].parent_code
-        return [parent_code, *self.list_ancestor_codes(parent_code)] if parent_code else []
+        return self.list_enclosing_codes(parent_code) if parent_code else []
+
+    def list_enclosing_codes(self, code: str) -> list[str]:
+        return [code, *self.list_ancestor_codes(code)]
 
     def find_common_region_code(self, district_codes: Collection[str]) -> str | None:
         """Return the smallest region that contains all of `district_codes`, if one does."""
         if not district_codes:
             return None
         first_code = next(iter(district_codes))
-        for code in (first_code, *self.list_ancestor_codes(first_code)):
+        for code in self.list_enclosing_codes(first_code):
             if self.get_district_codes(code).issuperset(district_codes):
                 return code
         return None
@@ -110,7 +113,7 @@ class RegionDirectory:
         Spaces between names are optional and a name may be repeated. `district_codes` is empty
         when `text` starts with no region name.
         """
-        remainder = " ".join(unicodedata.normalize("NFC", text).split())
+        remainder = normalize_spacing(text)
         prefix = RegionPrefix(frozenset(), remainder)
         codes: frozenset[str] = frozenset()
         while match := self._name_pattern.match(remainder):

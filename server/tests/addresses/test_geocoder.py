@@ -23,7 +23,7 @@ def test_similar_lot_is_not_an_exact_match(session, lot):
     assert geocode_address(session, f"화성시 남양읍 {lot}").precision == "approximate"
 
 
-def test_mountain_lot_is_told_apart_from_the_plain_lot(session):
+def test_mountain_lot_is_distinguished_from_the_plain_lot(session):
     store_points(
         session, ("송파구 잠실동 12", 37.51, 127.08), ("송파구 잠실동 산12", 37.512, 127.08)
     )

@@ -45,7 +45,7 @@ def test_building_does_not_move_an_imported_road_point(session):
 
 
 @pytest.mark.parametrize("address", ["", "송파구", "송파구 잠실동", "송파구 예시로 BL-3"])
-def test_rejects_address_that_is_no_road_building_or_lot(address):
+def test_rejects_address_that_is_not_a_road_building_or_lot(address):
     with pytest.raises(IncompleteAddressError):
         build_address_point(address, 37.51, 127.08)
 

@@ -88,7 +88,7 @@ def test_a_corrected_date_survives_a_stage_change(session):
     }
 
 
-def test_a_correction_wins_over_a_new_value_with_a_warning(session):
+def test_a_correction_overrides_a_new_value_with_a_warning(session):
     import_rows(session, "projects", PROJECT_ROW)
     correct_only_record(session, title="나루 구립도서관")
 

@@ -6,7 +6,7 @@ from datetime import date
 
 from app.core.enums import DatePrecision, StageName
 from app.core.partial_date import PartialDate
-from app.imports.adapter import Adapter, ImportContext, ImportedRecord, join_key_parts
+from app.imports.adapter import Adapter, ImportContext, ImportedRecord, build_record_key
 from app.imports.formats import renewal
 from app.imports.formats.location_cells import geocode_site, qualify_address
 from app.imports.formats.stage_cells import build_stage_fields
@@ -64,7 +64,7 @@ class GyeonggiRenewalAdapter(Adapter):
         )
 
     def get_record_key(self, row: Row) -> str:
-        return join_key_parts(
+        return build_record_key(
             row.require_text("시군명"), row.require_text("정비구역명"), row.get_text("위치")
         )
 

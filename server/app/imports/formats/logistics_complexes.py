@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 from app.core.enums import StageName, Subtype
 from app.core.partial_date import PartialDate
-from app.imports.adapter import Adapter, ImportedRecord, join_key_parts, reject_conflicting_rows
+from app.imports.adapter import Adapter, ImportedRecord, build_record_key, reject_conflicting_rows
 from app.imports.formats.location_cells import geocode_site
 from app.imports.formats.stage_cells import build_stage_fields, read_actual_dates
 from app.imports.formats.titles import split_title
@@ -43,7 +43,7 @@ class LogisticsComplexesAdapter(Adapter):
     )
 
     def get_record_key(self, row: Row) -> str:
-        return join_key_parts(row.require_text(NAME))
+        return build_record_key(row.require_text(NAME))
 
     def build_record(self, record_id: str, rows: Sequence[Row]) -> ImportedRecord:
         reject_conflicting_rows(rows, NAME)

@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 
 from app.core.enums import Grade, Precision, SizeMetric, StageName, Subtype
-from app.core.labels import SIZE_METRIC_UNITS, STAGE_EVENT_LABELS, STAGE_LABELS, SUBTYPE_LABELS
+from app.core.labels import SIZE_METRIC_UNITS, STAGE_LABELS, SUBTYPE_LABELS
 from app.imports.adapter import Adapter, ImportedRecord, reject_conflicting_rows
+from app.imports.field_values import ACTUAL_DATE_LABELS, TARGET_LABELS
 from app.imports.formats.location_cells import read_site_location, read_stated_precision
 from app.imports.formats.stage_cells import read_stage_fields
 from app.imports.formats.titles import split_title
@@ -16,11 +17,8 @@ from app.imports.table.texts import create_choice_parser, parse_record_id, parse
 from app.publishing.grades import SIZE_THRESHOLDS
 from app.publishing.inputs import FactsInput, ProjectInput, SourceInput
 
-ACTUAL_COLUMNS = {stage: f"{label}일" for stage, label in STAGE_EVENT_LABELS.items()}
 TARGET_COLUMNS: dict[StageName, str] = {
-    stage: f"{label}목표"
-    for stage, label in STAGE_EVENT_LABELS.items()
-    if stage is not StageName.PLANNED
+    stage: label for stage, label in TARGET_LABELS.items() if stage is not StageName.PLANNED
 }
 SIZE_PARSERS = {"km": parse_length_km, "㎡": parse_area_m2}
 
@@ -38,7 +36,7 @@ class ProjectsAdapter(Adapter):
         *(Column(name, is_required=True) for name in ("사업코드", "사업명", "세부유형", "주소")),
         *map(Column, ("위도", "경도", "위치정확도", "반경", "규모", "규모단위", "규모등급")),
         Column("현재단계", is_required=True),
-        *map(Column, (*ACTUAL_COLUMNS.values(), *TARGET_COLUMNS.values())),
+        *map(Column, (*ACTUAL_DATE_LABELS.values(), *TARGET_COLUMNS.values())),
         *(
             Column(name, is_required=True)
             for name in ("출처제목", "출처기관", "출처일자", "출처URL")
@@ -70,7 +68,7 @@ class ProjectsAdapter(Adapter):
             **split_title(row.require_text("사업명")),
             **read_site_location(self.context.session, row),
             **read_stage_fields(
-                row, stage, ACTUAL_COLUMNS, TARGET_COLUMNS, source.published_at, today
+                row, stage, ACTUAL_DATE_LABELS, TARGET_COLUMNS, source.published_at, today
             ),
         )
         is_estimated = project.precision is not Precision.EXACT and (

@@ -117,7 +117,7 @@ def read_procedure(
     dates = read_step_dates(context, record_id, row, columns)
 
     names = list_step_names(kind, current_step, dates)
-    # The stated stage wins over the date of a step that would begin a later stage.
+    # The stated stage overrides the date of a step that would begin a later stage.
     usable_dates = {
         name: value
         for name, value in dates.items()

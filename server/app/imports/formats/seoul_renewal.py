@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from app.imports.adapter import Adapter, ImportedRecord, join_key_parts, reject_conflicting_rows
+from app.imports.adapter import Adapter, ImportedRecord, build_record_key, reject_conflicting_rows
 from app.imports.formats import renewal
 from app.imports.formats.location_cells import geocode_site, qualify_address
 from app.imports.formats.stage_cells import build_stage_fields
@@ -56,7 +56,7 @@ class SeoulRenewalAdapter(Adapter):
         return row.get_text("CODE") or zone_key
 
     def get_fallback_key(self, row: Row) -> str:
-        return join_key_parts(
+        return build_record_key(
             row.require_text("자치구"), row.require_text("구역명"), row.get_text(LOT_ADDRESS)
         )
 

@@ -1,4 +1,4 @@
-"""Reads stage dates. The stated stage wins: a date that contradicts it is left out."""
+"""Reads stage dates. The stated stage takes precedence: a contradicting date is omitted."""
 
 import re
 from collections.abc import Mapping

@@ -54,7 +54,7 @@ def classify_title(title: ParsedTitle, description: str = "") -> Facility | OutO
         return OutOfScope(skip_reason)
 
     if facility := find_first_facility(parts):
-        return replace(facility, review_note=find_doubt(title))
+        return replace(facility, review_note=find_title_review_note(title))
     return (
         guess_facility(rules.DOUBTFUL_TITLE_RULES, title.text)
         or guess_facility(rules.DOUBTFUL_DESCRIPTION_RULES, description)
@@ -98,7 +98,7 @@ def find_first_facility(names: Sequence[str]) -> Facility | None:
     return next(filter(None, map(find_facility, names)), None)
 
 
-def find_doubt(title: ParsedTitle) -> str | None:
+def find_title_review_note(title: ParsedTitle) -> str | None:
     """Return a review note if a title with a recognized facility may not describe its project."""
     if SEVERAL_SITES.search(title.name):
         return "도로 구간이나 여러 곳의 공사일 수 있어요. 한 시설의 사업인지 확인해 주세요."

@@ -15,10 +15,9 @@ from app.imports.limits import (
     validate_file_size,
     validate_row_count,
 )
+from app.imports.table.workbooks import OLE_SIGNATURE
 
 SECTION_PATH = re.compile(r"Contents/section(\d{1,6})\.xml")
-# The older binary format is an OLE compound file.
-HWP_SIGNATURE = b"\xd0\xcf\x11\xe0"
 WHITESPACE_TAGS = {"lineBreak", "tab", "fwSpace", "nbSpace"}
 # zipfile raises RuntimeError for an encrypted member, and defusedxml ValueError for an entity.
 READ_ERRORS = (BadZipFile, zlib.error, EOFError, RuntimeError, ParseError, LookupError, ValueError)
@@ -27,7 +26,7 @@ READ_ERRORS = (BadZipFile, zlib.error, EOFError, RuntimeError, ParseError, Looku
 def read_hwpx_grid(content: bytes) -> list[list[str]]:
     """Return the rows of all tables in document order. Raises ImportFileError."""
     validate_file_size(len(content))
-    if content.startswith(HWP_SIGNATURE):
+    if content.startswith(OLE_SIGNATURE):
         raise ImportFileError("HWP 파일은 읽을 수 없어요. 한글에서 HWPX로 저장해 주세요.")
     try:
         tables = list(read_tables(content))

@@ -4,25 +4,21 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable
 
-from app.imports.adapter import join_key_parts
+from app.imports.adapter import build_record_key
 from app.imports.infrastructure.classification import is_generic_name
 from app.imports.infrastructure.reports import Evidence, Report
 from app.imports.table.headers import normalize_label
 from app.regions.directory import get_region_directory
 
 
-def list_enclosing_codes(region_code: str) -> list[str]:
-    return [region_code, *get_region_directory().list_ancestor_codes(region_code)]
-
-
 def build_facility_key(region_code: str, name: str) -> str:
-    return join_key_parts(region_code, remove_region_names(region_code, name))
+    return build_record_key(region_code, remove_region_names(region_code, name))
 
 
 def remove_region_names(region_code: str, name: str) -> str:
     """Return "나루도서관" for "송파구립 나루도서관" in 송파구."""
     key_name = normalize_label(name)
-    for code in reversed(list_enclosing_codes(region_code)):
+    for code in reversed(get_region_directory().list_enclosing_codes(region_code)):
         if region := get_region_directory().get_region(code):
             prefix = f"{region.name}|{region.short_name}{region.name[-1]}?"
             key_name = re.sub(f"^(?:{prefix})", "", key_name)
@@ -34,7 +30,7 @@ class FacilityIndex:
         self._entries_by_key: dict[str, list[tuple[str, Report]]] = defaultdict(list)
         for evidence in evidence_items:
             for report in evidence.reports:
-                for code in list_enclosing_codes(report.key_region_code):
+                for code in get_region_directory().list_enclosing_codes(report.key_region_code):
                     for name in (report.description.name, *report.description.aliases):
                         entry = (evidence.record_key, report)
                         self._entries_by_key[build_facility_key(code, name)].append(entry)
@@ -47,7 +43,7 @@ class FacilityIndex:
         different applicants are always different projects.
         """
         nested_keys = set()
-        for code in list_enclosing_codes(region_code):
+        for code in get_region_directory().list_enclosing_codes(region_code):
             for record_key, report in self._entries_by_key.get(build_facility_key(code, name), []):
                 if report.key_region_code == region_code:
                     return record_key

@@ -51,7 +51,7 @@ class InvestmentReviewAdapter(InfrastructureAdapter):
         )
 
     def build_report(self, rows: Sequence[Row]) -> Report:
-        """If one round lists a facility twice, a failure outweighs a pass."""
+        """If one round lists a facility twice, a failure overrides a pass."""
         return max(map(self.build_row_report, rows), key=lambda report: report.is_failed_review)
 
     def build_row_report(self, row: Row) -> Report:

@@ -79,13 +79,17 @@ class SeoulConstructionAdapter(InfrastructureAdapter):
     def build_report(self, rows: Sequence[Row]) -> Report:
         contracts = sorted((self.contract_by_row[row] for row in rows), key=get_contract_rank)
         site = self.site_locator.locate_site(contracts)
-        # A title that states the kind of works settles the doubt about a vaguer one.
-        clearest = min(contracts, key=lambda contract: contract.facility.review_note is not None)
+        # Prefer a contract whose title needs no review note.
+        title_contract = min(
+            contracts, key=lambda contract: contract.facility.review_note is not None
+        )
         return Report(
             format_name=self.name,
             source=self.source,
             key_region_code=contracts[0].region_code,
-            description=build_description(clearest.title, clearest.facility, site.region_code),
+            description=build_description(
+                title_contract.title, title_contract.facility, site.region_code
+            ),
             site=site,
             schedule=build_schedule(contracts, self.source.published_at),
             contract_codes=sorted({row.get_text(CODE) for row in rows} - {""}),

@@ -2,7 +2,6 @@
 
 import csv
 import re
-import unicodedata
 from collections.abc import Sequence
 from functools import lru_cache
 from io import StringIO
@@ -10,6 +9,7 @@ from itertools import islice
 
 from charset_normalizer import from_bytes
 
+from app.core.text import normalize_spacing
 from app.imports.errors import ImportFileError, RowError, RowRejectedError, RowSkippedError
 from app.imports.limits import validate_cell_count, validate_file_size, validate_row_count
 from app.imports.table.headers import Column, Header, find_header
@@ -134,7 +134,7 @@ def clean_cells(cells: Sequence[str]) -> list[str]:
 def clean_text(text: str) -> str:
     """Return `text` in NFC with single spaces, or "" if it marks a missing value."""
     visible_text = INVISIBLE_CHARACTER_PATTERN.sub("", text)
-    cleaned_text = " ".join(unicodedata.normalize("NFC", visible_text).split())
+    cleaned_text = normalize_spacing(visible_text)
     return "" if cleaned_text.lower() in EMPTY_MARKERS else cleaned_text
 
 

@@ -1,4 +1,4 @@
-"""Parsers of codes, addresses of web pages and closed vocabularies. Each raises CellError."""
+"""Parsers of codes, URLs and enumerated values. Each raises CellError."""
 
 import re
 from collections.abc import Callable, Mapping

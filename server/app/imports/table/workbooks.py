@@ -18,13 +18,14 @@ from app.imports.errors import ImportFileError
 from app.imports.limits import open_archive, validate_cell_count, validate_row_count
 
 XLSX_SIGNATURE = b"PK\x03\x04"
-XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# Starts an OLE compound file, which both xls and the binary HWP format are.
+OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 COLUMN_REFERENCE_PATTERN = re.compile(rb"""r=["']([A-Z]{1,7})\d""")
 ROW_REFERENCE_PATTERN = re.compile(rb"""r=["'][A-Z]*(\d{1,10})["']""")
 
 
 def is_workbook(content: bytes) -> bool:
-    return content.startswith((XLSX_SIGNATURE, XLS_SIGNATURE))
+    return content.startswith((XLSX_SIGNATURE, OLE_SIGNATURE))
 
 
 def read_sheets(content: bytes) -> dict[str, list[list[str]]]:

@@ -99,7 +99,7 @@ def test_reimporting_complexes_keeps_the_ratios_of_the_register(session):
     assert result.outcome == "unchanged"
 
 
-def test_a_correction_stays_one_after_the_register_is_imported(session):
+def test_a_correction_is_kept_after_the_register_is_imported(session):
     import_rows(session, "complexes", COMPLEX_ROW)
     correct_only_record(session, name="나루마을 1단지")
     import_rows(session, "building-register", REGISTER_ROW)

@@ -21,7 +21,7 @@ def test_a_stage_without_a_date_gets_the_next_date_as_its_upper_bound(session):
 
 
 @pytest.mark.parametrize("text", ["2024-01-01", "2027-06-01", "2026-13-01"])
-def test_the_stated_stage_wins_over_a_contradicting_date(session, text):
+def test_the_stated_stage_overrides_a_contradicting_date(session, text):
     row = PROJECT_ROW | {"현재단계": "공사 중", "착공일": text}
 
     [result] = import_rows(session, "projects", row)

@@ -107,7 +107,7 @@ def test_the_address_is_complete_and_spaced(session):
         (ZONE, ZONE | {"구역명": "솔빛1"}, ZONE_WITHOUT_CODE | {"구역명": "솔빛1"}),
     ],
 )
-def test_the_id_is_stable_when_the_code_column_comes_and_goes(session, editions):
+def test_the_id_is_stable_when_the_code_column_is_added_or_removed(session, editions):
     record_ids = {import_zones(session, row)[0].record_id for row in editions}
 
     assert record_ids == {get_only_record(session).id}

@@ -128,7 +128,7 @@ def test_a_failed_review_stays_a_planned_draft(session, result):
     assert get_only_draft(session).payload["current_stage"] == "planned"
 
 
-def test_a_failure_outweighs_a_pass_in_the_same_round(session):
+def test_a_failure_overrides_a_pass_in_the_same_round(session):
     import_reviews(session, build_review_row("신규", "적정"), build_review_row("신규", "반려"))
 
     assert count_rows(session, RecordRow) == 0

@@ -77,7 +77,7 @@ def test_rejects_a_row_that_an_unquoted_comma_shifts():
     assert isinstance(row.error, RowRejectedError)
 
 
-def test_tells_equal_labels_apart_by_their_merged_header():
+def test_distinguishes_equal_labels_by_their_merged_header():
     rows = [
         ["구역명", "구역지정", None, "사업시행인가", None],
         [None, "최초", "변경", "최초", "변경"],
@@ -104,7 +104,7 @@ def test_reads_a_date_cell_in_iso_format():
     assert read_cells(content, [Column("지정일")]) == [{"지정일": "2026-03-05"}]
 
 
-def test_finds_the_table_behind_a_cover_sheet():
+def test_finds_the_table_after_a_cover_sheet():
     content = build_xlsx([["작성 요령"]], [["구역명"], ["한빛3"]])
 
     assert read_cells(content) == [{"구역명": "한빛3"}]
