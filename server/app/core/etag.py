@@ -20,7 +20,7 @@ def matches_etag(if_none_match: str, etag: str) -> bool:
 class ETagMiddleware:
     """Tags each successful GET with a hash of its body, and answers 304 when the client has it.
 
-    Unlike the revision number, a hash stays valid for each grid cell that a publish does not change.
+    Unlike the revision number, a hash stays valid for each cell that a publish does not change.
     """
 
     def __init__(self, app: ASGIApp) -> None:
