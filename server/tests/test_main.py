@@ -71,6 +71,20 @@ def test_unknown_id_is_404(client, path, expected_detail):
     assert (response.status_code, response.json()["detail"]) == (404, expected_detail)
 
 
+@pytest.mark.parametrize(
+    ("path", "expected"),
+    [
+        ("/complexes/A00000001", "no-store"),
+        ("/complexes/A00000001/projects", "no-store"),
+        ("/complexes?bbox=127,37.5,127.125,37.625", "private, no-cache"),
+    ],
+)
+def test_response_is_cacheable_only_without_a_record_id(client, publish, path, expected):
+    publish(build_complex())
+
+    assert client.get(path).headers["Cache-Control"] == expected
+
+
 def test_response_is_gzipped(client):
     assert client.get("/regions").headers["Content-Encoding"] == "gzip"
 

@@ -44,7 +44,9 @@ class ETagMiddleware:
             etag = calculate_etag(body)
             headers = MutableHeaders(scope=start)
             headers["ETag"] = etag
-            headers.setdefault("Cache-Control", "private, no-cache")
+            # The app cannot clear the phone's HTTP cache, and a record ID can identify the home.
+            cache_control = "no-store" if scope.get("path_params") else "private, no-cache"
+            headers.setdefault("Cache-Control", cache_control)
             if matches_etag(Headers(scope=scope).get("If-None-Match", ""), etag):
                 start["status"] = status.HTTP_304_NOT_MODIFIED
                 del headers["Content-Length"]
