@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlmodel import Session, col, delete, update
+from sqlmodel import Session, col, delete, func, select, update
 
 from app.addresses.models import AddressPointChangeRow
 from app.addresses.points import revert_address_points
@@ -35,3 +35,8 @@ def delete_undo_log(session: Session, run_id: int) -> None:
 def delete_record_keys(session: Session, run_id: int, record_ids: Iterable[str]) -> None:
     is_listed = match_any(ImportKeyRow.record_id, record_ids)
     session.exec(delete(ImportKeyRow).filter_by(run_id=run_id).where(is_listed))
+
+
+def count_revertible_points(session: Session, run_id: int) -> int:
+    statement = select(func.count()).where(AddressPointChangeRow.import_run_id == run_id)
+    return session.exec(statement).one()

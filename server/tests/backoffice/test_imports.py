@@ -1,9 +1,11 @@
 from sqlmodel import select
 
+from app.addresses.models import AddressPointRow
 from app.complexes.models import ComplexRow
 from app.publishing.models import DraftRow
 from tests.backoffice.browser import read_field_errors, read_form, read_text, submit_form
 from tests.factories import build_complex, publish
+from tests.imports.files import POINT_ROW, build_csv, count_rows
 
 COMPLEXES_CSV = """단지코드,단지명,주소,위도,경도
 A1,나루마을,서울 송파구 예시로 1,37.51,127.1
@@ -64,6 +66,20 @@ def test_discarding_deletes_the_selected_drafts(client, session):
     press_run_button(client, upload_file(client), "discard", {"row_number": ["2"]})
 
     assert session.exec(select(DraftRow.record_id)).all() == ["A2"]
+
+
+def test_address_points_upload_offers_to_revert_them(client):
+    page = upload_file(client, build_csv(POINT_ROW), "address-points")
+
+    assert "주소 좌표 1건을 바로 반영했어요. 되돌리기" in read_text(page)
+
+
+def test_reverting_deletes_the_uploaded_address_points(client, session):
+    run_page = upload_file(client, build_csv(POINT_ROW), "address-points")
+
+    press_run_button(client, run_page, "revert-points", {})
+
+    assert count_rows(session, AddressPointRow) == 0
 
 
 def test_stale_draft_stops_the_publish_and_is_named(client, session):

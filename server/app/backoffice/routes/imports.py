@@ -34,6 +34,7 @@ from app.imports.errors import ImportFileError
 from app.imports.models import OUTCOME_LABELS, ImportRunRow, Outcome
 from app.imports.pipeline import discard_import, import_file, publish_import
 from app.imports.registry import FORMATS
+from app.imports.undo import count_revertible_points
 from app.publishing.problems import RecordProblem
 from app.publishing.publish import PublishError
 
@@ -139,6 +140,7 @@ def show_run(
         "row_counts": count_rows_by_view(session, run),
         "page": fetch_page(session, select_results(run, view), page),
         "outcome_labels": OUTCOME_LABELS,
+        "revertible_point_count": count_revertible_points(session, run.id),
         "has_original": get_original_path(settings, run).exists(),
     }
     return render_page(request, "imports/run.html", context)
@@ -170,6 +172,12 @@ def discard_run(
 ) -> Response:
     draft_count = discard_import(session, run.id, read_selected_rows(form_data))
     return redirect_to(request, f"/imports/{run.id}", f"초안 {draft_count:,}건을 버렸어요.")
+
+
+@router.post("/{run_id}/revert-points")
+def revert_run_points(request: Request, session: DatabaseSession, run: RequestedRun) -> Response:
+    discard_import(session, run.id)
+    return redirect_to(request, f"/imports/{run.id}", "주소 좌표를 가져오기 전으로 되돌렸어요.")
 
 
 @router.get("/{run_id}/report.csv")

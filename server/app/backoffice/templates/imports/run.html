@@ -81,6 +81,11 @@
       <button class="button primary">고른 행 게시</button>
     </div>
   </footer>
+  {% elif revertible_point_count %}
+  <footer class="action-bar">
+    <p class="secondary">주소 좌표 {{ revertible_point_count|number }}건을 바로 반영했어요.</p>
+    <button class="button quiet" formaction="{{ path }}/revert-points" data-confirm="이 파일의 주소 좌표를 가져오기 전으로 되돌릴까요?">되돌리기</button>
+  </footer>
   {% endif %}
 </form>
 {% endblock %}
