@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from app.publishing.drafts import build_withdrawal_draft, publish_records
+from app.publishing.drafts import build_drafts, build_withdrawal_draft, publish_records
 from app.publishing.inputs import ComplexInput, LineInput, ProjectInput, SourceInput
 from app.publishing.publish import publish_drafts
 from app.publishing.records import load_published_records
@@ -97,3 +97,11 @@ def publish(session, *records):
 def withdraw(session, kind, record_id):
     version = load_published_records(session, kind, [record_id])[record_id].version
     publish_drafts(session, [build_withdrawal_draft(kind, record_id, version, "editor")], TODAY)
+
+
+def create_drafts(session, records, author):
+    """Insert one draft per record, without committing."""
+    drafts = build_drafts(session, records, author)
+    session.add_all(drafts)
+    session.flush()
+    return drafts

@@ -12,7 +12,7 @@ from app.addresses.errors import OutsideRegionError
 from app.addresses.models import AddressPointRow
 from app.addresses.parser import ROAD_POINT_NUMBER, ParsedAddress, find_stated_dongs, parse_address
 from app.core.enums import Precision
-from app.publishing.field_types import MAX_RADIUS_M
+from app.core.field_types import MAX_RADIUS_M
 from app.regions.boundaries import MAX_DISTANCE_OUTSIDE_M, get_boundary_index
 from app.regions.directory import get_region_directory
 from app.regions.dongs import Dong

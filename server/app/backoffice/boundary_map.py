@@ -1,9 +1,7 @@
 """The base layer of the location editor: boundaries, their names and complexes, in pixels."""
 
-import json
 from collections.abc import Iterable, Iterator
 from dataclasses import astuple, dataclass
-from functools import cache
 from math import cos, radians
 from typing import Literal, NamedTuple
 
@@ -14,10 +12,9 @@ from sqlmodel import Session, col, select
 from app.complexes.models import ComplexRow
 from app.core.enums import RegionLevel
 from app.core.spatial import BoundingBox, build_point_filter
-from app.regions.bundled_files import BundledFile, read_bundled_file
+from app.regions.boundaries import get_boundary_index
 from app.regions.directory import get_region_directory
 from app.regions.dongs import list_dongs
-from app.regions.topology import decode_layers
 
 # The coarsest scales, in degrees of latitude per pixel, at which each layer is drawn.
 MAX_DONG_SCALE = 0.0005
@@ -76,16 +73,9 @@ class BaseMap:
     labels: list[MapLabel]
 
 
-@cache
-def get_polygon_trees() -> list[STRtree]:
-    topology = json.loads(read_bundled_file(BundledFile.BOUNDARIES))
-    return [
-        STRtree(list(layer.values())) for layer in decode_layers(topology, "districts", "dongs")
-    ]
-
-
 def build_base_map(session: Session, viewport: Viewport) -> BaseMap:
-    district_tree, dong_tree = get_polygon_trees()
+    boundaries = get_boundary_index()
+    district_tree, dong_tree = boundaries.districts.tree, boundaries.dongs.tree
     candidates = [*generate_region_labels(viewport), *generate_complex_labels(session, viewport)]
     return BaseMap(
         district_paths=list_paths(district_tree, viewport),

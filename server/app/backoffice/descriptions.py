@@ -2,11 +2,11 @@
 
 from typing import NamedTuple
 
-from app.backoffice.formatting import format_actual_date, format_date, format_number
+from app.backoffice.formatting import format_actual_date, format_number
 from app.core import labels
 from app.core.distance import calculate_path_length_m
 from app.core.enums import STAGE_NAMES, SizeMetric
-from app.core.partial_date import format_partial_date
+from app.core.partial_date import format_date, format_partial_date
 from app.publishing.grades import calculate_grade
 from app.publishing.inputs import (
     ComplexInput,

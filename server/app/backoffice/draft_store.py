@@ -7,7 +7,7 @@ from contextlib import suppress
 from pydantic import ValidationError
 from sqlmodel import Session
 
-from app.backoffice.queries import find_record_at, get_record_row
+from app.backoffice.record_queries import find_record_at, get_record_row
 from app.imports.field_values import (
     FieldValues,
     flatten_payload,

@@ -1,10 +1,10 @@
 """Values as editors read and type them."""
 
-from datetime import date, datetime
+from datetime import datetime
 
 from app.core.clock import SEOUL_TIME_ZONE
 from app.core.enums import DatePrecision
-from app.core.partial_date import PartialDate, format_partial_date
+from app.core.partial_date import PartialDate, format_date, format_partial_date
 from app.regions.directory import get_region_directory
 
 UPPER_BOUND_SUFFIX = "이전"
@@ -12,10 +12,6 @@ UPPER_BOUND_SUFFIX = "이전"
 
 def format_number(value: float) -> str:
     return f"{value:,}".removesuffix(".0")
-
-
-def format_date(value: date) -> str:
-    return f"{value:%Y.%m.%d}"
 
 
 def format_time(value: datetime) -> str:

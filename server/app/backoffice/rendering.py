@@ -11,9 +11,10 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from lucide.jinja import lucide
 
 from app.backoffice.dependencies import get_csrf_token
-from app.backoffice.formatting import format_date, format_number, format_time, get_region_labels
+from app.backoffice.formatting import format_number, format_time, get_region_labels
 from app.core import labels
 from app.core.enums import STAGE_NAMES, TYPE_BY_SUBTYPE, RecordKind
+from app.core.partial_date import format_date
 from app.imports.field_values import get_payload_title
 from app.regions.directory import get_region_directory
 

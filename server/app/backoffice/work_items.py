@@ -10,13 +10,12 @@ from sqlmodel import Session, and_, col, func, or_, select
 
 from app.core.enums import (
     STAGE_NAMES,
-    LifecycleStatus,
     Precision,
     ProjectType,
     RegionLevel,
     StageName,
 )
-from app.projects.models import ProjectRegionRow, ProjectRow
+from app.projects.models import IS_NOT_CANCELLED, ProjectRegionRow, ProjectRow
 from app.publishing.models import DraftRow
 from app.regions.models import RegionRow
 
@@ -45,7 +44,6 @@ class WorkSummary:
 
 
 def build_work_filter(item: WorkItem, today: date) -> ColumnElement[bool]:
-    is_listed = col(ProjectRow.lifecycle_status) != LifecycleStatus.CANCELLED
     current_stage = col(ProjectRow.current_stage)
     match item:
         case WorkItem.PASSED_TARGET:
@@ -53,13 +51,13 @@ def build_work_filter(item: WorkItem, today: date) -> ColumnElement[bool]:
                 and_(current_stage < stage, getattr(ProjectRow, f"{stage}_date") < today)
                 for stage in STAGE_NAMES
             ]
-            return and_(is_listed, or_(*passed_targets))
+            return and_(IS_NOT_CANCELLED, or_(*passed_targets))
         case WorkItem.NO_NEWS:
             interval = func.make_interval(0, MAX_MONTHS_WITHOUT_NEWS)
             has_no_news = col(ProjectRow.last_activity_at) + interval <= today
-            return and_(is_listed, current_stage != StageName.COMPLETED, has_no_news)
+            return and_(IS_NOT_CANCELLED, current_stage != StageName.COMPLETED, has_no_news)
         case WorkItem.UNKNOWN_LOCATION:
-            return and_(is_listed, col(ProjectRow.precision) == Precision.UNKNOWN)
+            return and_(IS_NOT_CANCELLED, col(ProjectRow.precision) == Precision.UNKNOWN)
 
 
 def summarize_work(session: Session, today: date) -> WorkSummary:
@@ -81,7 +79,7 @@ def count_coverage(session: Session) -> Counter[tuple[str, ProjectType]]:
         .join(RegionRow, col(RegionRow.code) == ProjectRegionRow.region_code)
         .where(
             RegionRow.level == RegionLevel.PROVINCE,
-            ProjectRow.lifecycle_status != LifecycleStatus.CANCELLED,
+            IS_NOT_CANCELLED,
         )
         .group_by(col(RegionRow.code), col(ProjectRow.type))
     )

@@ -10,8 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.raw_json import join_json_array, join_json_object
 from app.core.spatial import BBOX, SRID, build_distance_m, build_point_filter, calculate_circle_bbox
-from app.projects.models import ProjectLocationRow, ProjectRow
-from app.projects.queries import IS_NOT_CANCELLED, SELECT_UNKNOWN_LOCATION_IDS
+from app.projects.models import IS_NOT_CANCELLED, ProjectLocationRow, ProjectRow
+from app.projects.queries import SELECT_UNKNOWN_LOCATION_IDS
 from app.projects.schemas import ProjectLocation
 from app.regions.models import RegionRow
 

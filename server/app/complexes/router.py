@@ -10,10 +10,10 @@ from app.complexes.queries import (
 from app.complexes.schemas import Complex, ComplexMarker, ComplexProjects
 from app.core.api_database import ApiEngine, ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors
+from app.core.field_types import RecordId
 from app.core.parameters import BboxListParameters
 from app.core.raw_json import RawJsonResponse
 from app.core.schemas import Page
-from app.publishing.field_types import RecordId
 
 router = APIRouter(tags=["complexes"])
 

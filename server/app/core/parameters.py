@@ -4,9 +4,9 @@ from typing import Annotated, Any, TypeVar
 
 from pydantic import BeforeValidator, Field, PlainValidator, WithJsonSchema
 
+from app.core.field_types import RecordId
 from app.core.schemas import ApiModel
 from app.core.spatial import BoundingBox
-from app.publishing.field_types import RecordId
 
 ValueT = TypeVar("ValueT")
 

@@ -41,12 +41,16 @@ class PartialDate(BaseModel):
         return self.date.replace(month=first_month, day=1)
 
 
+def format_date(value: datetime.date) -> str:
+    return f"{value:%Y.%m.%d}"
+
+
 def format_partial_date(value: PartialDate) -> str:
     """Return the known part of `value` in Korean."""
     year, month = value.date.year, value.date.month
     match value.precision:
         case DatePrecision.DAY:
-            return f"{value.date:%Y.%m.%d}"
+            return format_date(value.date)
         case DatePrecision.MONTH:
             return f"{value.date:%Y.%m}"
         case DatePrecision.QUARTER:

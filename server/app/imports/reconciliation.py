@@ -6,6 +6,7 @@ from datetime import date
 from pydantic import ValidationError
 
 from app.core.enums import StageName
+from app.core.partial_date import format_date
 from app.imports.adapter import Adapter, ImportedRecord
 from app.imports.errors import RowRejectedError, RowSkippedError
 from app.imports.field_values import (
@@ -69,7 +70,7 @@ def reconcile_record(
     statement = build_statement(adapter, row, imported, state, current_values)
     known_at = get_known_date(state, adapter.namespace, current_values)
     if imported.evidence is None and statement.stated_at < known_at:
-        reason = f"더 새로운 자료({known_at:%Y.%m.%d})가 이미 반영되어 있어요."
+        reason = f"더 새로운 자료({format_date(known_at)})가 이미 반영되어 있어요."
         return Decision(Outcome.UNCHANGED, reason, is_outdated=True)
     is_repeated = state.statements.get(adapter.namespace) == statement
     if is_repeated and not pending and imported.evidence == state.evidence:

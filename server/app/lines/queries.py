@@ -12,8 +12,8 @@ from app.core.parameters import BboxListParameters
 from app.core.spatial import BBOX, build_envelope
 from app.lines.models import LineRow
 from app.lines.schemas import LineDetail
-from app.projects.models import ProjectRow
-from app.projects.queries import IS_NOT_CANCELLED, find_project_detail
+from app.projects.models import IS_NOT_CANCELLED, ProjectRow
+from app.projects.queries import find_project_detail
 
 
 @cache

@@ -4,12 +4,12 @@ from fastapi import APIRouter, Query
 
 from app.core.api_database import ApiEngine, ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors
+from app.core.field_types import RecordId
 from app.core.parameters import BboxListParameters
 from app.core.raw_json import RawJsonResponse
 from app.core.schemas import Page
 from app.lines.queries import fetch_line_page_json, find_line_detail
 from app.lines.schemas import Line, LineDetail
-from app.publishing.field_types import RecordId
 
 router = APIRouter(tags=["lines"])
 

@@ -10,9 +10,9 @@ from sqlmodel import col, select
 from app.core.enums import Precision, ProjectType
 from app.core.pagination import ROW_LIMIT, AnyRow, AnySelect, fetch_page_json
 from app.lines.models import LineRow
-from app.projects.models import ProjectRow
+from app.projects.models import IS_NOT_CANCELLED, ProjectRow
 from app.projects.parameters import ClusterListParameters
-from app.projects.queries import IS_NOT_CANCELLED, build_filter_conditions, list_given_names
+from app.projects.queries import build_filter_conditions, list_given_names
 
 CENTROID_DECIMAL_COUNT = 5
 

@@ -2,7 +2,7 @@ from datetime import date
 from typing import Any
 
 from sqlalchemy import CheckConstraint, Column, Computed, Index, Integer, text
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, SQLModel, col
 
 from app.core.columns import define_enum_field, define_json_field, define_point_field
 from app.core.enums import (
@@ -103,6 +103,10 @@ class ProjectRow(SQLModel, table=True):
     # The serialized `Project` schema, sources included. List queries concatenate this column
     # instead of building an object per row.
     summary_json: str
+
+
+# A cancelled project is excluded from the map, distance lists, counts and schedules.
+IS_NOT_CANCELLED = col(ProjectRow.lifecycle_status) != LifecycleStatus.CANCELLED
 
 
 class ProjectLocationRow(SQLModel, table=True):

@@ -3,9 +3,9 @@
 from pydantic import Field
 
 from app.core.enums import Grade, Precision, ProjectType, StageName, Subtype
+from app.core.field_types import RegionCode
 from app.core.parameters import CURSOR_DESCRIPTION, BboxListParameters, CommaSeparated
 from app.core.schemas import ApiModel
-from app.publishing.field_types import RegionCode
 
 
 class ProjectFilters(ApiModel):

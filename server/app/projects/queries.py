@@ -10,17 +10,19 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.changes.queries import list_project_changes
-from app.core.enums import LifecycleStatus, Precision, RegionLevel
+from app.core.enums import Precision, RegionLevel
 from app.core.pagination import AnySelect, fetch_page_json, paginate_by_id
 from app.core.spatial import BBOX, build_point_filter
-from app.projects.models import ProcedureStepRow, ProjectLocationRow, ProjectRegionRow, ProjectRow
+from app.projects.models import (
+    IS_NOT_CANCELLED,
+    ProcedureStepRow,
+    ProjectLocationRow,
+    ProjectRegionRow,
+    ProjectRow,
+)
 from app.projects.parameters import ProjectFilters, ProjectListParameters
 from app.projects.schemas import ProcedureStep, ProjectDetail
 from app.regions.models import RegionRow
-
-# A cancelled project is excluded from the map, distance lists, counts and schedules.
-IS_NOT_CANCELLED = col(ProjectRow.lifecycle_status) != LifecycleStatus.CANCELLED
-
 
 # The column that each field of `ProjectFilters` restricts.
 FILTER_COLUMNS: dict[str, Mapped[Any]] = {

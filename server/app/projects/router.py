@@ -4,13 +4,13 @@ from fastapi import APIRouter, Query
 
 from app.core.api_database import ApiEngine, ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors
+from app.core.field_types import RecordId
 from app.core.raw_json import RawJsonResponse
 from app.core.schemas import Page
 from app.projects.clusters import fetch_cluster_page_json
 from app.projects.parameters import ClusterListParameters, ProjectListParameters
 from app.projects.queries import fetch_project_page_json, find_project_detail
 from app.projects.schemas import Cluster, Project, ProjectDetail
-from app.publishing.field_types import RecordId
 
 router = APIRouter(tags=["projects"])
 

@@ -57,14 +57,6 @@ def build_drafts(session: Session, records: Sequence[RecordInput], author: str) 
     ]
 
 
-def create_drafts(session: Session, records: Sequence[RecordInput], author: str) -> list[DraftRow]:
-    """Insert one draft per record. The caller commits."""
-    drafts = build_drafts(session, records, author)
-    session.add_all(drafts)
-    session.flush()
-    return drafts
-
-
 def publish_records(
     session: Session, records: Sequence[RecordInput], author: str, today: date
 ) -> PublishResult:

@@ -21,8 +21,7 @@ from app.core.enums import (
     Subtype,
     WorkKind,
 )
-from app.core.partial_date import PartialDate
-from app.publishing.field_types import (
+from app.core.field_types import (
     Count,
     Latitude,
     Longitude,
@@ -33,6 +32,7 @@ from app.publishing.field_types import (
     Text,
     WebUrl,
 )
+from app.core.partial_date import PartialDate
 from app.publishing.problems import RecordProblem, RuleError
 
 

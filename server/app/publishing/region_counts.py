@@ -2,8 +2,7 @@
 
 from sqlmodel import Session, col, delete, func, insert, select
 
-from app.core.enums import LifecycleStatus
-from app.projects.models import ProjectRegionRow, ProjectRow
+from app.projects.models import IS_NOT_CANCELLED, ProjectRegionRow, ProjectRow
 from app.regions.models import RegionCountRow
 
 
@@ -14,7 +13,7 @@ def rebuild_region_counts(session: Session) -> None:
     counts = (
         select(region_code, grade, stage, func.count())
         .join_from(ProjectRegionRow, ProjectRow)
-        .where(ProjectRow.lifecycle_status != LifecycleStatus.CANCELLED)
+        .where(IS_NOT_CANCELLED)
         .group_by(region_code, grade, stage)
     )
     column_names = ["region_code", "grade", "stage", "project_count"]

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from datetime import date
 
 from app.core.enums import RegionLevel
+from app.core.partial_date import format_date
 from app.publishing.inputs import ComplexInput, LineInput, ProjectInput, RecordInput, StagedInput
 from app.publishing.locations import list_district_codes, list_locations
 from app.publishing.problems import RecordProblem
@@ -63,7 +64,7 @@ def find_future_dates(record: StagedInput, today: date) -> Iterator[RecordProble
             dates_by_field[f"procedure_steps.{index}.started_at"] = step.started_at
     for field, value in dates_by_field.items():
         if value is not None and value > today:
-            yield RecordProblem(field, f"아직 오지 않은 날짜예요: {value:%Y.%m.%d}")
+            yield RecordProblem(field, f"아직 오지 않은 날짜예요: {format_date(value)}")
 
 
 def find_step_order_problems(project: ProjectInput) -> Iterator[RecordProblem]:

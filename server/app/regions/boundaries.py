@@ -29,40 +29,40 @@ class PolygonLayer:
     def __init__(self, polygon_by_id: dict[str, MultiPolygon]) -> None:
         self.polygon_by_id = polygon_by_id
         self._ids = list(polygon_by_id)
-        self._tree = STRtree(list(polygon_by_id.values()))
-        shapely.prepare(self._tree.geometries)
+        self.tree = STRtree(list(polygon_by_id.values()))
+        shapely.prepare(self.tree.geometries)
 
     def find_polygon_id(self, lat: float, lng: float) -> str | None:
         """Return the polygon at the point, else the nearest within MAX_DISTANCE_OFFSHORE_M."""
         point = Point(lng, lat)
-        for index in self._tree.query(point):
-            if shapely.intersects_xy(self._tree.geometries[index], lng, lat):
+        for index in self.tree.query(point):
+            if shapely.intersects_xy(self.tree.geometries[index], lng, lat):
                 return self._ids[int(index)]
-        nearest_id = self._ids[int(self._tree.query_nearest(point)[0])]
+        nearest_id = self._ids[int(self.tree.query_nearest(point)[0])]
         distance_m = calculate_distance_to_polygon_m(self.polygon_by_id[nearest_id], lat, lng)
         return nearest_id if distance_m <= MAX_DISTANCE_OFFSHORE_M else None
 
 
 class BoundaryIndex:
     def __init__(self, districts: PolygonLayer, dongs: PolygonLayer) -> None:
-        self._districts = districts
-        self._dongs = dongs
+        self.districts = districts
+        self.dongs = dongs
         # A dong in two districts has two rows. The first is the district that holds its polygon.
         self._dong_by_id = {dong.id: dong for dong in reversed(list_dongs())}
 
     def find_district_code(self, lat: float, lng: float) -> str | None:
         """Return the leaf district at the point, or None on the open sea and abroad."""
-        return self._districts.find_polygon_id(lat, lng)
+        return self.districts.find_polygon_id(lat, lng)
 
     def find_dong(self, lat: float, lng: float) -> Dong | None:
         """Return the legal dong at the point, or None on the open sea and abroad."""
-        dong_id = self._dongs.find_polygon_id(lat, lng)
+        dong_id = self.dongs.find_polygon_id(lat, lng)
         return self._dong_by_id[dong_id] if dong_id else None
 
     def calculate_distance_outside_m(self, region_code: str, lat: float, lng: float) -> float:
         """Return the distance from the point to a region of any level, which is 0 inside it."""
         return min(
-            calculate_distance_to_polygon_m(self._districts.polygon_by_id[code], lat, lng)
+            calculate_distance_to_polygon_m(self.districts.polygon_by_id[code], lat, lng)
             for code in get_region_directory().get_district_codes(region_code)
         )
 

@@ -8,8 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.core.enums import STAGE_NAMES, Grade
 from app.core.schemas import Coordinate
-from app.projects.models import ProjectRegionRow, ProjectRow
-from app.projects.queries import IS_NOT_CANCELLED
+from app.projects.models import IS_NOT_CANCELLED, ProjectRegionRow, ProjectRow
 from app.projects.schemas import Project
 from app.regions.directory import BundledRegion, get_region_directory
 from app.regions.models import RegionCountRow

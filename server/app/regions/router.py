@@ -3,8 +3,8 @@ from fastapi import APIRouter
 from app.core.api_database import ApiSession
 from app.core.clock import Today
 from app.core.errors import RecordNotFoundError, describe_errors
+from app.core.field_types import RegionCode
 from app.core.schemas import Page
-from app.publishing.field_types import RegionCode
 from app.regions.queries import find_region_detail, list_all_regions
 from app.regions.schemas import Region, RegionDetail
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, FastAPI, Query, Response
 from pydantic import BeforeValidator
 
 from app.core.api_database import ApiSession
-from app.publishing.field_types import normalize_text
+from app.core.field_types import normalize_text
 from app.regions.boundaries import get_boundary_index
 from app.regions.bundled_files import preload_bundled_files
 from app.search.regions import get_dong_name_index, get_region_name_index

@@ -7,9 +7,8 @@ from sqlmodel import select
 from app.jobs.models import JobName, JobRunRow
 from app.jobs.runner import run_job
 from app.jobs.scheduler import create_scheduler
-from app.publishing.drafts import create_drafts
 from app.publishing.models import DraftRow
-from tests.factories import TODAY, build_project
+from tests.factories import TODAY, build_project, create_drafts
 
 
 def write_then_fail(session, today):

@@ -8,9 +8,8 @@ from app.analytics.models import AnalyticsEventRow
 from app.changes.models import ChangeEventRow
 from app.core.clock import SEOUL_TIME_ZONE
 from app.jobs import tasks
-from app.publishing.drafts import create_drafts
 from app.regions.models import RegionCountRow
-from tests.factories import TODAY, build_project, publish
+from tests.factories import TODAY, build_project, create_drafts, publish
 
 
 def test_recount_restores_lost_region_counts(session):

@@ -7,7 +7,7 @@ from sqlmodel import Session, select
 from app.complexes.models import ComplexRow
 from app.core.enums import RecordKind
 from app.projects.models import ProjectRow
-from app.publishing.drafts import build_draft, create_drafts
+from app.publishing.drafts import build_draft
 from app.publishing.models import DraftRow, RecordRow, RecordVersionRow
 from app.publishing.publish import PublishError, PublishResult, publish_drafts
 from tests.factories import (
@@ -16,6 +16,7 @@ from tests.factories import (
     build_line,
     build_project,
     build_stage_fields,
+    create_drafts,
     publish,
     withdraw,
 )

@@ -8,9 +8,9 @@ from wtforms.fields.choices import SelectChoice
 from wtforms.form import BaseForm
 from wtforms.widgets import TextInput
 
-from app.backoffice.formatting import UPPER_BOUND_SUFFIX, format_date, format_number
+from app.backoffice.formatting import UPPER_BOUND_SUFFIX, format_number
 from app.core.enums import DatePrecision
-from app.core.partial_date import PartialDate
+from app.core.partial_date import PartialDate, format_date
 from app.imports.table.dates import parse_date, parse_partial_date
 
 

@@ -11,9 +11,9 @@ from wtforms.widgets import TextArea
 from app.backoffice.forms.fields import ChoiceField, ParsedField
 from app.backoffice.forms.staged import StagedForm
 from app.core.enums import LineMode, NodeKind, Precision, StageName
+from app.core.field_types import Latitude, Longitude
 from app.core.labels import LINE_MODE_LABELS, NODE_KIND_LABELS, PRECISION_LABELS, STAGE_LABELS
 from app.imports.table.numbers import parse_latitude, parse_longitude
-from app.publishing.field_types import Latitude, Longitude
 from app.publishing.inputs import LineInput
 
 POSITIONS_ADAPTER = TypeAdapter(list[tuple[Longitude, Latitude]])

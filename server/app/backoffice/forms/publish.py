@@ -5,7 +5,7 @@ from wtforms import HiddenField
 
 from app.backoffice.forms.base import ProblemForm
 from app.backoffice.forms.fields import ParsedField
-from app.publishing.field_types import Text
+from app.core.field_types import Text
 from app.publishing.problems import list_schema_problems
 
 TEXT_ADAPTER: TypeAdapter[str] = TypeAdapter(Text)

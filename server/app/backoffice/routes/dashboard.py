@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request, Response
 
 from app.backoffice.dependencies import DatabaseSession
-from app.backoffice.queries import ListFilters, select_drafts, select_projects
+from app.backoffice.list_queries import ListFilters, select_drafts, select_projects
 from app.backoffice.rendering import render_page
 from app.backoffice.work_items import WORK_ITEM_LABELS, WorkItem, count_coverage, summarize_work
 from app.core.clock import Today

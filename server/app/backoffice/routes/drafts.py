@@ -9,7 +9,7 @@ from app.backoffice.dependencies import DatabaseSession, EditorName, SerialNumbe
 from app.backoffice.descriptions import describe_record, list_differences
 from app.backoffice.draft_store import calculate_draft_digest, lock_unchanged_draft, rebase_draft
 from app.backoffice.forms.publish import PublishForm
-from app.backoffice.queries import find_record_at
+from app.backoffice.record_queries import find_record_at
 from app.backoffice.rendering import build_record_path, redirect_to, render_page
 from app.core.clock import Today
 from app.imports.models import ImportResultRow

@@ -12,11 +12,11 @@ from app.backoffice.forms.base import RecordForm
 from app.backoffice.forms.complex import ComplexForm
 from app.backoffice.forms.line import LineForm
 from app.backoffice.forms.project import ProjectForm
-from app.backoffice.queries import get_record_row
+from app.backoffice.record_queries import get_record_row
 from app.backoffice.rendering import redirect_to, render_page
 from app.core.clock import Today
 from app.core.enums import RecordKind
-from app.publishing.field_types import RecordId
+from app.core.field_types import RecordId
 from app.publishing.grades import SIZE_THRESHOLDS
 from app.publishing.inputs import INPUT_CLASS_BY_KIND, RecordInput
 from app.publishing.models import DraftRow

@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
 
-from app.backoffice import queries
+from app.backoffice import list_queries
 from app.backoffice.dependencies import DatabaseSession
 from app.backoffice.pagination import fetch_page
 from app.backoffice.rendering import render_page
@@ -12,7 +12,7 @@ from app.backoffice.work_items import WORK_ITEM_LABELS
 from app.core.clock import Today
 from app.core.enums import RecordKind
 
-Filters = Annotated[queries.ListFilters, Query()]
+Filters = Annotated[list_queries.ListFilters, Query()]
 
 router = APIRouter()
 
@@ -22,9 +22,11 @@ def list_records(
     request: Request, session: DatabaseSession, today: Today, kind: RecordKind, filters: Filters
 ) -> Response:
     if kind is RecordKind.COMPLEX:
-        page = fetch_page(session, queries.select_complexes(filters), filters.page)
+        page = fetch_page(session, list_queries.select_complexes(filters), filters.page)
         return render_page(request, "lists/complexes.html", {"filters": filters, "page": page})
-    select_rows = queries.select_lines if kind is RecordKind.LINE else queries.select_projects
+    select_rows = (
+        list_queries.select_lines if kind is RecordKind.LINE else list_queries.select_projects
+    )
     context = {
         "kind": kind,
         "filters": filters,
@@ -36,7 +38,7 @@ def list_records(
 
 @router.get("/drafts")
 def list_drafts(request: Request, session: DatabaseSession, filters: Filters) -> Response:
-    page = fetch_page(session, queries.select_drafts(filters), filters.page)
+    page = fetch_page(session, list_queries.select_drafts(filters), filters.page)
     return render_page(request, "lists/drafts.html", {"filters": filters, "page": page})
 
 
@@ -44,5 +46,5 @@ def list_drafts(request: Request, session: DatabaseSession, filters: Filters) ->
 def list_withdrawn_records(
     request: Request, session: DatabaseSession, filters: Filters
 ) -> Response:
-    page = fetch_page(session, queries.select_withdrawn_records(), filters.page)
+    page = fetch_page(session, list_queries.select_withdrawn_records(), filters.page)
     return render_page(request, "lists/withdrawn.html", {"page": page})

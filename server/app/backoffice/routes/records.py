@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, HTTPException, Request, Response, status
 from sqlmodel import Session
 
-from app.backoffice import queries
+from app.backoffice import record_queries
 from app.backoffice.dependencies import DatabaseSession, EditorName, SerialNumber, SubmittedForm
 from app.backoffice.descriptions import describe_record, list_differences
 from app.backoffice.draft_store import save_draft
@@ -14,8 +14,8 @@ from app.backoffice.forms.stage_change import StageChangeForm
 from app.backoffice.rendering import redirect_to, render_page
 from app.core.clock import Today
 from app.core.enums import RecordKind
+from app.core.field_types import RecordId
 from app.publishing.drafts import build_withdrawal_draft
-from app.publishing.field_types import RecordId
 from app.publishing.inputs import ComplexInput, RecordInput, StagedRecord
 from app.publishing.models import RecordRow, RecordVersionRow
 
@@ -25,14 +25,14 @@ router = APIRouter(prefix="/records/{kind}/{record_id}")
 def get_requested_record(
     session: DatabaseSession, kind: RecordKind, record_id: RecordId
 ) -> RecordRow:
-    return queries.get_record_row(session, kind, record_id)
+    return record_queries.get_record_row(session, kind, record_id)
 
 
 RequestedRecord = Annotated[RecordRow, Depends(get_requested_record)]
 
 
 def get_record_at(session: Session, row: RecordRow, version: int) -> RecordInput:
-    record = queries.find_record_at(session, row.kind, row.id, version)
+    record = record_queries.find_record_at(session, row.kind, row.id, version)
     if record is None or version > row.version:
         raise HTTPException(status.HTTP_404_NOT_FOUND)
     return record
@@ -52,9 +52,9 @@ def show_record(request: Request, session: DatabaseSession, row: RequestedRecord
         "row": row,
         "record": record,
         "description": describe_record(record),
-        "drafts": queries.list_record_drafts(session, row),
-        "versions": queries.list_versions(session, row),
-        "change_events": queries.list_change_events(session, row.id),
+        "drafts": record_queries.list_record_drafts(session, row),
+        "versions": record_queries.list_versions(session, row),
+        "change_events": record_queries.list_change_events(session, row.id),
     }
     return render_page(request, "records/detail.html", context)
 
@@ -102,7 +102,7 @@ def show_version(
     request: Request, session: DatabaseSession, row: RequestedRecord, version: SerialNumber
 ) -> Response:
     record = get_record_at(session, row, version)
-    previous_record = queries.find_record_at(session, row.kind, row.id, version - 1)
+    previous_record = record_queries.find_record_at(session, row.kind, row.id, version - 1)
     context = {
         "row": row,
         "record": record,

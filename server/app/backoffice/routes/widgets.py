@@ -10,8 +10,8 @@ from app.backoffice.dependencies import DatabaseSession
 from app.backoffice.forms.staged import FactsForm
 from app.backoffice.rendering import templates
 from app.core.enums import SizeMetric, Subtype
+from app.core.field_types import Latitude, Longitude
 from app.core.labels import SIZE_METRIC_LABELS
-from app.publishing.field_types import Latitude, Longitude
 from app.publishing.grades import SIZE_THRESHOLDS, calculate_grade, find_size
 from app.publishing.inputs import FactsInput
 from app.regions.boundaries import get_boundary_index

@@ -11,12 +11,12 @@ from app.addresses.errors import OutsideRegionError
 from app.addresses.geocoder import GeocodeResult, geocode_address, resolve_district_code
 from app.core.distance import calculate_distance_m
 from app.core.enums import Precision
+from app.core.field_types import MAX_RADIUS_M
 from app.core.labels import PRECISION_LABELS
 from app.imports.errors import RowRejectedError
 from app.imports.table.numbers import parse_latitude, parse_longitude, parse_radius_m
 from app.imports.table.rows import Row
 from app.imports.table.texts import create_choice_parser
-from app.publishing.field_types import MAX_RADIUS_M
 from app.regions.boundaries import get_boundary_index
 
 # A dong is not a circle, so a point inside it can lie beyond the radius of its area.

@@ -6,8 +6,8 @@ from collections.abc import Collection
 
 from pydantic import TypeAdapter, ValidationError
 
+from app.core.field_types import MAX_RADIUS_M, Latitude, Longitude
 from app.imports.errors import CellError
-from app.publishing.field_types import MAX_RADIUS_M, Latitude, Longitude
 
 LATITUDE_ADAPTER: TypeAdapter[float] = TypeAdapter(Latitude)
 LONGITUDE_ADAPTER: TypeAdapter[float] = TypeAdapter(Longitude)

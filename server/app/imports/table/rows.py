@@ -7,11 +7,11 @@ from typing import TypeVar
 from pydantic import ValidationError
 
 from app.imports.errors import CellError, RowError, RowRejectedError, RowSkippedError
+from app.publishing.problems import build_schema_problem
 
 Value = TypeVar("Value")
 
 MAX_QUOTED_LENGTH = 60
-SCHEMA_MESSAGES = {"missing": "값이 비어 있어요.", "string_too_long": "너무 길어요."}
 
 
 @dataclass(slots=True, eq=False)
@@ -84,10 +84,9 @@ def build_schema_rejection(
     error: ValidationError, get_column: Callable[[str], str] = str
 ) -> RowRejectedError:
     """Describe the first problem of `error`. `get_column` names the dotted path of its field."""
-    problem = error.errors()[0]
-    column = get_column(".".join(map(str, problem["loc"])))
-    value = problem["input"]
+    details = error.errors()[0]
+    path, message = build_schema_problem(details)
+    column, value = get_column(path), details["input"]
     # PostgreSQL cannot store a NUL character in the reason.
     text = str(value).replace("\x00", "") if isinstance(value, str | int | float) else ""
-    message = SCHEMA_MESSAGES.get(problem["type"], "쓸 수 없는 값이에요.")
     return RowRejectedError(column, format_message(column, text, message))

@@ -3,10 +3,10 @@
 import re
 from collections.abc import Callable, Mapping
 
+from app.core.field_types import RECORD_ID_PATTERN, normalize_web_url
 from app.imports.errors import CellError
 from app.imports.table.headers import normalize_label
 from app.imports.table.rows import Value
-from app.publishing.field_types import RECORD_ID_PATTERN, normalize_web_url
 
 
 def parse_record_id(text: str) -> str:

@@ -1,4 +1,4 @@
-"""Constrained scalar types of the input schemas."""
+"""Constrained scalar types of the input schemas and the request parameters."""
 
 from typing import Annotated
 

@@ -1,24 +1,20 @@
-"""The lists and histories that the pages show."""
+"""The searchable lists of records and drafts."""
 
-from collections.abc import Sequence
 from datetime import date
 from typing import Any
 
-from fastapi import HTTPException, status
 from pydantic import BaseModel, model_validator
 from sqlalchemy import ColumnElement
-from sqlmodel import Session, and_, col, func, or_, select, true
+from sqlmodel import and_, col, func, or_, select, true
 from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from app.backoffice.dependencies import SearchText, SerialNumber
 from app.backoffice.work_items import WorkItem, build_work_filter
-from app.changes.models import ChangeEventRow
 from app.complexes.models import ComplexRow
-from app.core.enums import LifecycleStatus, ProjectType, RecordKind, StageName
+from app.core.enums import LifecycleStatus, ProjectType, StageName
+from app.core.field_types import RegionCode, normalize_text
 from app.lines.models import LineRow
 from app.projects.models import ProjectRegionRow, ProjectRow
-from app.publishing.field_types import RegionCode, normalize_text
-from app.publishing.inputs import INPUT_CLASS_BY_KIND, RecordInput
 from app.publishing.models import DraftRow, RecordRow, RecordVersionRow
 from app.regions.directory import get_region_directory
 
@@ -122,49 +118,3 @@ def select_withdrawn_records() -> Select[RecordRow, RecordVersionRow]:
         .where(col(RecordRow.is_withdrawn))
         .order_by(col(RecordVersionRow.published_at).desc(), RecordRow.id)
     )
-
-
-def get_record_row(session: Session, kind: RecordKind, record_id: str) -> RecordRow:
-    record_row = session.get(RecordRow, (kind, record_id))
-    if record_row is None:
-        raise HTTPException(status.HTTP_404_NOT_FOUND)
-    return record_row
-
-
-def list_versions(session: Session, record_row: RecordRow) -> Sequence[RecordVersionRow]:
-    return session.exec(select_versions(record_row.kind, record_row.id)).all()
-
-
-def find_record_at(
-    session: Session, kind: RecordKind, record_id: str, version: int
-) -> RecordInput | None:
-    """Return the content as of `version`. A withdrawal leaves the content unchanged."""
-    statement = select_versions(kind, record_id).where(
-        RecordVersionRow.version <= version, col(RecordVersionRow.payload).is_not(None)
-    )
-    version_row = session.exec(statement.limit(1)).first()
-    return INPUT_CLASS_BY_KIND[kind].model_validate(version_row.payload) if version_row else None
-
-
-def select_versions(kind: RecordKind, record_id: str) -> SelectOfScalar[RecordVersionRow]:
-    return (
-        select(RecordVersionRow)
-        .where(RecordVersionRow.record_kind == kind, RecordVersionRow.record_id == record_id)
-        .order_by(col(RecordVersionRow.version).desc())
-    )
-
-
-def list_record_drafts(session: Session, record_row: RecordRow) -> Sequence[DraftRow]:
-    statement = select(DraftRow).where(
-        DraftRow.record_kind == record_row.kind, DraftRow.record_id == record_row.id
-    )
-    return session.exec(statement.order_by(col(DraftRow.id))).all()
-
-
-def list_change_events(session: Session, project_id: str) -> Sequence[ChangeEventRow]:
-    statement = (
-        select(ChangeEventRow)
-        .where(ChangeEventRow.project_id == project_id)
-        .order_by(col(ChangeEventRow.at).desc(), col(ChangeEventRow.id).desc())
-    )
-    return session.exec(statement).all()
