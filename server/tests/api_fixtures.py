@@ -3,7 +3,7 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from app.core.clock import get_today
+from app.core.clock import provide_today
 from app.main import app
 from app.publishing.drafts import publish_records
 from tests.api_helpers import INSTALL_ID_HEADERS
@@ -13,7 +13,7 @@ from tests.factories import TODAY
 @pytest.fixture
 def client(session, monkeypatch):
     """A client that sends an InstallId, for an API whose date is TODAY."""
-    monkeypatch.setitem(app.dependency_overrides, get_today, lambda: TODAY)
+    monkeypatch.setitem(app.dependency_overrides, provide_today, lambda: TODAY)
     with TestClient(app, headers=INSTALL_ID_HEADERS) as client:
         yield client
 

@@ -13,4 +13,9 @@ def get_today() -> date:
     return datetime.now(SEOUL_TIME_ZONE).date()
 
 
-Today = Annotated[date, Depends(get_today)]
+async def provide_today() -> date:
+    """FastAPI would run the synchronous `get_today` in its thread pool."""
+    return get_today()
+
+
+Today = Annotated[date, Depends(provide_today)]

@@ -4,7 +4,7 @@ from pwdlib.hashers.argon2 import Argon2Hasher
 
 from app.backoffice.application import create_app
 from app.backoffice.settings import BackOfficeSettings
-from app.core.clock import get_today
+from app.core.clock import provide_today
 from tests.backoffice.browser import PASSWORD, sign_in
 from tests.factories import TODAY
 from tests.jobs.mail_server import run_mail_server
@@ -25,7 +25,7 @@ def settings(tmp_path):
 def anonymous_client(session, settings):
     with run_mail_server() as mail_server:
         app = create_app(settings, mail_server.settings)
-        app.dependency_overrides[get_today] = lambda: TODAY
+        app.dependency_overrides[provide_today] = lambda: TODAY
         with TestClient(app, base_url=str(settings.url)) as client:
             yield client
 
