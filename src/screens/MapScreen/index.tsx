@@ -1,4 +1,4 @@
-import {type ReactNode, useMemo, useRef, useState} from 'react';
+import {type ReactNode, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -14,18 +14,16 @@ import {MapControls} from './components/MapControls';
 import {MapHeader} from './components/MapHeader';
 import {hasSheet, SelectionSheet} from './components/SelectionSheet';
 import {SubtypeToggles} from './components/SubtypeToggles';
-import {useComplexMarkers} from './hooks/useComplexMarkers';
 import {useCoveredHeight} from './hooks/useCoveredHeight';
-import {useLineOverlays} from './hooks/useLineOverlays';
+import {useLoadedSelection} from './hooks/useLoadedSelection';
 import {useMapContents} from './hooks/useMapContents';
 import {useMapData} from './hooks/useMapData';
 import {useMapFilters} from './hooks/useMapFilters';
+import {useMapOverlays} from './hooks/useMapOverlays';
 import {useMapPress} from './hooks/useMapPress';
 import {useMapSelection} from './hooks/useMapSelection';
 import {useMapSheets} from './hooks/useMapSheets';
 import {useMapViewport} from './hooks/useMapViewport';
-import {usePersonalMarkers} from './hooks/usePersonalMarkers';
-import {useProjectOverlays} from './hooks/useProjectOverlays';
 import {useSelectionCamera} from './hooks/useSelectionCamera';
 
 export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactNode {
@@ -47,20 +45,12 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactNode {
     filters.showsComplexes || selection?.kind === 'complex',
   );
   const contents = useMapContents(data, viewport, filters);
-
-  const {
-    markers: projectMarkers,
-    circles,
-    membersByClusterId,
-  } = useProjectOverlays(data, filters, selection);
-  const {markers: nodeMarkers, lines} = useLineOverlays(data, filters, selection);
-  const complexMarkers = useComplexMarkers(data, filters, selection);
-  const personalMarkers = usePersonalMarkers(
-    lastFocus?.kind === 'address' ? lastFocus.address : undefined,
-  );
-  const markers = useMemo(
-    () => [...personalMarkers, ...projectMarkers, ...nodeMarkers, ...complexMarkers],
-    [complexMarkers, nodeMarkers, personalMarkers, projectMarkers],
+  const loadedSelection = useLoadedSelection(selection, data);
+  const {markers, lines, circles, membersByClusterId} = useMapOverlays(
+    data,
+    filters,
+    loadedSelection,
+    lastFocus,
   );
 
   const sheets = useMapSheets(lastFocus);
@@ -109,7 +99,11 @@ export function MapScreen(screenProps: TabScreenProps<'Map'>): ReactNode {
           )}
         </View>
       </View>
-      <SelectionSheet selection={selection} onClose={clearSelection} onLayout={handleSheetLayout} />
+      <SelectionSheet
+        selection={loadedSelection}
+        onClose={clearSelection}
+        onLayout={handleSheetLayout}
+      />
       <ChooserSheet
         isOpen={sheets.openSheetName === 'chooser'}
         onClose={sheets.closeSheet}

@@ -154,6 +154,14 @@ describe('focus from another screen', () => {
     await waitFor(() => expect(readLastCamera(services.userStorage).zoom).toBeCloseTo(12.4, 1));
   });
 
+  it('shows the loaded version of a project that has changed', async () => {
+    const focus = {kind: 'project', project: {...SCHOOL, title: '옛 이름'}};
+
+    renderScreen(MapScreen, {server: createMapServer(), params: {focus}});
+
+    expect(await screen.findByRole('heading', {name: '새솔초등학교 신설'})).toBeOnTheScreen();
+  });
+
   it('selects the same project again after its sheet was closed', async () => {
     const focus: MapFocus = {kind: 'project', project: SCHOOL};
     function MapWithFocusButton(props: TabScreenProps<'Map'>) {

@@ -22,7 +22,7 @@ export function SubtypeToggles({filters, updateFilters}: FilterProps): ReactNode
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
-      className="grow-0 bg-surface"
+      className="-mt-px grow-0 bg-surface"
       contentContainerClassName="grow px-2.5">
       {getSubtypes(type).map(subtype => {
         const label = t(`project.subtype.${subtype}`);
