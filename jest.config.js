@@ -7,11 +7,9 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify',
   'geojson-vt',
-  'kdbush',
   'lucide-react-native',
   'pbf',
   'standard-navigation',
-  'supercluster',
   'uuid',
 ];
 
