@@ -59,8 +59,13 @@ def search_addresses(session: Session, text: str, query: SearchQuery) -> list[Ad
     )
     if any(match.location.precision is Precision.EXACT for match in parsed_matches):
         return build_results(parsed_matches)
+    dong_matches = list(islice(match_dongs(query), MAX_ADDRESS_COUNT))
+    prefix_count = sum(match.rank <= MatchRank.PREFIX for match in dong_matches)
+    if prefix_count == MAX_ADDRESS_COUNT and not query.phrase.text.endswith(("로", "길")):
+        # Only a complete road name could outrank these dongs.
+        return build_results(parsed_matches + dong_matches)
     # Each input is ordered by rank, and the merge is lazy, so unused roads are not located.
-    inputs = (parsed_matches, match_dongs(query), match_roads(session, address_text))
+    inputs = (parsed_matches, dong_matches, match_roads(session, address_text))
     return build_results(heapq.merge(*inputs, key=lambda match: match.rank))
 
 

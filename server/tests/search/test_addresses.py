@@ -61,3 +61,9 @@ def test_lists_dongs_of_the_same_name_with_their_districts(search):
         ("서울 은평구", "신사동", "approximate"),
         ("서울 강남구", "신사동", "approximate"),
     ]
+
+
+def test_complete_road_name_outranks_six_dongs_that_start_with_it(session, search):
+    store_points(session, ("서울특별시 중구 을지로", 37.566, 126.99))
+
+    assert list_addresses(search("을지로"))[0] == ("서울 중구", "을지로", "approximate")
