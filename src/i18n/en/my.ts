@@ -3,8 +3,7 @@ export const my = {
   undo: 'Undo',
   home: {
     emptyTitle: 'Set your home',
-    emptyHint:
-      'See the projects and changes within 3 km.\nIts location is stored only on this phone.',
+    emptyHint: 'Follow the projects within 3 km.\nIts location is stored only on this phone.',
     radius: 'projects within 3 km',
     change: 'Change',
     remove: 'Remove',

@@ -29,6 +29,14 @@ async function renderHome({
   return result;
 }
 
+// FlatList updates its state in a timer, which must not fire outside act.
+beforeEach(() => jest.useFakeTimers({doNotFake: ['queueMicrotask', 'nextTick']}));
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
 it('counts the projects within 3 km of the home by type', async () => {
   await renderHome();
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {favoritesAtom} from '@/atoms/favorites';
 import {seenChangeIdsAtom} from '@/atoms/seenChanges';
 import {toastAtom} from '@/atoms/toast';
-import {selectFavoriteChanges} from '@/domain/changeFeed';
+import {isProjectOrLine, selectFavoriteChanges} from '@/domain/changeFeed';
 import {type Favorite, MAX_FAVORITE_COUNT} from '@/domain/userData';
 import {useOpenRecord} from '@/hooks/useOpenRecord';
 import {useSaveUserData} from '@/hooks/useSaveUserData';
@@ -24,6 +24,7 @@ export function useFavoriteActions(): FavoriteActions {
   const openRecord = useOpenRecord();
   const saveUserData = useSaveUserData();
   const unseenChanges = useUnseenChanges();
+  const unseenProjectIds = new Set(unseenChanges.map(({projectId}) => projectId));
 
   /** The toast outlives this screen's focus, so the list can have changed since the deletion. */
   function restoreFavorite(favorite: Favorite, index: number): void {
@@ -39,7 +40,7 @@ export function useFavoriteActions(): FavoriteActions {
   }
 
   return {
-    hasUnseenChanges: favorite => selectFavoriteChanges(unseenChanges, favorite).length > 0,
+    hasUnseenChanges: favorite => isProjectOrLine(favorite) && unseenProjectIds.has(favorite.refId),
     openFavorite: favorite => {
       openRecord(favorite);
       const changeIds = selectFavoriteChanges(unseenChanges, favorite).map(({id}) => id);

@@ -7,6 +7,9 @@ import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import type {RegionDetail} from '@/domain/types';
 
+// A longer name, such as 전남광주통합특별시, would break in the middle of a word.
+const MAX_LARGE_NAME_LENGTH = 7;
+
 interface RegionFieldProps {
   region: RegionDetail;
   onPress: () => void;
@@ -24,7 +27,11 @@ export function RegionField({region, onPress}: RegionFieldProps): ReactNode {
         <AppText variant="badge" weight="regular" color="secondary">
           {region.parentName ?? t('regions.wholeProvince')}
         </AppText>
-        <AppText variant="section">{region.name}</AppText>
+        <AppText
+          variant={region.name.length > MAX_LARGE_NAME_LENGTH ? 'caption' : 'section'}
+          weight="bold">
+          {region.name}
+        </AppText>
       </View>
       <Icon icon={ChevronDown} size={18} color="secondary" />
     </Pressable>
