@@ -10,6 +10,7 @@ function startSubscription() {
     subscription,
     openSocket,
     onChange,
+    getSocket,
     sendRevision: (revision: number) => getSocket().onmessage({data: JSON.stringify({revision})}),
     dropConnection: () => getSocket().onclose(),
   };
@@ -77,4 +78,14 @@ it('does not reconnect after it is stopped', () => {
   jest.runOnlyPendingTimers();
 
   expect(openSocket).toHaveBeenCalledTimes(1);
+});
+
+it('closes a socket that opens after the subscription has stopped', () => {
+  const {subscription, getSocket} = startSubscription();
+  subscription.stop();
+  getSocket().close.mockClear();
+
+  getSocket().onopen();
+
+  expect(getSocket().close).toHaveBeenCalledTimes(1);
 });

@@ -7,6 +7,14 @@ export function createChangeSocket(apiUrl: string): WebSocket {
   return new WebSocket(`${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws/changes`);
 }
 
+function closeSocket(socket: WebSocket): void {
+  socket.onmessage = null;
+  socket.onclose = null;
+  // On Android, close() has no effect on a socket that is still connecting.
+  socket.onopen = () => socket.close();
+  socket.close();
+}
+
 interface ChangeSubscription {
   start(): void;
   stop(): void;
@@ -55,8 +63,7 @@ export function createChangeSubscription(
   function stop(): void {
     clearTimeout(reconnectTimer);
     if (socket) {
-      socket.onclose = null;
-      socket.close();
+      closeSocket(socket);
     }
   }
 

@@ -4,6 +4,7 @@ import {useEffect, useState, useSyncExternalStore} from 'react';
 import {useServices} from '@/services/ServicesContext';
 
 import {createChangeSubscription} from './changeSubscription';
+import {refetchAfterPublish} from './refetchAfterPublish';
 
 /** While the app is online and in the foreground, refetches the data on screen after a publish. */
 export function useLiveChanges(): void {
@@ -12,7 +13,7 @@ export function useLiveChanges(): void {
   const isOnline = useSyncExternalStore(connectivity.subscribe, connectivity.getValue);
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const [subscription] = useState(() =>
-    createChangeSubscription(openChangeSocket, () => void queryClient.invalidateQueries()),
+    createChangeSubscription(openChangeSocket, () => void refetchAfterPublish(queryClient)),
   );
 
   useEffect(() => {
