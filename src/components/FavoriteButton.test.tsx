@@ -1,9 +1,11 @@
-import {buildComplex, buildFavorite} from '@test/factories';
+import {onlineManager} from '@tanstack/react-query';
+import {buildComplex, buildFavorite, buildProjectDetail} from '@test/factories';
+import {createFakeServer} from '@test/fakeServer';
 import {createUserStorage} from '@test/memoryStorage';
 import {renderElement} from '@test/render';
-import {screen, userEvent} from '@testing-library/react-native';
+import {act, screen, userEvent} from '@testing-library/react-native';
 
-import {createComplexReference} from '@/domain/userData';
+import {createComplexReference, createProjectReference} from '@/domain/userData';
 
 import {FavoriteButton} from './FavoriteButton';
 
@@ -40,4 +42,37 @@ it('toggles a duplicate off', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Remove from favourites'}));
 
   expect(countFavorites()).toBe(0);
+});
+
+describe('a project that is added offline', () => {
+  async function addProjectOffline() {
+    const project = buildProjectDetail();
+    const server = createFakeServer({'/projects/P-1': project});
+    server.state = 'unreachable';
+    renderElement(<FavoriteButton record={createProjectReference(project)} />, {server});
+    await userEvent.press(screen.getByRole('button', {name: 'Add to favourites'}));
+    const reconnect = async () => {
+      server.state = 'normal';
+      server.requests = [];
+      await act(async () => onlineManager.setOnline(true));
+    };
+    return {server, reconnect};
+  }
+
+  it('is requested on reconnection, for the offline cache', async () => {
+    const {server, reconnect} = await addProjectOffline();
+
+    await reconnect();
+
+    expect(server.requests.map(({url}) => url)).toEqual(['http://api.test/projects/P-1']);
+  });
+
+  it('is not requested if it has been removed again', async () => {
+    const {server, reconnect} = await addProjectOffline();
+    await userEvent.press(screen.getByRole('button', {name: 'Remove from favourites'}));
+
+    await reconnect();
+
+    expect(server.requests).toEqual([]);
+  });
 });

@@ -1,10 +1,11 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useAtom, useSetAtom} from 'jotai';
+import {useAtom, useSetAtom, useStore} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
 import {getProjectQueryOptions} from '@/api/projects';
+import {waitUntilOnline} from '@/api/waitUntilOnline';
 import {trackEventAtom} from '@/atoms/analytics';
-import {favoritesAtom} from '@/atoms/favorites';
+import {favoriteIdsAtom, favoritesAtom} from '@/atoms/favorites';
 import {toastAtom} from '@/atoms/toast';
 import {getFavoriteId, MAX_FAVORITE_COUNT, type RecordReference} from '@/domain/userData';
 import {useServices} from '@/services/ServicesContext';
@@ -18,6 +19,7 @@ export function useFavorite(record: RecordReference): {
 } {
   const {t} = useTranslation();
   const {api} = useServices();
+  const store = useStore();
   const queryClient = useQueryClient();
   const [favorites, setFavorites] = useAtom(favoritesAtom);
   const showToast = useSetAtom(toastAtom);
@@ -28,6 +30,14 @@ export function useFavorite(record: RecordReference): {
   const id = getFavoriteId(record);
   const isFavorite = favorites.some(favorite => favorite.id === id);
 
+  /** A project can be added from the map, even offline, before its detail is cached. */
+  async function cacheProjectDetail(): Promise<void> {
+    await waitUntilOnline();
+    if (store.get(favoriteIdsAtom).has(id)) {
+      await queryClient.prefetchQuery(getProjectQueryOptions(api, record.refId));
+    }
+  }
+
   function addFavorite(): void {
     if (favorites.length >= MAX_FAVORITE_COUNT) {
       showToast({message: t('common.favorite.limitReached', {count: MAX_FAVORITE_COUNT})});
@@ -37,9 +47,8 @@ export function useFavorite(record: RecordReference): {
       message: t('common.favorite.added'),
     });
     trackEvent({name: 'favorite_added'});
-    // A project can be added from the map, before its detail is cached for offline use.
     if (record.kind === 'project') {
-      void queryClient.prefetchQuery(getProjectQueryOptions(api, record.refId));
+      void cacheProjectDetail();
     }
   }
 
