@@ -52,6 +52,8 @@ export function AccessibleSymbol({
           role: 'button',
           accessibilityActions: ACCESSIBILITY_ACTIONS,
           onAccessibilityAction: onPress,
+          // iOS reports an activation here instead of as an action.
+          onAccessibilityTap: onPress,
         }
       : {role: 'img'};
   const accessibilityProps: ViewProps =

@@ -1,5 +1,5 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
@@ -9,9 +9,15 @@ import {
   LOCAL_RESOLUTION,
   toLocalPoint,
 } from '../camera/localSpace';
-import type {MapLayerProps} from '../camera/mapLayout';
+import {isStaticLayout, type MapLayerProps} from '../camera/mapLayout';
 import {toWorldPoint} from '../camera/projection';
 import {createViewportBox, getBoxSize, type Point} from '../geometry';
+
+/**
+ * Both platforms draw an Svg into a bitmap on the UI thread, here for every layout of a gesture.
+ * This limit reduces the bitmap of a phone with 3 pixels per point from about 27 MB to 12 MB.
+ */
+const MAX_PIXELS_PER_POINT = 2;
 
 type LayoutSvgProps = PropsWithChildren<MapLayerProps>;
 
@@ -39,10 +45,17 @@ function LocalSpaceSvg({
   }));
 
   const {width, height} = getBoxSize(createViewportBox(size, margin));
+  const magnification = isStaticLayout(layout)
+    ? 1
+    : Math.max(1, PixelRatio.get() / MAX_PIXELS_PER_POINT);
   // react-native-svg truncates a fractional size, which would scale the drawing.
-  const svgSize = {width: Math.ceil(width), height: Math.ceil(height)};
+  const svgSize = {
+    width: Math.ceil(width / magnification),
+    height: Math.ceil(height / magnification),
+  };
+  const viewBox = [-margin, -margin, svgSize.width * magnification, svgSize.height * magnification];
   const corner = toLocalPoint(toWorldPoint({x: -margin, y: -margin}, camera, size), origin);
-  const scale = camera.resolution / LOCAL_RESOLUTION;
+  const scale = (magnification * camera.resolution) / LOCAL_RESOLUTION;
   const transform = [
     {translateX: corner.x},
     {translateY: corner.y},
@@ -53,7 +66,7 @@ function LocalSpaceSvg({
   return (
     <Animated.View style={[styles.layer, svgSize, animatedStyle]}>
       <View style={[styles.layer, svgSize, {transform}]}>
-        <Svg {...svgSize} viewBox={`${-margin} ${-margin} ${svgSize.width} ${svgSize.height}`}>
+        <Svg {...svgSize} viewBox={viewBox.join(' ')}>
           {children}
         </Svg>
       </View>

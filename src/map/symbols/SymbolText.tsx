@@ -1,17 +1,27 @@
 import type {ReactNode} from 'react';
 import {Platform} from 'react-native';
-import {Text} from 'react-native-svg';
+import {type FontProps, Text} from 'react-native-svg';
+
+import {FONT_FAMILIES, type FontWeight} from '@/theme/typography';
 
 import {HALO_WIDTH, TEXT_STYLES, type TextStyleName} from './textMetrics';
 
 /** The distance from the visual center of Hangul to the baseline, in em. */
 const BASELINE_OFFSET = 0.355;
 
-/**
- * On Android, react-native-svg parses the font file on every draw if the family names an asset.
- * MainApplication.kt registers each typeface once, under its family name with this suffix.
- */
-const FONT_FAMILY_SUFFIX = Platform.OS === 'android' ? '-Cached' : '';
+const NUMERIC_WEIGHTS = {regular: '400', medium: '500', semibold: '600', bold: '700'} as const;
+
+function getFontProps(weight: FontWeight): FontProps {
+  const fontFamily = FONT_FAMILIES[weight];
+  return Platform.select<FontProps>({
+    // react-native-svg parses the font file on every draw if the family names an asset.
+    // MainApplication.kt registers each typeface once, under this alias.
+    android: {fontFamily: `${fontFamily}-Cached`},
+    // react-native-svg defaults to weight 400, which selects the regular font of the named family.
+    ios: {fontFamily, fontWeight: NUMERIC_WEIGHTS[weight]},
+    default: {fontFamily},
+  });
+}
 
 interface SymbolTextProps {
   text: string;
@@ -31,9 +41,9 @@ export function SymbolText({
   x = 0,
   y = 0,
 }: SymbolTextProps): ReactNode {
-  const {fontFamily, fontSize} = TEXT_STYLES[textStyle];
+  const {weight, fontSize} = TEXT_STYLES[textStyle];
   const textProps = {
-    fontFamily: fontFamily + FONT_FAMILY_SUFFIX,
+    ...getFontProps(weight),
     fontSize,
     x,
     y: y + fontSize * BASELINE_OFFSET,

@@ -1,14 +1,12 @@
-import {FONT_FAMILIES} from '@/theme/typography';
-
 import type {Size} from '../geometry';
 
 export const TEXT_STYLES = {
-  caption: {fontSize: 12, fontFamily: FONT_FAMILIES.bold},
-  count: {fontSize: 14, fontFamily: FONT_FAMILIES.bold},
-  complex: {fontSize: 11.5, fontFamily: FONT_FAMILIES.semibold},
-  region: {fontSize: 13, fontFamily: FONT_FAMILIES.semibold},
-  neighborhood: {fontSize: 12.5, fontFamily: FONT_FAMILIES.medium},
-  detail: {fontSize: 11, fontFamily: FONT_FAMILIES.medium},
+  caption: {fontSize: 12, weight: 'bold'},
+  count: {fontSize: 14, weight: 'bold'},
+  complex: {fontSize: 11.5, weight: 'semibold'},
+  region: {fontSize: 13, weight: 'semibold'},
+  neighborhood: {fontSize: 12.5, weight: 'medium'},
+  detail: {fontSize: 11, weight: 'medium'},
 } as const;
 
 export type TextStyleName = keyof typeof TEXT_STYLES;
