@@ -6,6 +6,7 @@ import {useBottomPadding} from '@/hooks/useBottomPadding';
 
 import {Sheet, type SheetVisibilityProps} from './Sheet';
 import {SheetContent} from './SheetContent';
+import {SheetDialog} from './SheetDialog';
 import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
 
 // A longer list is virtualized in a sheet of fixed height.
@@ -40,7 +41,7 @@ export function ProjectListSheet<Item extends {id: string}>({
   }
   return (
     <Sheet isOpen={isOpen} onClose={headerProps.onClose} height="80%">
-      <View role="dialog" aria-modal onAccessibilityEscape={headerProps.onClose} className="flex-1">
+      <SheetDialog onClose={headerProps.onClose} className="flex-1">
         <SheetHeader {...headerProps} />
         <BottomSheetFlatList
           data={projects}
@@ -48,7 +49,7 @@ export function ProjectListSheet<Item extends {id: string}>({
           renderItem={({item}: {item: Item}) => renderProject(item)}
           contentContainerStyle={{paddingBottom}}
         />
-      </View>
+      </SheetDialog>
     </Sheet>
   );
 }

@@ -2,13 +2,14 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetModal,
-  type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
 import {useIsFocused} from '@react-navigation/native';
+import {useSetAtom} from 'jotai';
 import {type PropsWithChildren, type ReactNode, useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {openModalSheetCountAtom} from '@/atoms/modalSheets';
 import {useAndroidBack} from '@/hooks/useAndroidBack';
 
 import {SHEET_APPEARANCE} from './sheetAppearance';
@@ -23,7 +24,6 @@ export interface SheetVisibilityProps {
 interface SheetProps extends PropsWithChildren, SheetVisibilityProps {
   /** A percentage of the screen. Without it, the sheet is as tall as its content. */
   height?: `${number}%`;
-  footerComponent?: BottomSheetModalProps['footerComponent'];
   /** When false there is no backdrop, and the screen behind the sheet still takes touches. */
   isModal?: boolean;
   /** When false only the handle drags the sheet, so the content can hold plain ScrollViews. */
@@ -59,7 +59,6 @@ export function Sheet({
   isOpen,
   onClose,
   height,
-  footerComponent,
   isModal = true,
   isContentDraggable = true,
   children,
@@ -71,7 +70,16 @@ export function Sheet({
   // a swipe or a backdrop press. Each presentation therefore gets a new instance.
   const presentationCount = usePresentationCount(isVisible);
   const activePresentationRef = useRef<number | null>(null);
-  useAndroidBack(isVisible, onClose);
+  const setOpenModalCount = useSetAtom(openModalSheetCountAtom);
+  useAndroidBack(isOpen, onClose);
+
+  useEffect(() => {
+    if (!isVisible || !isModal) {
+      return;
+    }
+    setOpenModalCount(count => count + 1);
+    return () => setOpenModalCount(count => count - 1);
+  }, [isModal, isVisible, setOpenModalCount]);
 
   useEffect(() => {
     if (!isVisible) {
@@ -100,7 +108,6 @@ export function Sheet({
       ref={sheetRef}
       {...SHEET_APPEARANCE}
       backdropComponent={isModal ? Backdrop : undefined}
-      footerComponent={footerComponent}
       enableContentPanningGesture={isContentDraggable}
       enableDynamicSizing={!height}
       snapPoints={height && [height]}

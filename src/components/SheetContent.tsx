@@ -1,9 +1,9 @@
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import type {PropsWithChildren, ReactNode} from 'react';
-import {View} from 'react-native';
 
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 
+import {SheetDialog} from './SheetDialog';
 import {SheetHeader, type SheetHeaderProps} from './SheetHeader';
 
 /** The header and body of a Sheet. It scrolls when it is taller than the screen. */
@@ -14,14 +14,10 @@ export function SheetContent({
   const paddingBottom = useBottomPadding();
   return (
     <BottomSheetScrollView>
-      <View
-        role="dialog"
-        aria-modal
-        onAccessibilityEscape={headerProps.onClose}
-        style={{paddingBottom}}>
+      <SheetDialog onClose={headerProps.onClose} style={{paddingBottom}}>
         <SheetHeader {...headerProps} />
         {children}
-      </View>
+      </SheetDialog>
     </BottomSheetScrollView>
   );
 }

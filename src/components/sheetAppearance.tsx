@@ -21,7 +21,6 @@ function SheetHandle(): ReactNode {
   );
 }
 
-/** The props that modal and non-modal bottom sheets share. */
 export const SHEET_APPEARANCE = {
   // An accessible container would hide its controls from VoiceOver.
   accessible: false,

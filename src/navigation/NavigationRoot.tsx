@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -8,7 +7,7 @@ import type {ReactNode} from 'react';
 
 import {useEventUpload} from '@/api/useEventUpload';
 import {useLiveChanges} from '@/api/useLiveChanges';
-import {ConfirmationSheet} from '@/components/ConfirmationSheet';
+import {SheetHost} from '@/components/SheetHost';
 import {ToastHost} from '@/components/ToastHost';
 import {useTheme} from '@/theme/ThemeProvider';
 
@@ -37,10 +36,9 @@ export function NavigationRoot(): ReactNode {
       linking={linking}
       theme={theme}
       documentTitle={{enabled: false}}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <StackNavigator />
-        <ConfirmationSheet />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <ToastHost />
     </NavigationContainer>
   );
