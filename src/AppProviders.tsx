@@ -3,6 +3,7 @@ import {createStore, Provider as StoreProvider, useAtomValue} from 'jotai';
 import {
   type PropsWithChildren,
   type ReactNode,
+  useEffect,
   useMemo,
   useState,
   useSyncExternalStore,
@@ -20,7 +21,7 @@ import type {Services} from '@/services/types';
 import {ThemeProvider} from '@/theme/ThemeProvider';
 
 function SettingsProviders({children}: PropsWithChildren): ReactNode {
-  const {deviceLanguage, deviceColorScheme} = useServices();
+  const {deviceLanguage, deviceColorScheme, setSystemUiTheme} = useServices();
   const systemLanguage = useSyncExternalStore(deviceLanguage.subscribe, deviceLanguage.getValue);
   const systemScheme = useSyncExternalStore(
     deviceColorScheme.subscribe,
@@ -31,6 +32,9 @@ function SettingsProviders({children}: PropsWithChildren): ReactNode {
 
   const language = languageSetting === 'system' ? systemLanguage : languageSetting;
   const i18n = useMemo(() => createI18n(language), [language]);
+  useEffect(() => {
+    setSystemUiTheme(themeSetting);
+  }, [setSystemUiTheme, themeSetting]);
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider colorScheme={themeSetting === 'system' ? systemScheme : themeSetting}>

@@ -48,6 +48,7 @@ function createTestServices(server: FakeServer, overrides: Partial<Services>): S
     isOnline: observeConstant(server.state !== 'unreachable'),
     deviceLanguage: observeConstant('en'),
     deviceColorScheme: observeConstant('light'),
+    setSystemUiTheme: jest.fn(),
     getTimestamp: () => Date.parse(`${TODAY}T12:00:00+09:00`),
     shareText: jest.fn(async () => undefined),
     openExternalUrl: jest.fn(async () => undefined),

@@ -22,6 +22,7 @@ export function createPreviewServices(): Services {
     isOnline: observeDevice(state => state.isOnline),
     deviceLanguage: observeDevice(state => state.language),
     deviceColorScheme: observeDevice(state => state.colorScheme),
+    setSystemUiTheme: () => undefined,
     getTimestamp: () => Date.now(),
     shareText: async text => window.alert(text),
     openExternalUrl: async url => void window.open(url, '_blank', 'noopener'),

@@ -45,6 +45,8 @@ export interface WebPageViewProps {
   url: string;
   /** Called before the page follows a link or a redirect. Returns whether it may. */
   onLinkRequest: (url: string) => boolean;
+  /** Called when the response to an accepted link is a file instead of a page. */
+  onDownload: (url: string) => void;
   onUrlChange: (url: string) => void;
   /** `progress` runs from 0 to 1. */
   onProgress: (progress: number) => void;
@@ -63,6 +65,8 @@ export interface Services {
   isOnline: ObservableValue<boolean>;
   deviceLanguage: ObservableValue<Language>;
   deviceColorScheme: ObservableValue<ColorScheme>;
+  /** Themes what the system draws in the app: the navigation bar, scroll bars and the cursor. */
+  setSystemUiTheme: (theme: ColorScheme | 'system') => void;
   /** Returns the current time in milliseconds since the epoch. */
   getTimestamp: () => number;
   shareText: (text: string) => Promise<void>;

@@ -67,3 +67,13 @@ it('explains a link to a document', () => {
 
   expect(screen.getByRole('heading', {name: 'This is a document file'})).toBeOnTheScreen();
 });
+
+it('offers the system browser for an address that responds with a file', async () => {
+  const {getPageProps, services} = renderBrowser();
+  act(() => getPageProps().onDownload('https://example.org/download?id=1'));
+
+  // The first button of this name is in the screen's header.
+  await userEvent.press(screen.getAllByRole('button', {name: 'Open in browser'})[1]);
+
+  expect(services.openExternalUrl).toHaveBeenCalledWith('https://example.org/download?id=1');
+});

@@ -1,4 +1,4 @@
-import {render} from '@testing-library/react-native';
+import {renderElement} from '@test/render';
 import {WebView} from 'react-native-webview';
 
 import {NativeWebPageView} from './NativeWebPageView';
@@ -8,8 +8,13 @@ jest.mock('react-native-webview', () => ({WebView: jest.fn(() => null)}));
 
 function renderWebView() {
   const onLinkRequest = jest.fn(() => false);
-  const listeners = {onUrlChange: jest.fn(), onProgress: jest.fn(), onError: jest.fn()};
-  render(
+  const listeners = {
+    onDownload: jest.fn(),
+    onUrlChange: jest.fn(),
+    onProgress: jest.fn(),
+    onError: jest.fn(),
+  };
+  renderElement(
     <NativeWebPageView url="https://example.org" onLinkRequest={onLinkRequest} {...listeners} />,
   );
   return {onLinkRequest, webViewProps: (WebView as unknown as jest.Mock).mock.lastCall[0]};
@@ -31,4 +36,15 @@ it('checks a link that opens a new window', () => {
   webViewProps.onOpenWindow({nativeEvent: {targetUrl: 'https://example.org/plan.pdf'}});
 
   expect(onLinkRequest).toHaveBeenCalledWith('https://example.org/plan.pdf');
+});
+
+it('loads an accepted link that opens a new window in the same view', () => {
+  const {webViewProps, onLinkRequest} = renderWebView();
+  const injectJavaScript = jest.fn();
+  webViewProps.ref.current = {injectJavaScript};
+  onLinkRequest.mockReturnValue(true);
+
+  webViewProps.onOpenWindow({nativeEvent: {targetUrl: 'https://example.org/2'}});
+
+  expect(injectJavaScript).toHaveBeenCalledWith('location.assign("https://example.org/2"); true;');
 });

@@ -1,4 +1,5 @@
 import {type ComponentRef, type ReactNode, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {WebView} from 'react-native-webview';
 
 import {classifySourceUrl} from '@/domain/sourceUrl';
@@ -9,19 +10,20 @@ import type {WebPageViewProps} from '../types';
 export function NativeWebPageView({
   url,
   onLinkRequest,
+  onDownload,
   onUrlChange,
   onProgress,
   onError,
 }: WebPageViewProps): ReactNode {
+  const {t} = useTranslation();
   const webViewRef = useRef<ComponentRef<typeof WebView>>(null);
-  const [uri, setUri] = useState(url);
   const [canGoBack, setCanGoBack] = useState(false);
   useAndroidBack(canGoBack, () => webViewRef.current?.goBack());
 
   return (
     <WebView
       ref={webViewRef}
-      source={{uri}}
+      source={{uri: url}}
       incognito
       allowsBackForwardNavigationGestures
       // An address outside this list would go straight to Linking, past the scheme check below.
@@ -34,7 +36,10 @@ export function NativeWebPageView({
       }
       onOpenWindow={({nativeEvent: {targetUrl}}) => {
         if (onLinkRequest(targetUrl)) {
-          setUri(targetUrl);
+          // A new `source` would load nothing when the same link is opened a second time.
+          webViewRef.current?.injectJavaScript(
+            `location.assign(${JSON.stringify(targetUrl)}); true;`,
+          );
         }
       }}
       onNavigationStateChange={state => {
@@ -43,6 +48,10 @@ export function NativeWebPageView({
           onUrlChange(state.url);
         }
       }}
+      // iOS reports a response that it cannot display. Android saves it and shows these messages.
+      onFileDownload={event => onDownload(event.nativeEvent.downloadUrl)}
+      downloadingMessage={t('browser.downloading')}
+      lackPermissionToDownloadMessage={t('browser.document.description')}
       onLoadProgress={event => onProgress(event.nativeEvent.progress)}
       onError={onError}
       onHttpError={onError}

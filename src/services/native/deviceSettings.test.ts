@@ -1,6 +1,7 @@
+import {Appearance} from 'react-native';
 import {findBestLanguageTag} from 'react-native-localize';
 
-import {deviceLanguage} from './deviceSettings';
+import {deviceColorScheme, deviceLanguage, setSystemUiTheme} from './deviceSettings';
 
 jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock/jest'));
 
@@ -14,4 +15,24 @@ it('uses English when the phone has neither language', () => {
   jest.mocked(findBestLanguageTag).mockReturnValue(undefined);
 
   expect(deviceLanguage.getValue()).toBe('en');
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('sets the theme %s as the color scheme %s', (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  setSystemUiTheme(theme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
+it('notifies a color scheme subscriber when the theme is set', () => {
+  const onChange = jest.fn();
+  deviceColorScheme.subscribe(onChange);
+
+  setSystemUiTheme('system');
+
+  expect(onChange).toHaveBeenCalledTimes(1);
 });

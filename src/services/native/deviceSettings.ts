@@ -15,10 +15,23 @@ export const deviceLanguage: ObservableValue<Language> = {
   },
 };
 
+const colorSchemeListeners = new Set<() => void>();
+
+/** While setSystemUiTheme overrides the phone's color scheme, this reports the override. */
 export const deviceColorScheme: ObservableValue<ColorScheme> = {
   getValue: () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'),
   subscribe: onChange => {
     const subscription = Appearance.addChangeListener(onChange);
-    return () => subscription.remove();
+    colorSchemeListeners.add(onChange);
+    return () => {
+      subscription.remove();
+      colorSchemeListeners.delete(onChange);
+    };
   },
 };
+
+export function setSystemUiTheme(theme: ColorScheme | 'system'): void {
+  Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  // setColorScheme changes the result of getColorScheme without emitting an event.
+  colorSchemeListeners.forEach(listener => listener());
+}

@@ -6,7 +6,7 @@ import {SkiaMapView} from '@/map/SkiaMapView';
 import {bundledTileSource} from '@/map/tiles/bundledTileSource';
 
 import type {Services} from '../types';
-import {deviceColorScheme, deviceLanguage} from './deviceSettings';
+import {deviceColorScheme, deviceLanguage, setSystemUiTheme} from './deviceSettings';
 import {nativeLocation} from './location';
 import {NativeWebPageView} from './NativeWebPageView';
 import {observeConnectivity} from './network';
@@ -28,6 +28,7 @@ export function createNativeServices(): Services {
     isOnline: observeConnectivity(),
     deviceLanguage,
     deviceColorScheme,
+    setSystemUiTheme,
     getTimestamp: Date.now,
     shareText: async message => void (await Share.share({message})),
     openExternalUrl: url => Linking.openURL(url),

@@ -1,4 +1,5 @@
 import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 
 import {observeConnectivity} from './network';
 
@@ -23,4 +24,12 @@ it.each([
   jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({isConnected} as NetInfoState);
 
   expect(isOnline.getValue()).toBe(expected);
+});
+
+it('reads the connectivity again when the app returns to the foreground', () => {
+  observeConnectivity();
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -35,15 +35,24 @@ export function SourcePage({url, onUrlChange, browserButton}: SourcePageProps): 
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [hasFailed, setHasFailed] = useState(false);
 
+  function offerBrowser(kind: 'insecure' | 'document', linkUrl: string): void {
+    requestConfirmation({
+      title: t(`browser.${kind}.title`),
+      message: t(`browser.${kind}.description`),
+      confirmLabel: t('browser.openExternally'),
+      onConfirm: () => openInBrowser(linkUrl),
+    });
+  }
+
+  function handleDownload(downloadUrl: string): void {
+    setProgress(1);
+    offerBrowser('document', downloadUrl);
+  }
+
   function handleLinkRequest(linkUrl: string): boolean {
     const kind = classifySourceUrl(linkUrl);
     if (kind === 'insecure' || kind === 'document') {
-      requestConfirmation({
-        title: t(`browser.${kind}.title`),
-        message: t(`browser.${kind}.description`),
-        confirmLabel: t('browser.openExternally'),
-        onConfirm: () => openInBrowser(linkUrl),
-      });
+      offerBrowser(kind, linkUrl);
     }
     return kind === 'page';
   }
@@ -69,6 +78,7 @@ export function SourcePage({url, onUrlChange, browserButton}: SourcePageProps): 
       <WebPageView
         url={url}
         onLinkRequest={handleLinkRequest}
+        onDownload={handleDownload}
         onUrlChange={onUrlChange}
         onProgress={setProgress}
         onError={() => setHasFailed(true)}

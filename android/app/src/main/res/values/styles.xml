@@ -1,4 +1,4 @@
-<resources>
+<resources xmlns:tools="http://schemas.android.com/tools">
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/surface</item>
@@ -8,6 +8,6 @@
     <!-- Android 12 and later ignore windowBackground here and show the launcher icon instead. -->
     <style name="LaunchTheme" parent="AppTheme">
         <item name="android:windowBackground">@drawable/launch_screen</item>
-        <item name="android:windowSplashScreenBackground">@color/surface</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/surface</item>
     </style>
 </resources>
