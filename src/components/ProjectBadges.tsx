@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Project} from '@/domain/types';
+import {joinLabels} from '@/i18n/joinLabels';
 
 import {Badge} from './Badge';
 import {LifecycleBadge} from './LifecycleBadge';
@@ -19,7 +20,7 @@ export function ProjectBadges({project, showsGrade = true}: ProjectBadgesProps):
     <View className="flex-row flex-wrap items-center gap-1.5">
       <Badge
         tone={type}
-        label={`${t(`project.type.${type}`)} · ${t(`project.subtype.${subtype}`)}`}
+        label={joinLabels(t(`project.type.${type}`), t(`project.subtype.${subtype}`))}
       />
       {workKind && <Badge label={t(`project.workKind.${workKind}`)} />}
       {showsGrade && <Badge label={t('project.grade', {grade})} />}

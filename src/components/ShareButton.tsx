@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {toastAtom} from '@/atoms/toast';
 import {createDeepLink} from '@/domain/deepLinks';
 import type {RecordReference} from '@/domain/userData';
+import {joinLabels} from '@/i18n/joinLabels';
 import {useServices} from '@/services/ServicesContext';
 
 import {IconButton} from './IconButton';
@@ -22,7 +23,7 @@ export function ShareButton({record, stageLabel}: ShareButtonProps): ReactNode {
   const showToast = useSetAtom(toastAtom);
 
   function shareRecord(): void {
-    const summary = [record.title, record.regionLabel, stageLabel].filter(Boolean).join(' · ');
+    const summary = joinLabels(record.title, record.regionLabel, stageLabel);
     shareText(`[${t('common.appName')}] ${summary}\n${createDeepLink(record)}`).catch(() =>
       showToast({message: t('common.state.shareFailed')}),
     );

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import type {QueryResult} from '@/api/queryResult';
 import {formatSeoulTime} from '@/domain/dates';
 import {useIsOnline} from '@/hooks/useIsOnline';
+import {joinLabels} from '@/i18n/joinLabels';
 
 import {Banner} from './Banner';
 
@@ -20,7 +21,9 @@ export function SyncBanner({query}: {query: QueryResult<unknown>}): ReactNode {
     time: formatSeoulTime(query.dataUpdatedAt, 'YYYY.MM.DD HH:mm'),
   });
   if (!isOnline) {
-    return <Banner icon={WifiOff} message={`${t('common.state.offlineShort')} · ${lastSynced}`} />;
+    return (
+      <Banner icon={WifiOff} message={joinLabels(t('common.state.offlineShort'), lastSynced)} />
+    );
   }
   return (
     <Banner

@@ -80,10 +80,10 @@ export function formatMonthsWithoutNews(t: TFunction, project: Project, today: I
 }
 
 export function formatPrecision(t: TFunction, {precision, radiusM}: Project): string {
-  const label = t(`project.precision.${precision}`);
-  return radiusM === null
-    ? label
-    : `${label} · ${t('project.radius', {distance: formatRadius(radiusM)})}`;
+  return joinLabels(
+    t(`project.precision.${precision}`),
+    radiusM !== null && t('project.radius', {distance: formatRadius(radiusM)}),
+  );
 }
 
 /** Returns the stage, or the lifecycle status of a project that is not active. */

@@ -1,3 +1,4 @@
+import {createI18n} from '.';
 import {en} from './en';
 import {ko} from './ko';
 
@@ -21,4 +22,18 @@ it('has the same keys in both languages, apart from English singular forms', () 
   const englishKeys = flattenTexts(en).map(([key]) => key);
 
   expect(englishKeys.filter(key => !key.endsWith('_one')).sort()).toEqual(koreanKeys.sort());
+});
+
+describe('without Intl.PluralRules, as on Hermes', () => {
+  const {PluralRules} = Intl;
+  beforeEach(() => void Object.assign(Intl, {PluralRules: undefined}));
+  afterEach(() => void Object.assign(Intl, {PluralRules}));
+
+  it.each([
+    ['en', 1, '1 month without news'],
+    ['en', 14, '14 months without news'],
+    ['ko', 1, '1개월째 소식 없음'],
+  ] as const)('selects the %s plural form of %d', (language, count, expectedText) => {
+    expect(createI18n(language).t('project.news.none', {count})).toBe(expectedText);
+  });
 });

@@ -46,7 +46,7 @@ defineScene('complex-ratio', async ({page, t, launch}) => {
 
 defineScene('complex-missing-facts', async ({page, t, launch}) => {
   await launch('/complexes/gaon-mansion');
-  await page.getByText(t('complex.missingValue')).first().waitFor();
+  await page.getByText(t('common.missingValue')).first().waitFor();
 });
 
 defineScene('complex-home', async ({page, t, launch}) => {

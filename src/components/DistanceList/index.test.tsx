@@ -83,7 +83,7 @@ it('returns from an empty tab to all projects', async () => {
 });
 
 describe('subtype summary', () => {
-  const SCHOOL_NOTE = 'The nearest school may not be the assigned one.';
+  const SCHOOL_NOTE = /^The nearest school may not be the assigned one/;
 
   function pressParkTile() {
     return userEvent.press(screen.getByRole('checkbox', {name: /^Park 1/}));

@@ -162,7 +162,7 @@ export function DistanceList({
             )}
             {rows.some(({kind}) => kind === 'target') && <Note text={t('nearby.schedule.note')} />}
             {visibleItems.some(({project}) => project.subtype === 'school') && (
-              <Note text={t('nearby.list.schoolNote')} />
+              <Note text={t('project.schoolNote')} />
             )}
             {footer}
           </>

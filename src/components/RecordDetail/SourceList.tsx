@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {trackEventAtom} from '@/atoms/analytics';
 import type {Source} from '@/domain/types';
 import {formatDate} from '@/i18n/formatDates';
+import {joinLabels} from '@/i18n/joinLabels';
 
 import {Icon} from '../Icon';
 import {IconTile} from '../IconTile';
@@ -27,9 +28,11 @@ export function SourceList({sources}: {sources: Source[]}): ReactNode {
           testID="source-row"
           leading={<IconTile icon={isDataset ? Database : FileText} />}
           title={title}
-          subtitle={[issuer, formatDate(publishedAt), isDataset && t('detail.sources.dataset')]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinLabels(
+            issuer,
+            formatDate(publishedAt),
+            isDataset && t('detail.sources.dataset'),
+          )}
           trailing={<Icon icon={ChevronRight} size={18} color="secondary" />}
           onPress={() => {
             trackEvent({name: 'source_opened'});

@@ -7,6 +7,7 @@ import {useToday} from '@/hooks/useToday';
 import {formatDate} from '@/i18n/formatDates';
 import {formatNumber} from '@/i18n/formatNumbers';
 import {formatMonthsWithoutNews} from '@/i18n/formatProject';
+import {joinLabels} from '@/i18n/joinLabels';
 
 import {AppText} from '../AppText';
 
@@ -32,7 +33,7 @@ export function SummaryCard({project}: {project: ProjectDetail}): ReactNode {
   return (
     <View className="mx-gutter my-4 flex-row flex-wrap gap-x-5 gap-y-3 rounded-card bg-muted px-4 py-3">
       <SummaryCell
-        value={`${t('project.grade', {grade})} · ${sizeText}`}
+        value={joinLabels(t('project.grade', {grade}), sizeText)}
         caption={t('project.gradeCaption')}
       />
       <SummaryCell

@@ -40,6 +40,7 @@ export const common = {
     replaceMessage: '{{current}} → {{next}}\nYour home is stored only on this phone.',
     replace: 'Replace',
   },
+  missingValue: 'No data',
   disclaimer:
     'Compiled from published sources. Projects are not certain and may change or stop, so read the source before an important decision.',
 };

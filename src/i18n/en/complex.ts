@@ -1,7 +1,6 @@
 export const complex = {
   completionYear: 'built in {{year}}',
   households: 'Households',
-  missingValue: 'No data',
   explainHint: 'Explains this ratio',
   siteArea: 'Land of the complex',
   floorAreaRatio: {

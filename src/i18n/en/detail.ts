@@ -1,5 +1,4 @@
 export const detail = {
-  missingValue: 'No information',
   sizeUnpublished: 'size not published',
   size: {
     length_km: '{{value}} km',
@@ -35,8 +34,6 @@ export const detail = {
     class_count: 'Classes',
     bed_count: 'Beds',
     household_count: 'Planned households',
-    schoolNote:
-      'The nearest school may not be the assigned one. Ask the district education office.',
   },
   location: {
     title: 'Location',

@@ -49,7 +49,6 @@ export const nearby = {
     subtypeLabel: '{{subtype}} {{count}}, nearest {{distance}}',
     emptyType: 'No projects are listed under {{type}}',
     showAll: 'Show all projects',
-    schoolNote: 'The nearest school may not be the assigned one.',
   },
   schedule: {
     entryCount: '{{count}} items',

@@ -92,6 +92,7 @@ export const project = {
   },
   toRoute: 'to the route',
   sectionStage: 'nearest section',
+  schoolNote: 'The nearest school may not be the assigned one. Ask the district education office.',
   emptyList: 'No projects are listed',
   unknownLocation: {
     title: 'Location unknown',

@@ -40,6 +40,7 @@ export const common = {
     replaceMessage: '{{current}} → {{next}}\n우리 집 위치는 이 기기에만 저장돼요.',
     replace: '바꾸기',
   },
+  missingValue: '정보 없음',
   disclaimer:
     '공개된 자료를 정리한 내용이에요. 사업은 바뀌거나 중단될 수 있으니, 중요한 결정 전에는 출처 원문을 확인해 주세요.',
 };

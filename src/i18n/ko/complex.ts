@@ -1,7 +1,6 @@
 export const complex = {
   completionYear: '{{year}}년 준공',
   households: '세대수',
-  missingValue: '정보 없음',
   explainHint: '뜻을 설명해 드려요',
   siteArea: '단지의 땅 넓이',
   floorAreaRatio: {

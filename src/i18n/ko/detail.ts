@@ -1,5 +1,4 @@
 export const detail = {
-  missingValue: '정보 없음',
   sizeUnpublished: '규모 미공개',
   size: {
     length_km: '{{value}} km',
@@ -34,8 +33,6 @@ export const detail = {
     class_count: '학급 수',
     bed_count: '병상 수',
     household_count: '계획 세대수',
-    schoolNote:
-      '가까운 학교가 배정 학교는 아닐 수 있어요. 통학구역은 교육지원청에서 확인해 주세요.',
   },
   location: {
     title: '위치',

@@ -50,7 +50,6 @@ export const nearby = {
     subtypeLabel: '{{subtype}} {{count}}건, 가장 가까운 곳 {{distance}}',
     emptyType: '등록된 {{type}} 사업이 없어요',
     showAll: '전체 사업 보기',
-    schoolNote: '가까운 학교가 배정 학교는 아닐 수 있어요.',
   },
   schedule: {
     entryCount: '{{count}}건',

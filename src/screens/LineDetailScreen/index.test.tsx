@@ -1,5 +1,6 @@
 import {buildProjectDetail} from '@test/factories';
 import {createFakeServer} from '@test/fakeServer';
+import {buildLine} from '@test/lineFactories';
 import {renderScreen} from '@test/render';
 import {screen} from '@testing-library/react-native';
 
@@ -8,34 +9,29 @@ import type {LineDetail} from '@/domain/types';
 import {LineDetailScreen} from '.';
 
 const LINE: LineDetail = {
-  id: 'L-1',
-  mode: 'rail',
-  name: '한빛선',
-  precision: 'exact',
-  grade: 'A',
-  currentStage: 'construction',
-  lifecycleStatus: 'active',
-  geometry: {
-    type: 'MultiLineString',
-    coordinates: [
-      [
-        [127.0, 37.5],
-        [127.1, 37.5],
+  ...buildLine({
+    geometry: {
+      type: 'MultiLineString',
+      coordinates: [
+        [
+          [127.0, 37.5],
+          [127.1, 37.5],
+        ],
+        [
+          [127.1, 37.5],
+          [127.2, 37.55],
+        ],
       ],
-      [
-        [127.1, 37.5],
-        [127.2, 37.55],
-      ],
+    },
+    sections: [
+      {name: '1단계', from: '솔빛', to: '가온', stage: 'completed'},
+      {name: '2단계', from: '가온', to: '한들', stage: 'construction'},
     ],
-  },
-  sections: [
-    {name: '1단계', from: '솔빛', to: '가온', stage: 'completed'},
-    {name: '2단계', from: '가온', to: '한들', stage: 'construction'},
-  ],
-  nodes: [
-    {name: '솔빛', kind: 'station', lat: 37.5, lng: 127, precision: 'exact', sectionIndex: 0},
-    {name: '한들', kind: 'station', lat: null, lng: null, precision: 'unknown', sectionIndex: 1},
-  ],
+    nodes: [
+      {name: '솔빛', kind: 'station', lat: 37.5, lng: 127, precision: 'exact', sectionIndex: 0},
+      {name: '한들', kind: 'station', lat: null, lng: null, precision: 'unknown', sectionIndex: 1},
+    ],
+  }),
   project: buildProjectDetail({id: 'L-1', lineId: 'L-1', title: '한빛선', subtype: 'rail'}),
 };
 

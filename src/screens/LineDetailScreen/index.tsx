@@ -8,6 +8,7 @@ import {DetailTitle} from '@/components/RecordDetail/DetailTitle';
 import {SummaryCard} from '@/components/RecordDetail/SummaryCard';
 import {Section} from '@/components/Section';
 import {StageTimeline} from '@/components/StageTimeline';
+import {joinLabels} from '@/i18n/joinLabels';
 import type {StackScreenProps} from '@/navigation/routes';
 
 import {NodeList} from './components/NodeList';
@@ -23,9 +24,11 @@ export function LineDetailScreen({route}: StackScreenProps<'LineDetail'>): React
         <>
           <DetailTitle project={line.project}>
             <AppText variant="label" weight="regular" color="secondary">
-              {t('detail.line.sectionCount', {count: line.sections.length})}
-              {line.nodes.length > 0 &&
-                ` · ${t(`detail.line.nodeCount.${line.mode}`, {count: line.nodes.length})}`}
+              {joinLabels(
+                t('detail.line.sectionCount', {count: line.sections.length}),
+                line.nodes.length > 0 &&
+                  t(`detail.line.nodeCount.${line.mode}`, {count: line.nodes.length}),
+              )}
             </AppText>
           </DetailTitle>
           <SummaryCard project={line.project} />

@@ -7,6 +7,7 @@ import {DetailScreen} from '@/components/RecordDetail/DetailScreen';
 import {DetailTitle} from '@/components/RecordDetail/DetailTitle';
 import {SummaryCard} from '@/components/RecordDetail/SummaryCard';
 import {StageTimeline} from '@/components/StageTimeline';
+import {joinLabels} from '@/i18n/joinLabels';
 import type {StackScreenProps} from '@/navigation/routes';
 
 import {FactsSection} from './components/FactsSection';
@@ -34,7 +35,7 @@ export function ProjectDetailScreen({
         <>
           <DetailTitle project={project}>
             <AppText variant="label" weight="regular" color="secondary">
-              {`${project.regionLabel} · ${t(`project.precision.${project.precision}`)}`}
+              {joinLabels(project.regionLabel, t(`project.precision.${project.precision}`))}
             </AppText>
           </DetailTitle>
           <SummaryCard project={project} />

@@ -25,7 +25,7 @@ export function Fact({name, value, icon}: FactProps): ReactNode {
       </View>
       {value === null ? (
         <AppText weight="medium" color="secondary" className="py-0.5 text-center">
-          {t('complex.missingValue')}
+          {t('common.missingValue')}
         </AppText>
       ) : (
         <AppText variant="section">{value}</AppText>

@@ -31,7 +31,7 @@ export function RatioFact({ratio, percent}: RatioFactProps): ReactNode {
         role="button"
         accessibilityHint={t('complex.explainHint')}
         onPress={() => setIsSheetOpen(true)}
-        className="flex-auto bg-muted px-0.5 active:bg-fill">
+        className="shrink grow bg-muted px-0.5 active:bg-fill">
         <Fact name={name} value={percent ? `${formatNumber(percent)}%` : null} icon={Info} />
       </Pressable>
       <Sheet isOpen={isSheetOpen} onClose={closeSheet}>

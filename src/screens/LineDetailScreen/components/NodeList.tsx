@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Note} from '@/components/Note';
 import type {Line} from '@/domain/types';
+import {joinLabels} from '@/i18n/joinLabels';
 
 import {NodeRow} from './NodeRow';
 
@@ -24,7 +25,7 @@ export function NodeList({line: {mode, sections, nodes}}: {line: Line}): ReactNo
             weight="semibold"
             color="secondary"
             className="px-gutter pb-1 pt-3">
-            {`${section.name} · ${t(`project.stage.${section.stage}`)}`}
+            {joinLabels(section.name, t(`project.stage.${section.stage}`))}
           </AppText>
         )}
         {sectionNodes.map((node, index) => (

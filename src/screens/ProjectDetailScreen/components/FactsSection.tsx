@@ -24,11 +24,11 @@ export function FactsSection({project}: {project: ProjectDetail}): ReactNode {
             weight={value === null ? 'regular' : 'semibold'}
             color={value === null ? 'secondary' : 'foreground'}
             className="flex-1 text-right">
-            {value ?? t('detail.missingValue')}
+            {value ?? t('common.missingValue')}
           </AppText>
         </View>
       ))}
-      {project.subtype === 'school' && <Note text={t('detail.facts.schoolNote')} />}
+      {project.subtype === 'school' && <Note text={t('project.schoolNote')} />}
     </Section>
   );
 }
