@@ -42,18 +42,22 @@ export function useMapCamera(initialCamera: Camera): MapCameraState {
   const [layoutCamera, setLayoutCamera] = useState(settledCamera);
   const liveCamera = useSharedValue(settledCamera);
 
-  // At most one layout request is in flight, so a busy JavaScript thread builds no backlog.
-  const isLayoutPending = useSharedValue(false);
+  // The UI thread's copy of `layoutCamera`. It is null while a layout request is in flight, so a
+  // busy JavaScript thread builds no backlog.
+  const renderedCamera = useSharedValue<WorldCamera | null>(settledCamera);
   useAnimatedReaction(
-    () => !isLayoutPending.get() && isLayoutStale(layoutCamera, liveCamera.get()),
+    () => {
+      const camera = renderedCamera.get();
+      return camera !== null && isLayoutStale(camera, liveCamera.get());
+    },
     needsLayout => {
       if (needsLayout) {
-        isLayoutPending.set(true);
+        renderedCamera.set(null);
         scheduleOnRN(setLayoutCamera, {...liveCamera.get()});
       }
     },
   );
-  useEffect(() => isLayoutPending.set(false), [isLayoutPending, layoutCamera]);
+  useEffect(() => renderedCamera.set(layoutCamera), [layoutCamera, renderedCamera]);
 
   const commitSettledCamera = useCallback((camera: WorldCamera) => {
     const replaceIfMoved = (previous: WorldCamera): WorldCamera =>
