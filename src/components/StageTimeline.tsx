@@ -10,12 +10,10 @@ import type {Project, Stage} from '@/domain/types';
 import {useToday} from '@/hooks/useToday';
 import {formatStageDate} from '@/i18n/formatProject';
 import {useTheme} from '@/theme/ThemeProvider';
+import {MAX_COLUMN_FONT_SCALE} from '@/theme/typography';
 
 import {AppText} from './AppText';
 import {STEP_NODE_SIZE, StepNode} from './StepNode';
-
-// A column is a quarter of the screen wide, which fits a full date up to this font scale.
-const MAX_FONT_SCALE = 1.3;
 
 function formatStageCaption(t: TFunction, stage: Stage): string {
   const date = formatStageDate(t, stage);
@@ -48,7 +46,7 @@ function StageColumn({stage, project}: {stage: Stage; project: Project}): ReactN
         weight="bold"
         color={nameColor}
         android_hyphenationFrequency="normal"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         className="text-center">
         {stage.name === 'construction' ? t('project.hyphenatedConstruction') : name}
       </AppText>
@@ -56,7 +54,7 @@ function StageColumn({stage, project}: {stage: Stage; project: Project}): ReactN
         variant="badge"
         weight="regular"
         color="secondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         className="text-center">
         {caption}
       </AppText>
@@ -64,7 +62,7 @@ function StageColumn({stage, project}: {stage: Stage; project: Project}): ReactN
         <AppText
           variant="footnote"
           weight="semibold"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
           className="text-center">
           {passedLabel}
         </AppText>

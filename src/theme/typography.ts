@@ -10,6 +10,12 @@ export type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const LETTER_SPACING_RATIO = -0.02;
 
+/**
+ * The largest font scale of text in a narrow column. `adjustsFontSizeToFit` is no alternative: with
+ * a line height, it can shrink text to 4 pt on iOS.
+ */
+export const MAX_COLUMN_FONT_SCALE = 1.3;
+
 export const TEXT_VARIANTS = {
   title: {fontSize: 24, lineHeight: 32, weight: 'bold'},
   headline: {fontSize: 20, lineHeight: 28, weight: 'bold'},

@@ -5,6 +5,7 @@ import {Pressable, View} from 'react-native';
 
 import type {CountCell} from '@/domain/regionCounts';
 import type {RegionCount} from '@/domain/types';
+import {MAX_COLUMN_FONT_SCALE} from '@/theme/typography';
 
 import {AppText} from '../AppText';
 
@@ -31,7 +32,8 @@ export function CountTableCell({
   const textProps = {
     variant: isCompact ? compactVariant : 'item',
     numberOfLines: 1,
-    adjustsFontSizeToFit: true,
+    // A compact cell fits four digits only at the default font scale.
+    maxFontSizeMultiplier: isCompact && n >= 1000 ? 1 : MAX_COLUMN_FONT_SCALE,
   } as const;
 
   if (!onSelect || n === 0) {

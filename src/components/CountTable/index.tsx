@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {GRADES, STAGE_NAMES} from '@/domain/classification';
 import {type CountCell, isSameCell} from '@/domain/regionCounts';
 import type {RegionCount} from '@/domain/types';
+import {MAX_COLUMN_FONT_SCALE} from '@/theme/typography';
 
 import {AppText} from '../AppText';
 import {CountTableCell} from './CountTableCell';
@@ -41,7 +42,7 @@ export function CountTable({
             weight="medium"
             color="secondary"
             numberOfLines={2}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
             className="flex-1 text-center">
             {t(`regions.table.${isCompact ? 'compactStage' : 'stage'}.${stage}`)}
           </AppText>

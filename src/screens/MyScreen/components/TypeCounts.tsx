@@ -6,6 +6,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {PROJECT_TYPES} from '@/domain/classification';
 import type {NearbyProject} from '@/domain/types';
+import {MAX_COLUMN_FONT_SCALE} from '@/theme/typography';
 
 const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
@@ -31,7 +32,7 @@ export function TypeCounts({items}: {items: NearbyProject[] | undefined}): React
             weight="medium"
             color="on-card-secondary"
             numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
             className="shrink">
             {t(`project.type.${type}`)}
           </AppText>
