@@ -5,8 +5,8 @@ import type {LineDetail, Project, ProjectDetail} from '@/domain/types';
 import {useServices} from '@/services/ServicesContext';
 
 import {getLineQueryOptions} from './lines';
+import {type CachedData, readPersistedQuery} from './persistedQueries';
 import {getProjectQueryOptions} from './projects';
-import {type CachedData, readPersistedQuery} from './queryClient';
 import {getRecordQueryKey} from './queryKeys';
 
 /** Returns the project of a detail in memory or in storage. It never sends `id` to the server. */

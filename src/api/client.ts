@@ -5,7 +5,7 @@ import type {KeyValueStorage} from '@/services/types';
 import {getInstallId} from './installId';
 import type {paths} from './schema';
 
-export const API_TIMEOUT_MS = 10_000;
+const API_TIMEOUT_MS = 10_000;
 
 export type ApiClient = Client<paths>;
 

@@ -6,8 +6,8 @@ import {useServices} from '@/services/ServicesContext';
 import type {KeyValueStorage} from '@/services/types';
 
 import type {ApiClient} from './client';
+import {getQueryStorageKey} from './persistedQueries';
 import {formatCellBbox, getCellProjectsQueryOptions} from './projects';
-import {getQueryStorageKey} from './queryClient';
 import {getCellProjectsQueryKey} from './queryKeys';
 import {combineQueryResults, type QueryResult} from './queryResult';
 import {fetchAllPages} from './responses';

@@ -37,7 +37,7 @@ export function getCellProjectsQueryOptions(
 }
 
 /** Lines and unknown-location projects appear in several cells. This returns each once. */
-export function mergeCellProjects(cells: Project[][]): Project[] {
+function mergeCellProjects(cells: Project[][]): Project[] {
   return [...new Map(cells.flat().map(project => [project.id, project])).values()];
 }
 

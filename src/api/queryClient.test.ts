@@ -5,16 +5,22 @@ import {createStore} from 'jotai';
 
 import {userStorageAtom} from '@/atoms/persistedAtom';
 
-import {createQueryClient, getQueryStorageKey, readPersistedQuery} from './queryClient';
+import {getQueryStorageKey, readPersistedQuery} from './persistedQueries';
+import {createQueryClient} from './queryClient';
+import {getResponseData} from './responses';
+
+function createTestClient(userData?: Record<string, unknown>) {
+  const store = createStore();
+  store.set(userStorageAtom, createUserStorage(userData));
+  const cacheStorage = createMemoryStorage();
+  return {cacheStorage, queryClient: createQueryClient(cacheStorage, store)};
+}
 
 it("evicts everything but the favorites' and the home's data from a full cache", async () => {
-  const store = createStore();
-  store.set(
-    userStorageAtom,
-    createUserStorage({home: buildHome(), favorites: [buildFavorite({refId: 'P-1'})]}),
-  );
-  const cacheStorage = createMemoryStorage();
-  const queryClient = createQueryClient(cacheStorage, store);
+  const {cacheStorage, queryClient} = createTestClient({
+    home: buildHome(),
+    favorites: [buildFavorite({refId: 'P-1'})],
+  });
   const queryKeys = [
     ['project', 'P-1'],
     ['project', 'P-2'],
@@ -32,4 +38,19 @@ it("evicts everything but the favorites' and the home's data from a full cache",
     ['project', 'P-1'],
     ['cellProjects', 1016, 300],
   ]);
+});
+
+it('drops the loaded copy of a record that the server has withdrawn', async () => {
+  const {queryClient} = createTestClient();
+  const queryKey = ['project', 'P-1'];
+  queryClient.setQueryData(queryKey, 'data');
+  const notFoundResult = Promise.resolve({response: new Response(null, {status: 404})});
+
+  await queryClient.prefetchQuery({
+    queryKey,
+    queryFn: () => getResponseData(notFoundResult),
+    staleTime: 0,
+  });
+
+  expect(queryClient.getQueryData(queryKey)).toBeUndefined();
 });

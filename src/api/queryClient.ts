@@ -1,14 +1,5 @@
-import {
-  experimental_createQueryPersister as createQueryPersister,
-  type PersistedQuery,
-} from '@tanstack/query-persist-client-core';
-import {
-  hashKey,
-  onlineManager,
-  QueryCache,
-  QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
+import {experimental_createQueryPersister as createQueryPersister} from '@tanstack/query-persist-client-core';
+import {onlineManager, QueryCache, QueryClient, type QueryKey} from '@tanstack/react-query';
 import type {createStore} from 'jotai';
 
 import {trackEventAtom} from '@/atoms/analytics';
@@ -18,6 +9,7 @@ import {getSurroundingCells} from '@/domain/gridCells';
 import type {KeyValueStorage} from '@/services/types';
 
 import {createLruStorage} from './lruStorage';
+import {getQueryStorageKey, STORAGE_KEY_PREFIX} from './persistedQueries';
 import {
   getCellProjectsQueryKey,
   getComplexProjectsQueryKey,
@@ -29,34 +21,8 @@ import {isNotFoundError} from './responses';
 
 const MAX_CACHE_CHARACTER_COUNT = 24_000_000;
 const STALE_TIME_MS = 5 * 60_000;
-const STORAGE_KEY_PREFIX = 'query';
 
 type Store = ReturnType<typeof createStore>;
-
-/** Returns the key under which the query's result is persisted in the cache storage. */
-export function getQueryStorageKey(queryKey: QueryKey): string {
-  return `${STORAGE_KEY_PREFIX}-${hashKey(queryKey)}`;
-}
-
-export interface CachedData<Data> {
-  data: Data;
-  dataUpdatedAt: number;
-}
-
-/** Reads a persisted result without a request, or returns undefined if it is absent or corrupt. */
-export function readPersistedQuery<Data>(
-  cacheStorage: KeyValueStorage,
-  queryKey: QueryKey,
-): CachedData<Data> | undefined {
-  try {
-    const {state}: PersistedQuery = JSON.parse(
-      cacheStorage.getItem(getQueryStorageKey(queryKey)) ?? '',
-    );
-    return state.data ? {data: state.data as Data, dataUpdatedAt: state.dataUpdatedAt} : undefined;
-  } catch {
-    return undefined;
-  }
-}
 
 /** Stores `isRemoved` on the favorite whose detail has `queryKey`, if there is one. */
 function updateRemovedFlag(store: Store, queryKey: QueryKey, isRemoved: boolean): void {
@@ -109,10 +75,12 @@ export function createQueryClient(cacheStorage: KeyValueStorage, store: Store): 
   return new QueryClient({
     queryCache: new QueryCache({
       onSuccess: (_data, {queryKey}) => updateRemovedFlag(store, queryKey, false),
-      onError: (error, {queryKey}) => {
+      onError: (error, query) => {
+        const {queryKey} = query;
         if (isNotFoundError(error)) {
           updateRemovedFlag(store, queryKey, true);
-          // Restoring the persisted copy would count as a success and show the record again.
+          // A remaining copy would show the record again, for example after going offline.
+          query.setState({data: undefined});
           cacheStorage.removeItem(getQueryStorageKey(queryKey));
         }
         if (onlineManager.isOnline()) {

@@ -25,3 +25,8 @@ export function combineQueryResults<const Results extends readonly QueryResult<u
     refetch: () => Promise.all(results.map(result => result.refetch())),
   };
 }
+
+/** True while `query` has no data and no final error to show. */
+export function isLoading({data, error, isFetching}: QueryResult<unknown>): boolean {
+  return data === undefined && (isFetching || !error);
+}

@@ -1,4 +1,4 @@
-export class HttpError extends Error {
+class HttpError extends Error {
   constructor(readonly status: number) {
     super(`The API responded with status ${status}`);
   }

@@ -5,7 +5,7 @@ import {DEFAULT_MAP_FILTERS, mapFiltersSchema} from '@/domain/mapFilters';
 import {createPersistedAtom} from './persistedAtom';
 
 /** Southeast Seoul, at the lowest zoom that shows complexes. */
-export const FIRST_LAUNCH_CAMERA = {lat: 37.507, lng: 127.094, zoom: 14};
+const FIRST_LAUNCH_CAMERA = {lat: 37.507, lng: 127.094, zoom: 14};
 
 export const mapFiltersAtom = createPersistedAtom(
   'mapFilters',

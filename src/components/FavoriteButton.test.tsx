@@ -51,27 +51,27 @@ describe('a project that is added offline', () => {
     server.state = 'unreachable';
     renderElement(<FavoriteButton record={createProjectReference(project)} />, {server});
     await userEvent.press(screen.getByRole('button', {name: 'Add to favourites'}));
-    const reconnect = async () => {
+    const restoreConnection = async () => {
       server.state = 'normal';
       server.requests = [];
       await act(async () => onlineManager.setOnline(true));
     };
-    return {server, reconnect};
+    return {server, restoreConnection};
   }
 
   it('is requested on reconnection, for the offline cache', async () => {
-    const {server, reconnect} = await addProjectOffline();
+    const {server, restoreConnection} = await addProjectOffline();
 
-    await reconnect();
+    await restoreConnection();
 
     expect(server.requests.map(({url}) => url)).toEqual(['http://api.test/projects/P-1']);
   });
 
   it('is not requested if it has been removed again', async () => {
-    const {server, reconnect} = await addProjectOffline();
+    const {server, restoreConnection} = await addProjectOffline();
     await userEvent.press(screen.getByRole('button', {name: 'Remove from favourites'}));
 
-    await reconnect();
+    await restoreConnection();
 
     expect(server.requests).toEqual([]);
   });

@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {QueryResult} from '@/api/queryResult';
+import {isLoading, type QueryResult} from '@/api/queryResult';
 import {isNotFoundError} from '@/api/responses';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
@@ -56,7 +56,7 @@ export function QueryContent<Data>({
       </>
     );
   }
-  if (query.isFetching || !query.error) {
+  if (isLoading(query)) {
     return <LoadingPlaceholder>{skeleton}</LoadingPlaceholder>;
   }
   if (!isOnline) {

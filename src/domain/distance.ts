@@ -1,7 +1,7 @@
 import type {Bounds, Coordinate} from './types';
 
 export const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the great-circle (haversine) distance. */
 export function calculateDistanceMeters(from: Coordinate, to: Coordinate): number {

@@ -1,7 +1,7 @@
 import type {Bounds, Coordinate} from './types';
 
 /** Map data is requested only by whole cells, so a request reveals no position within one. */
-export const CELL_SIZE_DEGREES = 0.125;
+const CELL_SIZE_DEGREES = 0.125;
 
 export interface GridCell {
   column: number;

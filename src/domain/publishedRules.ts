@@ -6,7 +6,7 @@ import type {Subtype} from './types';
 
 export const ANALYTICS_RETENTION_DAYS = rules.analyticsRetentionDays;
 
-export interface SizeRule {
+interface SizeRule {
   metric: components['schemas']['SizeMetric'];
   /** The smallest sizes of grades S, A and B. */
   thresholds: number[];

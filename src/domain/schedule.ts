@@ -8,15 +8,15 @@ const STATUS_GROUPS = ['undated', 'passed', 'unpublished', 'suspended', 'complet
 const PRECISION_ORDER: DatePrecision[] = ['day', 'month', 'quarter', 'half', 'year'];
 
 /** A target year, or the reason that there is none. */
-export type ScheduleGroupKey = number | (typeof STATUS_GROUPS)[number];
+type ScheduleGroupKey = number | (typeof STATUS_GROUPS)[number];
 
-export interface ScheduleEntry {
+interface ScheduleEntry {
   groupKey: ScheduleGroupKey;
   item: NearbyProject;
   target?: Stage;
 }
 
-export interface ScheduleGroup {
+interface ScheduleGroup {
   key: ScheduleGroupKey;
   entries: ScheduleEntry[];
 }

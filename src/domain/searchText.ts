@@ -2,7 +2,7 @@ import {getRegExp} from 'korean-regexp';
 
 export const MAX_SEARCH_LENGTH = 60;
 
-// These patterns spare names such as 잠실3동 and 9호선, and the lot number in 12번지 3호.
+// These patterns do not match names such as 잠실3동 and 9호선, or the lot number in 12번지 3호.
 const UNIT_NUMBER_PATTERNS = [
   /제?\d+\s*동\s*(\d+\s*층\s*)?제?[A-Z]?\d+\s*호(?!선)/gi, // 5동 301호
   /제?\d{3,4}\s*동(?![가-힣])(\s*\d{3,4}(?![\d가-힣]))?/g, // 101동, 101동 1203

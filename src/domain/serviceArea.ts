@@ -1,3 +1,4 @@
+import {containsCoordinate} from './bounds';
 import type {Bounds, Coordinate} from './types';
 
 // One box around South Korea would contain Tsushima and northern Kyushu, so the southern box ends
@@ -7,8 +8,6 @@ const KOREA_BOUNDS: Bounds[] = [
   {west: 124.5, south: 33, east: 128.9, north: 34.9},
 ];
 
-export function isInKorea({lat, lng}: Coordinate): boolean {
-  return KOREA_BOUNDS.some(
-    ({west, south, east, north}) => west <= lng && lng <= east && south <= lat && lat <= north,
-  );
+export function isInKorea(coordinate: Coordinate): boolean {
+  return KOREA_BOUNDS.some(bounds => containsCoordinate(bounds, coordinate));
 }

@@ -1,5 +1,5 @@
 /** `insecure` and `document` addresses need the system browser. A `blocked` one never opens. */
-export type SourceUrlKind = 'page' | 'insecure' | 'document' | 'blocked';
+type SourceUrlKind = 'page' | 'insecure' | 'document' | 'blocked';
 
 // Captures the host name, skipping any user name that could pose as one.
 const WEB_URL_PATTERN = /^https?:\/\/(?:[^/?#\\]*@)?([^/?#\\:@]+)/i;

@@ -1,22 +1,4 @@
-import {calculateDistanceMeters} from './distance';
-import type {Bounds, Coordinate, Project, Region} from './types';
-
-export function intersectsBounds(first: Bounds, second: Bounds): boolean {
-  return (
-    first.west <= second.east &&
-    second.west <= first.east &&
-    first.south <= second.north &&
-    second.south <= first.north
-  );
-}
-
-export function intersectsCircle(bounds: Bounds, center: Coordinate, radiusM: number): boolean {
-  const nearestPoint = {
-    lat: Math.min(Math.max(center.lat, bounds.south), bounds.north),
-    lng: Math.min(Math.max(center.lng, bounds.west), bounds.east),
-  };
-  return calculateDistanceMeters(center, nearestPoint) <= radiusM;
-}
+import type {Bounds, Project, Region} from './types';
 
 /** Returns the unknown-location projects of the cities and districts whose bounding box passes `isInArea`. */
 export function findUnknownLocationProjects(

@@ -7,7 +7,7 @@ import {formatPartialDate} from './formatDates';
 import {formatStageEvent} from './formatProject';
 
 /** Reads as "label oldText → newText", without the parts that are null. */
-export interface ChangeParts {
+interface ChangeParts {
   label: string | null;
   oldText: string | null;
   newText: string | null;

@@ -16,7 +16,7 @@ import type {MapLine, MapMarker, MapPress} from './types';
 
 const LINE_HIT_DISTANCE = MIN_TARGET_SIZE / 2;
 
-export interface HitTestScene {
+interface HitTestScene {
   camera: WorldCamera;
   size: Size;
   symbols: readonly MapSymbol[];

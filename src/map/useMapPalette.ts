@@ -2,7 +2,7 @@ import {type Colors, darkColors, lightColors} from '@/theme/colors';
 import {darkMapColors, lightMapColors, type MapColors} from '@/theme/mapColors';
 import {type ColorScheme, useTheme} from '@/theme/ThemeProvider';
 
-export type MapPalette = Colors & MapColors;
+type MapPalette = Colors & MapColors;
 
 export const MAP_PALETTES: Record<ColorScheme, MapPalette> = {
   light: {...lightColors, ...lightMapColors},

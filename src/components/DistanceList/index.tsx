@@ -1,19 +1,18 @@
-import {FlashList, type FlashListProps, type ListRenderItemInfo} from '@shopify/flash-list';
+import type {FlashListProps} from '@shopify/flash-list';
 import {
   type ReactElement,
   type ReactNode,
   type Ref,
   useImperativeHandle,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {match} from 'ts-pattern';
 
 import {type DistanceFilter, filterNearbyProjects, NO_FILTER} from '@/domain/distanceFilter';
 import type {NearbyProject} from '@/domain/types';
-import {useStickyTabs} from '@/hooks/useStickyTabs';
 import {useToday} from '@/hooks/useToday';
 import {formatDistance} from '@/i18n/formatNumbers';
 import {formatNearbyTitle} from '@/i18n/formatProject';
@@ -23,6 +22,7 @@ import {Button} from '../Button';
 import {NearbyProjectRow} from '../NearbyProjectRow';
 import {Note} from '../Note';
 import {StateMessage} from '../StateMessage';
+import {StickyTabsList, type StickyTabsListHandle} from '../StickyTabsList';
 import {TargetRow} from '../TargetRow';
 import {TypeTabs} from '../TypeTabs';
 import {
@@ -36,8 +36,6 @@ import {
 import {GroupHeading} from './GroupHeading';
 import {SubtypeSummary} from './SubtypeSummary';
 import {ViewSwitch} from './ViewSwitch';
-
-const STICKY_INDICES = [0];
 
 export interface DistanceListHandle {
   scrollToFirstRow: () => void;
@@ -72,10 +70,8 @@ export function DistanceList({
   const {t} = useTranslation();
   const today = useToday();
   const [view, setView] = useState<ListView>('distance');
-  const [areTabsSticky, setAreTabsSticky] = useState(false);
-  const {listRef, minContentHeight, onHeaderLayout, onViewportLayout, scrollToFirstRow} =
-    useStickyTabs<Row>();
-  useImperativeHandle(ref, () => ({scrollToFirstRow}));
+  const listRef = useRef<StickyTabsListHandle>(null);
+  useImperativeHandle(ref, () => ({scrollToFirstRow: () => listRef.current?.scrollToFirstRow()}));
 
   const rows = useMemo(() => {
     const groups =
@@ -87,21 +83,18 @@ export function DistanceList({
   const visibleItems = filterNearbyProjects(items, filter);
 
   function changeFilter(nextFilter: DistanceFilter): void {
-    scrollToFirstRow();
+    listRef.current?.scrollToFirstRow();
     onFilterChange(nextFilter);
   }
 
-  function renderRow({item: row, target: renderTarget}: ListRenderItemInfo<Row>): ReactElement {
+  function renderRow(row: Row): ReactElement {
     return match(row)
       .with({kind: 'tabs'}, () => (
-        // FlashList renders a second copy of a sticky row. Screen readers get only one of them.
-        <View aria-hidden={areTabsSticky && renderTarget !== 'StickyHeader'}>
-          <TypeTabs
-            projects={items.map(({project}) => project)}
-            selectedType={filter.type}
-            onSelect={type => changeFilter({type, subtype: null})}
-          />
-        </View>
+        <TypeTabs
+          projects={items.map(({project}) => project)}
+          selectedType={filter.type}
+          onSelect={type => changeFilter({type, subtype: null})}
+        />
       ))
       .with({kind: 'summary'}, ({type}) => (
         <SubtypeSummary
@@ -130,45 +123,36 @@ export function DistanceList({
   }
 
   return (
-    <View className="flex-1" onLayout={onViewportLayout}>
-      <FlashList
-        ref={listRef}
-        testID="distance-list"
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={row => row.key}
-        getItemType={row => row.kind}
-        stickyHeaderIndices={STICKY_INDICES}
-        // No later sticky row pushes the tabs away, so there is no animation to drive.
-        stickyHeaderConfig={{useNativeDriver: false}}
-        onChangeStickyIndex={index => setAreTabsSticky(index === 0)}
-        // A row that two tabs share must not pull the scroll position along with it.
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={{minHeight: minContentHeight}}
-        ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
-        ListFooterComponent={
-          <>
-            {filter.type && visibleItems.length === 0 && (
-              <StateMessage
-                isInline
-                icon={TYPE_ICONS[filter.type]}
-                title={t('nearby.list.emptyType', {type: formatFilterName(t, filter)})}>
-                <Button
-                  variant="secondary"
-                  label={t('nearby.list.showAll')}
-                  onPress={() => changeFilter(NO_FILTER)}
-                />
-              </StateMessage>
-            )}
-            {rows.some(({kind}) => kind === 'target') && <Note text={t('nearby.schedule.note')} />}
-            {visibleItems.some(({project}) => project.subtype === 'school') && (
-              <Note text={t('project.schoolNote')} />
-            )}
-            {footer}
-          </>
-        }
-        {...listProps}
-      />
-    </View>
+    <StickyTabsList
+      ref={listRef}
+      testID="distance-list"
+      rows={rows}
+      renderRow={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => row.kind}
+      header={header}
+      footer={
+        <>
+          {filter.type && visibleItems.length === 0 && (
+            <StateMessage
+              isInline
+              icon={TYPE_ICONS[filter.type]}
+              title={t('nearby.list.emptyType', {type: formatFilterName(t, filter)})}>
+              <Button
+                variant="secondary"
+                label={t('project.showAll')}
+                onPress={() => changeFilter(NO_FILTER)}
+              />
+            </StateMessage>
+          )}
+          {rows.some(({kind}) => kind === 'target') && <Note text={t('nearby.schedule.note')} />}
+          {visibleItems.some(({project}) => project.subtype === 'school') && (
+            <Note text={t('project.schoolNote')} />
+          )}
+          {footer}
+        </>
+      }
+      {...listProps}
+    />
   );
 }

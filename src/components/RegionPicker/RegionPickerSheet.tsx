@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Sheet, type SheetVisibilityProps} from '../Sheet';
+import {SheetDialog} from '../SheetDialog';
 import {SheetHeader} from '../SheetHeader';
 import {RegionPicker} from '.';
 import type {RegionChoiceProps} from './types';
@@ -22,12 +22,7 @@ export function RegionPickerSheet({
   const {bottom} = useSafeAreaInsets();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} height="86%" isContentDraggable={false}>
-      <View
-        role="dialog"
-        aria-modal
-        onAccessibilityEscape={onClose}
-        className="flex-1"
-        style={{paddingBottom: bottom}}>
+      <SheetDialog onClose={onClose} className="flex-1" style={{paddingBottom: bottom}}>
         <SheetHeader title={title} onClose={onClose} />
         <RegionPicker
           {...choiceProps}
@@ -36,7 +31,7 @@ export function RegionPickerSheet({
             onSelect(region);
           }}
         />
-      </View>
+      </SheetDialog>
     </Sheet>
   );
 }

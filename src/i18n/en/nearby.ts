@@ -48,7 +48,6 @@ export const nearby = {
     noneListed: 'none listed',
     subtypeLabel: '{{subtype}} {{count}}, nearest {{distance}}',
     emptyType: 'No projects are listed under {{type}}',
-    showAll: 'Show all projects',
   },
   schedule: {
     entryCount: '{{count}} items',

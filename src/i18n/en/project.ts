@@ -93,6 +93,7 @@ export const project = {
   toRoute: 'to the route',
   sectionStage: 'nearest section',
   schoolNote: 'The nearest school may not be the assigned one. Ask the district education office.',
+  showAll: 'Show all projects',
   emptyList: 'No projects are listed',
   unknownLocation: {
     title: 'Location unknown',

@@ -32,7 +32,6 @@ export const regions = {
     cellFilter: 'Only size {{grade}} · {{stage}}',
     clearCell: 'Clear',
     emptyHint: 'There may be projects that are not listed yet.',
-    showAll: 'Show all projects',
     pickAnother: 'Pick another region',
   },
   compare: {

@@ -49,7 +49,6 @@ export const nearby = {
     noneListed: '등록 없음',
     subtypeLabel: '{{subtype}} {{count}}건, 가장 가까운 곳 {{distance}}',
     emptyType: '등록된 {{type}} 사업이 없어요',
-    showAll: '전체 사업 보기',
   },
   schedule: {
     entryCount: '{{count}}건',

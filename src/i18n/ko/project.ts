@@ -74,6 +74,7 @@ export const project = {
   toRoute: '노선까지',
   sectionStage: '가까운 구간 기준',
   schoolNote: '가까운 학교가 배정 학교는 아닐 수 있어요. 통학구역은 교육지원청에서 확인해 주세요.',
+  showAll: '전체 사업 보기',
   emptyList: '등록된 사업이 없어요',
   unknownLocation: {
     title: '위치 미확인 사업',

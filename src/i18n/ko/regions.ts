@@ -25,7 +25,6 @@ export const regions = {
     cellFilter: '규모 {{grade}} · {{stage}} 단계만 보고 있어요',
     clearCell: '해제',
     emptyHint: '아직 등록되지 않은 사업이 있을 수 있어요.',
-    showAll: '전체 사업 보기',
     pickAnother: '다른 지역 고르기',
   },
   compare: {

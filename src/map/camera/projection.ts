@@ -1,4 +1,4 @@
-import {EARTH_RADIUS_M} from '@/domain/distance';
+import {EARTH_RADIUS_M, RADIANS_PER_DEGREE} from '@/domain/distance';
 import type {Bounds, Coordinate} from '@/domain/types';
 
 import {type Box, createCenteredBox, type Point, type Size} from '../geometry';
@@ -8,7 +8,6 @@ import type {Camera} from '../types';
 export const TILE_SIZE = 256;
 
 const EARTH_CIRCUMFERENCE_M = 2 * Math.PI * EARTH_RADIUS_M;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /**
  * A camera in world units: Web Mercator, with both axes from 0 to 1. Interpolating its three
@@ -80,8 +79,4 @@ export function getVisibleBounds(camera: WorldCamera, size: Size, margin = 0): B
   const northwest = unprojectPoint({x: left, y: top});
   const southeast = unprojectPoint({x: right, y: bottom});
   return {west: northwest.lng, south: southeast.lat, east: southeast.lng, north: northwest.lat};
-}
-
-export function containsCoordinate(bounds: Bounds, {lat, lng}: Coordinate): boolean {
-  return lng >= bounds.west && lng <= bounds.east && lat >= bounds.south && lat <= bounds.north;
 }

@@ -19,7 +19,7 @@ const MIN_FLING_SPEED = 150;
 const MAX_FLING_SPEED = 3000;
 const FLING_DURATION_MS = 750;
 
-/** Returns how far the map glides when its animation starts at the finger's `velocity`. */
+/** Returns the translation of a fling animation that starts at the gesture's `velocity`. */
 function getFlingTranslation(velocity: Point): Point {
   'worklet';
   const speedRatio = Math.min(1, MAX_FLING_SPEED / Math.hypot(velocity.x, velocity.y));

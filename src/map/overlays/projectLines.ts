@@ -10,7 +10,7 @@ export interface Polyline {
   isDashed: boolean;
   /** In screen points. */
   points: Point[];
-  /** The length of the section before the first point. It keeps dashes in place during a pan. */
+  /** The length of the section before the first point. It fixes the dash phase during a pan. */
   startDistance: number;
 }
 

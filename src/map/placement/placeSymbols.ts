@@ -15,7 +15,7 @@ import {CollisionGrid} from './CollisionGrid';
 import {getMarkerSymbol} from './markerSymbols';
 import {createSymbolTiers, type PlacementInput, type SymbolTier} from './symbolTiers';
 
-export const MAX_SYMBOL_COUNT = 150;
+const MAX_SYMBOL_COUNT = 150;
 
 const LINE_SAMPLE_SPACING = 8;
 const LINE_SAMPLE_SIZE = 4;

@@ -1,5 +1,7 @@
+import {containsCoordinate} from '@/domain/bounds';
+
 import type {MapLayout} from '../camera/mapLayout';
-import {containsCoordinate, getVisibleBounds, getZoom} from '../camera/projection';
+import {getVisibleBounds, getZoom} from '../camera/projection';
 import type {Polyline} from '../overlays/projectLines';
 import type {MapSymbol} from '../symbols/types';
 import {isLabelVisible} from '../tiles/labelZooms';

@@ -22,7 +22,7 @@ export interface CachedTileImage<Image> {
   image: Image;
 }
 
-export interface TileImageSubscription<Image> {
+interface TileImageSubscription<Image> {
   required: TileImageRequest<Image>[];
   /** Rasterized while the cache has room after the required images of every map. */
   prefetched: TileImageRequest<Image>[];

@@ -17,7 +17,7 @@ import type {CachedTileImage} from './TileImageCache';
 /** Covers the viewport at every zoom. The default bounds would cull negative coordinates. */
 const PICTURE_BOX = createCenteredBox(400_000, 400_000);
 
-export interface TileScene {
+interface TileScene {
   origin: Point;
   visibleTiles: TileAddress[];
   /** Images of other zooms than `visibleTiles` show wherever an image of that zoom is missing. */

@@ -34,7 +34,7 @@ function getAdvanceWidth(character: string): number {
 }
 
 /** Estimates the width, because placement cannot wait for an asynchronous native measurement. */
-export function measureTextWidth(text: string, style: TextStyleName): number {
+function measureTextWidth(text: string, style: TextStyleName): number {
   let widthEm = 0;
   for (const character of text) {
     widthEm += getAdvanceWidth(character);

@@ -15,7 +15,7 @@ export function getTileSquare({zoom, x, y}: TileAddress): Point & {width: number
   return {x: x * width, y: y * width, width};
 }
 
-export function getAncestor(address: TileAddress, zoom: number): TileAddress {
+function getAncestor(address: TileAddress, zoom: number): TileAddress {
   const levelCount = address.zoom - zoom;
   return {zoom, x: address.x >> levelCount, y: address.y >> levelCount};
 }

@@ -8,7 +8,7 @@ import type {TileAddress} from './types';
 /** The next tile zoom starts at this fraction, so an image is magnified at most 1.32 times. */
 const ZOOM_SWITCH_FRACTION = 0.4;
 /** A viewport that needs more tiles, as on a tablet, uses a lower zoom to fit the image cache. */
-export const MAX_VISIBLE_TILE_COUNT = 30;
+const MAX_VISIBLE_TILE_COUNT = 30;
 
 const BACKDROP_ZOOM_OFFSET = 3;
 const OVERVIEW_ZOOM_OFFSET = 5;

@@ -5,7 +5,7 @@ import {DISTRICT_LAYERS, type TileLayerName, type TileSetName} from './types';
 /** Pairs of zoom and stroke width in points, in ascending zoom order. */
 export type WidthStops = [zoom: number, width: number][];
 
-export interface StyleRule {
+interface StyleRule {
   /** No tile stores the grid. It shows motion and scale inside an area without other features. */
   layer: TileLayerName | 'grid';
   color: keyof MapColors;

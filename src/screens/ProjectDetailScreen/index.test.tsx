@@ -1,3 +1,4 @@
+import {buildChangeValue, buildProjectChange} from '@test/changeFactories';
 import {buildProjectDetail, buildStages} from '@test/factories';
 import {createFakeServer} from '@test/fakeServer';
 import {renderScreen} from '@test/render';
@@ -16,24 +17,21 @@ async function renderProject(overrides: Partial<ProjectDetail> = {}) {
 
 function buildTargetChange(oldYear: number | null, newYear: number): ChangeEvent {
   const buildValue = (year: number | null) =>
-    ({
+    buildChangeValue({
       stage: 'completed',
       date: year === null ? null : `${year}-12-31`,
       datePrecision: 'year',
-      text: null,
-      precision: null,
-      lifecycleStatus: null,
-    }) as const;
-  return {
-    id: String(newYear),
-    projectId: 'P-1',
-    regionCode: '1171000000',
-    kind: 'target',
-    text: '',
-    at: '2026-05-01',
-    oldValue: buildValue(oldYear),
-    newValue: buildValue(newYear),
-  };
+    });
+  return buildProjectChange(
+    {},
+    {
+      id: String(newYear),
+      kind: 'target',
+      at: '2026-05-01',
+      oldValue: buildValue(oldYear),
+      newValue: buildValue(newYear),
+    },
+  );
 }
 
 it('shows the grade with its size', async () => {

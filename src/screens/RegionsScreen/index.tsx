@@ -1,4 +1,4 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useState} from 'react';
@@ -21,7 +21,7 @@ export function RegionsScreen(): ReactNode {
   const openRecord = useOpenRecord();
   const [isComparing, setIsComparing] = useState(false);
   const [selection, setSelection] = useState<Region[]>([]);
-  useAndroidBack(useIsFocused() && isComparing, stopComparing);
+  useAndroidBack(isComparing, stopComparing);
 
   function stopComparing(): void {
     setIsComparing(false);

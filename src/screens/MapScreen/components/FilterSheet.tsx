@@ -2,11 +2,11 @@ import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {BottomActionBar} from '@/components/BottomActionBar';
 import {Button} from '@/components/Button';
 import {Sheet, type SheetVisibilityProps} from '@/components/Sheet';
+import {SheetDialog} from '@/components/SheetDialog';
 import {SheetHeader} from '@/components/SheetHeader';
 import {getSubtypes, GRADES, STAGE_NAMES} from '@/domain/classification';
 import {DEFAULT_MAP_FILTERS, replaceSubtypes} from '@/domain/mapFilters';
@@ -39,7 +39,7 @@ export function FilterSheet({
         });
   return (
     <Sheet isOpen={isOpen} onClose={onClose} height="86%">
-      <View role="dialog" aria-modal onAccessibilityEscape={onClose} className="flex-1">
+      <SheetDialog onClose={onClose} className="flex-1">
         <SheetHeader title={t('map.filter.title')} onClose={onClose} />
         <BottomSheetScrollView>
           <OptionChips
@@ -81,7 +81,7 @@ export function FilterSheet({
           />
           <Button isFlexible label={resultLabel} onPress={onClose} />
         </BottomActionBar>
-      </View>
+      </SheetDialog>
     </Sheet>
   );
 }

@@ -1,8 +1,9 @@
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {type ReactNode, useState} from 'react';
-import {type LayoutChangeEvent, View} from 'react-native';
+import type {LayoutChangeEvent} from 'react-native';
 
 import {Sheet} from '@/components/Sheet';
+import {SheetDialog} from '@/components/SheetDialog';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
 import type {MapFocus} from '@/navigation/routes';
 
@@ -33,10 +34,9 @@ export function SelectionSheet({selection, onClose, onLayout}: SelectionSheetPro
   return (
     <Sheet isModal={false} isOpen={hasSheet(selection)} onClose={onClose}>
       <BottomSheetScrollView>
-        <View
-          role="dialog"
+        <SheetDialog
           aria-live="polite"
-          onAccessibilityEscape={onClose}
+          onClose={onClose}
           onLayout={onLayout}
           style={{paddingBottom}}>
           {subject?.kind === 'project' && (
@@ -49,7 +49,7 @@ export function SelectionSheet({selection, onClose, onLayout}: SelectionSheetPro
               onClose={onClose}
             />
           )}
-        </View>
+        </SheetDialog>
       </BottomSheetScrollView>
     </Sheet>
   );

@@ -2,9 +2,10 @@ import {useMemo} from 'react';
 
 import {combineQueryResults, type QueryResult} from '@/api/queryResult';
 import {useRegionsQuery} from '@/api/regions';
+import {intersectsBounds} from '@/domain/bounds';
 import {type MapFilters, matchesLine, matchesProject} from '@/domain/mapFilters';
 import type {Line, Project} from '@/domain/types';
-import {findUnknownLocationProjects, intersectsBounds} from '@/domain/unknownLocation';
+import {findUnknownLocationProjects} from '@/domain/unknownLocation';
 import type {MapViewport} from '@/map/types';
 
 import {countMembersByType, createRowMembers, sumCounts} from '../overlays/clusterMembers';

@@ -6,6 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 
+import {isLoading} from '@/api/queryResult';
 import {DEFAULT_MAP_FILTERS, hidesProjects} from '@/domain/mapFilters';
 import {useIsOnline} from '@/hooks/useIsOnline';
 
@@ -33,7 +34,7 @@ export function useMapMessage(
     };
   }
   if (status.data === undefined) {
-    if (status.isFetching || !status.error) {
+    if (isLoading(status)) {
       return 'loading';
     }
     const retryAction = {label: t('common.action.retry'), onPress: () => void status.refetch()};

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {containsCoordinate} from '@/domain/bounds';
 import {type MapFilters, matchesProject} from '@/domain/mapFilters';
-import {containsCoordinate} from '@/map/camera/projection';
 import type {MapFocus} from '@/navigation/routes';
 
 import {createProjectMembers, createRowMembers} from '../overlays/clusterMembers';

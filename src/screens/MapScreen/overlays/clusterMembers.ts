@@ -1,7 +1,8 @@
+import {containsCoordinate} from '@/domain/bounds';
 import {getSubtypes, PROJECT_TYPES} from '@/domain/classification';
 import type {MapFilters} from '@/domain/mapFilters';
 import type {Bounds, Cluster, Project} from '@/domain/types';
-import {containsCoordinate, projectCoordinate} from '@/map/camera/projection';
+import {projectCoordinate} from '@/map/camera/projection';
 import type {WeightedPoint} from '@/map/clustering';
 
 import {hasPin, type PinnedProject} from './viewportArea';

@@ -1,6 +1,6 @@
+import {containsCoordinate} from '@/domain/bounds';
 import {shortenComplexName} from '@/domain/mapLabels';
 import type {Bounds, ComplexMarker as ComplexRecord} from '@/domain/types';
-import {containsCoordinate} from '@/map/camera/projection';
 import {memoizeByIdentity} from '@/map/memoizeByIdentity';
 import type {ComplexMarker} from '@/map/types';
 

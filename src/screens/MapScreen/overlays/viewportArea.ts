@@ -1,14 +1,9 @@
 import type {MapCell} from '@/api/mapCells';
+import {containsCoordinate, intersectsBounds} from '@/domain/bounds';
 import {calculateDistanceMeters} from '@/domain/distance';
 import {getCellBounds, getGridCells} from '@/domain/gridCells';
 import type {Bounds, Coordinate, Line, Project} from '@/domain/types';
-import {intersectsBounds} from '@/domain/unknownLocation';
-import {
-  containsCoordinate,
-  getResolution,
-  projectCoordinate,
-  unprojectPoint,
-} from '@/map/camera/projection';
+import {getResolution, projectCoordinate, unprojectPoint} from '@/map/camera/projection';
 import {clipSegment} from '@/map/geometry';
 import type {MapViewport, PlottedPrecision} from '@/map/types';
 

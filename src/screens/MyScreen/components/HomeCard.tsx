@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import type {QueryResult} from '@/api/queryResult';
+import {isLoading, type QueryResult} from '@/api/queryResult';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {LoadingPlaceholder} from '@/components/LoadingPlaceholder';
@@ -25,7 +25,6 @@ interface HomeCardProps {
 export function HomeCard({home, query}: HomeCardProps): ReactNode {
   const {t} = useTranslation();
   const {openHome, changeHome, removeHome} = useHomeActions(home);
-  const isLoading = !query.data && (query.isFetching || !query.error);
   return (
     <View testID="home-card" className="mx-gutter mt-2 rounded-[20px] bg-card px-4 pb-4 pt-1">
       <View className="flex-row items-center gap-1.5">
@@ -49,13 +48,13 @@ export function HomeCard({home, query}: HomeCardProps): ReactNode {
           {joinLabels(home.regionLabel, t('my.home.radius'))}
         </AppText>
         {query.data && <TypeCounts items={query.data} />}
-        {isLoading && (
+        {isLoading(query) && (
           <LoadingPlaceholder>
             <TypeCounts items={undefined} />
           </LoadingPlaceholder>
         )}
       </Pressable>
-      {!query.data && !isLoading && <HomeLoadFailure onRetry={() => void query.refetch()} />}
+      {!query.data && !isLoading(query) && <HomeLoadFailure onRetry={() => void query.refetch()} />}
     </View>
   );
 }

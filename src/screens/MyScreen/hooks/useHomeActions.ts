@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useSetAtom} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
-import {readPersistedQuery} from '@/api/queryClient';
+import {readPersistedQuery} from '@/api/persistedQueries';
 import {getComplexProjectsQueryKey} from '@/api/queryKeys';
 import {homeAtom} from '@/atoms/home';
 import type {Home} from '@/domain/userData';

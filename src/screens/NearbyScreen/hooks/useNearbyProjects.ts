@@ -3,10 +3,11 @@ import {useMemo} from 'react';
 import {useCellProjectsQuery} from '@/api/projects';
 import {combineQueryResults, type QueryResult} from '@/api/queryResult';
 import {useRegionsQuery} from '@/api/regions';
+import {intersectsCircle} from '@/domain/bounds';
 import {getSurroundingCells} from '@/domain/gridCells';
 import {findNearbyProjects} from '@/domain/nearbyProjects';
 import type {ComplexProjects, Coordinate} from '@/domain/types';
-import {findUnknownLocationProjects, intersectsCircle} from '@/domain/unknownLocation';
+import {findUnknownLocationProjects} from '@/domain/unknownLocation';
 
 /** Requests the same 3 × 3 cells for every `radiusM`, and computes the distances on the phone. */
 export function useNearbyProjects(

@@ -8,7 +8,7 @@ import {isInKorea} from '@/domain/serviceArea';
 import {useServices} from '@/services/ServicesContext';
 import type {LocationService, PositionResult} from '@/services/types';
 
-export type PositionState =
+type PositionState =
   | PositionResult
   | {status: 'locating'}
   /** `requesting` lasts while the system's permission prompt is open. */

@@ -18,7 +18,7 @@ export function EmptyProjectList({onClearFilter}: {onClearFilter?: () => void}):
       description={t('regions.list.emptyHint')}>
       <Button
         variant="secondary"
-        label={t(onClearFilter ? 'regions.list.showAll' : 'regions.list.pickAnother')}
+        label={t(onClearFilter ? 'project.showAll' : 'regions.list.pickAnother')}
         onPress={
           onClearFilter ?? (() => navigation.navigate('Tabs', {screen: 'Regions'}, {pop: true}))
         }

@@ -1,14 +1,13 @@
-import {FlashList, type FlashListProps, type ListRenderItemInfo} from '@shopify/flash-list';
-import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
+import type {FlashListProps} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {Disclaimer} from '@/components/Disclaimer';
 import {Section} from '@/components/Section';
+import {StickyTabsList, type StickyTabsListHandle} from '@/components/StickyTabsList';
 import {type CountCell, isSameCell} from '@/domain/regionCounts';
 import type {Project, RegionDetail} from '@/domain/types';
 import {useBottomPadding} from '@/hooks/useBottomPadding';
-import {useStickyTabs} from '@/hooks/useStickyTabs';
 
 import {NO_REGION_FILTER, type RegionFilter, useRegionProjects} from '../hooks/useRegionProjects';
 import {CountSection} from './CountSection';
@@ -19,7 +18,6 @@ import {RegionTitle} from './RegionTitle';
 import {ScheduleSection} from './ScheduleSection';
 
 const FILTER_ROW = 'filters';
-const STICKY_INDICES = [0];
 
 type Row = Project | typeof FILTER_ROW;
 
@@ -38,20 +36,12 @@ export function RegionContent({
   const {t} = useTranslation();
   const paddingBottom = useBottomPadding();
   const [filter, setFilter] = useState(NO_REGION_FILTER);
-  const [isFilterSticky, setIsFilterSticky] = useState(false);
   const {counts, cellProjects, listedProjects} = useRegionProjects(projects, filter);
   const rows = useMemo<Row[]>(() => [FILTER_ROW, ...listedProjects], [listedProjects]);
-  const {
-    listRef,
-    headerHeight,
-    minContentHeight,
-    onHeaderLayout,
-    onViewportLayout,
-    scrollToFirstRow,
-  } = useStickyTabs<Row>();
+  const listRef = useRef<StickyTabsListHandle>(null);
 
   function changeFilter(nextFilter: RegionFilter): void {
-    scrollToFirstRow();
+    listRef.current?.scrollToFirstRow();
     setFilter(nextFilter);
   }
 
@@ -62,59 +52,50 @@ export function RegionContent({
     }
     // The type is reset so that the list has exactly as many rows as the cell says.
     setFilter({cell, type: null});
-    listRef.current?.scrollToOffset({offset: headerHeight, animated: true});
+    listRef.current?.scrollToTabs();
   }
 
-  function renderRow({item, target}: ListRenderItemInfo<Row>): ReactElement {
-    return item === FILTER_ROW ? (
-      <View aria-hidden={isFilterSticky && target !== 'StickyHeader'}>
-        <FilterBar cellProjects={cellProjects} filter={filter} onChange={changeFilter} />
-      </View>
+  function renderRow(row: Row): ReactElement {
+    return row === FILTER_ROW ? (
+      <FilterBar cellProjects={cellProjects} filter={filter} onChange={changeFilter} />
     ) : (
-      <RegionProjectRow project={item} region={region} />
+      <RegionProjectRow project={row} region={region} />
     );
   }
 
   return (
-    <View className="flex-1" onLayout={onViewportLayout}>
-      <FlashList
-        ref={listRef}
-        testID="region-list"
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={row => (row === FILTER_ROW ? row : `project:${row.id}`)}
-        getItemType={row => (row === FILTER_ROW ? row : 'project')}
-        stickyHeaderIndices={STICKY_INDICES}
-        onChangeStickyIndex={index => setIsFilterSticky(index === 0)}
-        maintainVisibleContentPosition={{disabled: true}}
-        contentContainerStyle={{minHeight: minContentHeight, paddingBottom}}
-        onScroll={onScroll}
-        ListHeaderComponent={
-          <View onLayout={onHeaderLayout}>
-            <RegionTitle region={region} onCompare={onCompare} />
-            <CountSection
-              bounds={region.bbox}
-              counts={counts}
-              selectedCell={filter.cell}
-              onSelect={toggleCell}
+    <StickyTabsList
+      ref={listRef}
+      testID="region-list"
+      rows={rows}
+      renderRow={renderRow}
+      keyExtractor={row => (row === FILTER_ROW ? row : `project:${row.id}`)}
+      getItemType={row => (row === FILTER_ROW ? row : 'project')}
+      paddingBottom={paddingBottom}
+      onScroll={onScroll}
+      header={
+        <>
+          <RegionTitle region={region} onCompare={onCompare} />
+          <CountSection
+            bounds={region.bbox}
+            counts={counts}
+            selectedCell={filter.cell}
+            onSelect={toggleCell}
+          />
+          <ScheduleSection targets={region.upcomingTargets} />
+          <Section title={t('regions.list.title')} caption={t('regions.list.order')} />
+        </>
+      }
+      footer={
+        <>
+          {listedProjects.length === 0 && (
+            <EmptyProjectList
+              onClearFilter={projects.length > 0 ? () => changeFilter(NO_REGION_FILTER) : undefined}
             />
-            <ScheduleSection targets={region.upcomingTargets} />
-            <Section title={t('regions.list.title')} caption={t('regions.list.order')} />
-          </View>
-        }
-        ListFooterComponent={
-          <>
-            {listedProjects.length === 0 && (
-              <EmptyProjectList
-                onClearFilter={
-                  projects.length > 0 ? () => changeFilter(NO_REGION_FILTER) : undefined
-                }
-              />
-            )}
-            <Disclaimer />
-          </>
-        }
-      />
-    </View>
+          )}
+          <Disclaimer />
+        </>
+      }
+    />
   );
 }
