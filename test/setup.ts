@@ -1,7 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 
 import {notifyManager, timeoutManager} from '@tanstack/react-query';
-import {act, cleanup, configure} from '@testing-library/react-native';
+import {act, cleanupAsync, configure} from '@testing-library/react-native';
 import {configureGlobal} from 'fast-check';
 import {setUpTests} from 'react-native-reanimated';
 
@@ -9,7 +9,7 @@ setUpTests();
 configure({asyncUtilTimeout: 10_000});
 configureGlobal({seed: 20270109});
 // The automatic cleanup first yields to the event loop, where a list's timer would update its state.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 notifyManager.setNotifyFunction(notify => act(notify));
 
