@@ -2,6 +2,7 @@ export const browser = {
   openExternally: 'Open in browser',
   openFailed: 'Could not open the browser',
   downloading: 'Saving the document to Downloads',
+  downloadFailed: 'Open this page in the browser to download the document',
   loadFailed: 'Could not open the page',
   loadFailedHint: 'Its address has changed, or the site is not responding.',
   offlineHint: 'Reading a source needs a connection.',

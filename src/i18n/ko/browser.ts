@@ -2,6 +2,7 @@ export const browser = {
   openExternally: '브라우저에서 열기',
   openFailed: '브라우저를 열지 못했어요',
   downloading: '문서를 다운로드 폴더에 내려받고 있어요',
+  downloadFailed: '문서를 내려받으려면 브라우저에서 열어 주세요',
   loadFailed: '페이지를 열지 못했어요',
   loadFailedHint: '주소가 바뀌었거나 기관 사이트가 응답하지 않아요.',
   offlineHint: '출처 원문은 인터넷에 연결되어야 볼 수 있어요.',

@@ -51,7 +51,7 @@ export function NativeWebPageView({
       // iOS reports a response that it cannot display. Android saves it and shows these messages.
       onFileDownload={event => onDownload(event.nativeEvent.downloadUrl)}
       downloadingMessage={t('browser.downloading')}
-      lackPermissionToDownloadMessage={t('browser.document.description')}
+      lackPermissionToDownloadMessage={t('browser.downloadFailed')}
       onLoadProgress={event => onProgress(event.nativeEvent.progress)}
       onError={onError}
       onHttpError={onError}
