@@ -34,7 +34,7 @@ export const my = {
     label: 'Clear all local data',
     title: 'Clear all local data?',
     message:
-      'This deletes your home, favourites, recent searches and offline data, and resets every setting, including usage statistics. It cannot be undone.',
+      'This deletes your home, favourites, recent searches, offline data and display settings. It cannot be undone.',
     confirm: 'Clear all',
     done: 'All local data was cleared',
   },

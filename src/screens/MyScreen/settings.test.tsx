@@ -72,6 +72,15 @@ describe('Clear all local data', () => {
     expect([...userStorage.getKeys(), ...cacheStorage.getKeys()]).toEqual([]);
   });
 
+  it('leaves analytics off', async () => {
+    renderSettings();
+    await userEvent.press(screen.getByRole('switch'));
+
+    await answerClearConfirmation('Clear all');
+
+    expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+
   it('replaces the InstallId', async () => {
     const {userStorage} = renderSettings();
     const oldInstallId = getInstallId(userStorage);

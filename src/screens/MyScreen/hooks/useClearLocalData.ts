@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {pendingEventsAtom} from '@/atoms/analytics';
 import {confirmationAtom} from '@/atoms/confirmation';
 import {clearUserStorageAtom} from '@/atoms/persistedAtom';
+import {isAnalyticsEnabledAtom} from '@/atoms/settings';
 import {userPositionAtom} from '@/atoms/userPosition';
 import {useSaveUserData} from '@/hooks/useSaveUserData';
 import {useServices} from '@/services/ServicesContext';
@@ -18,12 +19,17 @@ export function useClearLocalData(): () => void {
   const saveUserData = useSaveUserData();
 
   function clearLocalData(): void {
+    const hasOptedOut = !store.get(isAnalyticsEnabledAtom);
     // resetQueries would refetch the old home's cells under the new InstallId.
     queryClient.clear();
     cacheStorage.clear();
     store.set(pendingEventsAtom, []);
     store.set(userPositionAtom, null);
     store.set(clearUserStorageAtom);
+    // Deleting data must not resume a collection that the user has refused.
+    if (hasOptedOut) {
+      store.set(isAnalyticsEnabledAtom, false);
+    }
   }
 
   return () =>
