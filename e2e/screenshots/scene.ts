@@ -7,8 +7,10 @@ import type {DeviceState} from '../../dev/standIns/deviceState';
 import {launchApp, updateDevice} from '../support/phone';
 import {findControlProblems} from './auditControls';
 
-// Lets sheets, camera moves and tile rasterization finish.
+// Lets sheets and camera moves finish.
 const SETTLE_DURATION_MS = 700;
+// Map tiles are rasterized once the page is idle.
+const IDLE_TIMEOUT_MS = 3000;
 
 const SMALL_VIEWPORT = {width: 360, height: 740};
 const LARGE_VIEWPORT = {width: 390, height: 844};
@@ -49,6 +51,10 @@ export function defineScene(name: string, arrange: (context: SceneContext) => Pr
       await page.setViewportSize(variant.viewport);
       await updateDevice(page, variant.device);
       await page.waitForTimeout(SETTLE_DURATION_MS);
+      await page.evaluate(
+        timeout => new Promise(resolve => requestIdleCallback(() => resolve(null), {timeout})),
+        IDLE_TIMEOUT_MS,
+      );
       await page.screenshot({path: `build/screenshots/${language}-${variant.name}/${name}.png`});
       expect.soft(await findControlProblems(page), variant.name).toEqual([]);
     }
