@@ -27,3 +27,17 @@ it('creates markers only for the nodes that have a location', () => {
 
   expect(createLineNodeMarkers(line).map(({label}) => label)).toEqual(['가온역']);
 });
+
+it('orders the markers of section endpoints first', () => {
+  const [station] = buildLine().nodes;
+  const line = buildLine({
+    sections: [{name: '1단계', stage: 'planned', from: '솔빛', to: '한들'}],
+    nodes: ['솔빛', '가온', '한들'].map(name => ({...station, name})),
+  });
+
+  expect(createLineNodeMarkers(line).map(({label}) => label)).toEqual([
+    '솔빛역',
+    '한들역',
+    '가온역',
+  ]);
+});

@@ -15,9 +15,18 @@ export function createMapLine({id, geometry, sections}: Line, label?: string): M
   };
 }
 
-/** Returns a marker for each station or interchange that has a location. */
+/**
+ * Returns a marker for each station or interchange that has a location. Section endpoints come
+ * first, because the earlier of two colliding markers is drawn.
+ */
 export function createLineNodeMarkers(line: Line): LineNodeMarker[] {
-  return line.nodes.flatMap(({name, kind, lat, lng, precision}, index) =>
+  const endpointNames = new Set(line.sections.flatMap(({from, to}) => [from, to]));
+  const nodes = line.nodes.map((node, index) => ({...node, index}));
+  const orderedNodes = [
+    ...nodes.filter(({name}) => endpointNames.has(name)),
+    ...nodes.filter(({name}) => !endpointNames.has(name)),
+  ];
+  return orderedNodes.flatMap(({name, kind, lat, lng, precision, index}) =>
     precision === 'unknown' || lat === null || lng === null
       ? []
       : {
