@@ -1,4 +1,4 @@
-import {buildComplex} from '@test/factories';
+import {buildComplex, buildProject} from '@test/factories';
 import {createFakeServer} from '@test/fakeServer';
 import {createUserStorage} from '@test/memoryStorage';
 import {observeConstant, renderScreen} from '@test/render';
@@ -65,6 +65,16 @@ it('drops a response that arrives after a newer one', async () => {
   await act(async () => resolvers[0](RESULTS));
 
   expect(screen.queryByText('나루마을 아파트')).toBeNull();
+});
+
+it('shows the subtype of a line instead of a region', async () => {
+  const project = buildProject({type: 'transport', subtype: 'rail', lineId: 'L-1'});
+  const results = {...NO_RESULTS, projects: [{project, matchedName: null}]};
+  renderSearch({server: createFakeServer({'/search': results})});
+
+  enterText('한빛');
+
+  expect(await screen.findByText('Rail')).toBeOnTheScreen();
 });
 
 it('refuses more than 60 characters', () => {

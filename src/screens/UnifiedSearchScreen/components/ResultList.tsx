@@ -71,7 +71,8 @@ export function ResultList({results, searchText, isChoosingHome}: ResultListProp
                 pattern={pattern}
               />
             }
-            detail={project.regionLabel}
+            // A line crosses many regions, and `regionLabel` names only one.
+            detail={project.lineId ? t(`project.subtype.${project.subtype}`) : project.regionLabel}
             onPress={() => actions.selectProject(project)}
           />
         ))}
