@@ -1,4 +1,4 @@
-import {type ReactNode, useEffect} from 'react';
+import {type ReactNode, useEffect, useEffectEvent} from 'react';
 
 import type {WebPageViewProps} from '@/services/types';
 
@@ -7,12 +7,16 @@ import {getDeviceState} from './device';
 export function FramePageView({url, onProgress, onError}: WebPageViewProps): ReactNode {
   const {isOnline, server} = getDeviceState();
   const isReachable = isOnline && server !== 'error';
+  const reportFailure = useEffectEvent(onError);
 
   useEffect(() => {
-    if (!isReachable) {
-      onError();
+    if (isReachable) {
+      // An iframe fires no error event, so a separate request detects an unreachable `url`.
+      fetch(url, {method: 'HEAD', mode: 'no-cors'}).catch(() => reportFailure());
+    } else {
+      reportFailure();
     }
-  }, [isReachable, onError]);
+  }, [isReachable, url]);
 
   return (
     isReachable && (
