@@ -36,7 +36,7 @@ export function ListRow({
       {leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <AppText variant="item" numberOfLines={2} className="shrink">
+          <AppText variant="item" numberOfLines={3} className="shrink">
             {title}
           </AppText>
           {titleAccessory}

@@ -55,7 +55,7 @@ function StageColumn({stage, project}: {stage: Stage; project: Project}): ReactN
         weight="regular"
         color="secondary"
         maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-        className="text-center">
+        className="px-[3px] text-center">
         {caption}
       </AppText>
       {passedLabel !== null && (

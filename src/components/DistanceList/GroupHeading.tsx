@@ -12,8 +12,8 @@ export function GroupHeading({
   children,
 }: PropsWithChildren<Heading>): ReactNode {
   return (
-    <View className="min-h-10 flex-row items-center gap-3 px-gutter pt-1.5">
-      <AppText role="heading" weight="bold" color={type} className="flex-1">
+    <View className="min-h-10 flex-row flex-wrap content-center items-center gap-x-3 px-gutter pt-1.5">
+      <AppText role="heading" weight="bold" color={type} className="shrink grow">
         {title}
         {caption !== undefined && (
           <AppText variant="caption" color="secondary">{`  ${caption}`}</AppText>

@@ -19,7 +19,7 @@ import {ChangeHistory} from './ChangeHistory';
 import {DetailSkeleton} from './DetailSkeleton';
 import {SourceList} from './SourceList';
 
-const TITLE_BOTTOM_OFFSET = 60;
+const TITLE_BOTTOM_OFFSET = 68;
 
 interface DetailScreenProps<Data> {
   query: QueryResult<Data>;

@@ -8,7 +8,7 @@ import {SkeletonRows} from '../SkeletonRows';
 export function DetailSkeleton(): ReactNode {
   return (
     <>
-      <View className="gap-3 px-gutter pt-1">
+      <View className="gap-3 px-gutter pt-3">
         <View className="h-5 w-24 rounded-badge bg-fill" />
         <View className="h-7 w-3/5 rounded-badge bg-fill" />
         <View className="h-4 w-2/5 rounded-badge bg-fill" />

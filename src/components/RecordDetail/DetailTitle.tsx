@@ -14,7 +14,7 @@ import {ProjectBadges} from '../ProjectBadges';
 export function DetailTitle({project, children}: PropsWithChildren<{project: Project}>): ReactNode {
   const {t} = useTranslation();
   return (
-    <View className="px-gutter pt-1">
+    <View className="px-gutter pt-3">
       <ProjectBadges project={project} showsGrade={false} />
       <AppText role="heading" variant="title" className="mb-1 mt-2">
         {formatProjectTitle(t, project)}

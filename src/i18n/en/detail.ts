@@ -51,7 +51,7 @@ export const detail = {
     ongoing: 'ongoing',
     next: 'next step',
     since: 'since {{date}}',
-    hint: 'Tap a step to see what it means.',
+    hint: 'Press a step to see what it means.',
   },
   term: {
     재건축진단:

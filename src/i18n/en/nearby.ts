@@ -14,7 +14,7 @@ export const nearby = {
   settings: 'Settings',
   widen: 'Widen to {{radiusKm}} km',
   browseRegions: 'Browse by region',
-  emptyHint: 'Nothing is listed within {{radiusKm}} km so far. Other projects may exist.',
+  emptyHint: 'Nothing is listed within {{radiusKm}} km so far.\nOther projects may exist.',
   position: {
     requesting: {
       title: 'Allow location access',

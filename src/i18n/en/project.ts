@@ -26,7 +26,7 @@ export const project = {
     completed: 'Completed',
   },
   // With a soft hyphen, for a column that is narrower than the word in large text.
-  hyphenatedConstruction: 'Under con\u00ADstruction',
+  hyphenatedConstruction: 'Under\nconstruc\u00ADtion',
   stageStatus: {done: 'done', current: 'current stage', future: 'still ahead'},
   stageStart: {planned: 'plan', confirmed: 'approval', construction: 'start'},
   completion: {
@@ -75,7 +75,7 @@ export const project = {
     quarter: 'Q{{quarter}}',
     firstHalf: 'H1',
     secondHalf: 'H2',
-    year: 'In year',
+    year: 'Year',
     undated: 'TBD',
   },
   target: {

@@ -14,6 +14,6 @@ export const search = {
   homeIntroTitle: 'Find your home',
   homeIntroHint: 'No unit number is needed.\nYour home is stored only on this phone.',
   noResults: 'No results',
-  noResultsHint: 'Try part of the name, a road or a dong.',
+  noResultsHint: 'Try part of the name, a road or a neighbourhood.',
   recent: {title: 'Recent searches', remove: 'Delete {{text}}', removeAll: 'Delete all'},
 };

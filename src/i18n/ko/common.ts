@@ -12,7 +12,7 @@ export const common = {
   },
   state: {
     loading: '불러오는 중',
-    error: '불러오지 못했어요. 다시 시도해 주세요',
+    error: '불러오지 못했어요. 다시\u00A0시도해\u00A0주세요',
     errorHint: '서버에 잠시 문제가 있거나 연결이 느려요.',
     offline: '인터넷에 연결되어 있지 않아요',
     offlineHint: '아직 기기에 저장되지 않은 내용이에요.\n연결되면 바로 불러올게요.',

@@ -28,7 +28,7 @@ export const detail = {
     name: '이름',
     provisionalName: '가칭 (바뀔 수 있어요)',
     length_km: '길이',
-    site_area_m2: '면적',
+    site_area_m2: '부지 면적',
     floor_area_m2: '연면적',
     class_count: '학급 수',
     bed_count: '병상 수',

@@ -5,7 +5,7 @@ export const nearby = {
   refreshPosition: '현재 위치 다시 찾기',
   usePosition: '현재 위치 기준으로 보기',
   useHome: '우리 집 기준으로 보기',
-  setHome: '우리 집 등록하기',
+  setHome: '우리 집 설정하기',
   allow: '위치 허용하기',
   openSettings: '설정 열기',
   settingsFailed: '설정을 열지 못했어요. 휴대폰의 설정 앱에서 바꿔 주세요',
@@ -32,12 +32,11 @@ export const nearby = {
     },
     disabled: {
       title: '위치 서비스가 꺼져 있어요',
-      description: '휴대폰 설정에서 위치 서비스를 켜고 돌아오면\n가까운 사업을 바로 찾아 드려요.',
+      description: '설정에서 위치 서비스를 켜고 돌아오면\n가까운 사업을 바로 찾아 드려요.',
     },
     timeout: {
       title: '현재 위치를 찾지 못했어요',
-      description:
-        '지하나 건물 안에서는 신호가 약할 수 있어요.\n창가나 바깥에서 다시 시도해 주세요.',
+      description: '지하나 실내는 신호가 약할 수 있어요.\n창가나 바깥에서 다시 시도해 주세요.',
     },
     outsideKorea: {
       title: '지금은 한국 밖에 있어요',

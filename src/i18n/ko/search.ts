@@ -9,7 +9,7 @@ export const search = {
   households: '{{value}}세대',
   province: '시·도',
   introTitle: '어느 동네가 궁금하세요?',
-  introHint: '아파트 이름이나 주소, 노선, 역 이름으로 찾아보세요. 초성(ㄹㅁㅇ)만 입력해도 돼요.',
+  introHint: '아파트, 주소, 노선, 역을 찾아보세요.\n초성(ㄹㅁㅇ)만 입력해도 돼요.',
   homeIntroTitle: '우리 집을 찾아 주세요',
   homeIntroHint: '동·호수는 입력하지 않아도 돼요.\n우리 집 위치는 이 기기에만 저장돼요.',
   noResults: '검색 결과가 없어요',

@@ -6,7 +6,7 @@ import {AppText} from '@/components/AppText';
 
 import {useMapPalette} from '../useMapPalette';
 
-const BACKGROUND_ALPHA_HEX = 'CC';
+const BACKGROUND_ALPHA_HEX = 'EB';
 const TEXT_STYLE = {fontSize: 9.5};
 
 /** Small print in a bottom corner of the map. */

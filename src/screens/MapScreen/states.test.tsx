@@ -96,7 +96,7 @@ describe('list', () => {
 
     await pressControl('button', 'Zoom in');
 
-    expect(await screen.findByText('Projects in view 2')).toBeOnTheScreen();
+    expect(await screen.findByText('Projects in view (2)')).toBeOnTheScreen();
   });
 });
 

@@ -16,7 +16,7 @@ import type {StackScreenProps} from '@/navigation/routes';
 import {RegionContent} from './components/RegionContent';
 import {RegionSkeleton} from './components/RegionSkeleton';
 
-const TITLE_BOTTOM_OFFSET = 50;
+const TITLE_BOTTOM_OFFSET = 62;
 
 export function RegionDetailScreen({
   route,

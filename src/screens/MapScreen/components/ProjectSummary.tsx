@@ -39,8 +39,8 @@ export function ProjectSummary({
   ];
   return (
     <>
-      <View className="flex-row items-center pl-gutter pr-2">
-        <View className="flex-1">
+      <View className="flex-row items-start pl-gutter pr-2">
+        <View className="flex-1 py-2.5">
           <ProjectBadges project={project} />
         </View>
         <IconButton icon={X} label={t('common.action.close')} onPress={onClose} />

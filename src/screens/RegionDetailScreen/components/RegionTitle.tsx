@@ -15,7 +15,7 @@ interface RegionTitleProps {
 export function RegionTitle({region, onCompare}: RegionTitleProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <View className="flex-row items-center gap-3 px-gutter">
+    <View className="flex-row items-center gap-3 px-gutter pt-3">
       <View className="flex-1">
         <AppText variant="label" weight="regular" color="secondary">
           {region.parentName ?? t('regions.wholeProvince')}

@@ -20,7 +20,7 @@ export function RecentSearchList({onSelect}: {onSelect: (text: string) => void})
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingBottom}}>
-      <View className="flex-row items-center justify-between px-gutter">
+      <View className="flex-row items-center justify-between px-gutter pt-1">
         <AppText role="heading" variant="item">
           {t('search.recent.title')}
         </AppText>
