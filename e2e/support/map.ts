@@ -3,8 +3,7 @@ import type {Page} from '@playwright/test';
 import type {Point} from '@/map/geometry';
 import type {Camera} from '@/map/types';
 
-/** A pause before the fingers lift, so that the gesture has no inertia. */
-const HOLD_DURATION_MS = 400;
+import {HOLD_DURATION_MS} from './phone';
 
 /** Makes every later launch open the map at `camera`, with either data set. */
 export async function setInitialCamera(page: Page, camera: Camera): Promise<void> {

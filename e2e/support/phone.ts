@@ -2,6 +2,8 @@ import type {Locator, Page} from '@playwright/test';
 
 import {DEVICE_STATE_KEY, type DeviceState} from '../../dev/standIns/deviceState';
 
+/** A pause before the fingers lift, so that the gesture has no inertia. */
+export const HOLD_DURATION_MS = 400;
 const SWIPE_STEP_COUNT = 12;
 
 /** Changes the simulated phone. The state survives a reload, which simulates a restart. */
@@ -49,6 +51,7 @@ export async function swipeElement(target: Locator, offset: {x: number; y: numbe
       ],
     });
   }
+  await target.page().waitForTimeout(HOLD_DURATION_MS);
   await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
   await session.detach();
 }
