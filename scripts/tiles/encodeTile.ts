@@ -4,7 +4,7 @@ import type {Tile, TileAddress, TileLabel, TileLayerName} from '@/map/tiles/type
 import {simplifyPart} from './simplifyPart';
 import type {BuiltTile, TileFeature} from './types';
 
-export const MAX_VERTEX_COUNT = 8000;
+const MAX_VERTEX_COUNT = 8000;
 
 const TOLERANCE_GROWTH_FACTOR = 1.25;
 
@@ -32,7 +32,7 @@ const LAYER_DETAILS: Partial<Record<TileLayerName, LayerDetail>> = {
   highway: {toleranceFactor: 0.7, minSizeFactor: 2},
 };
 
-export interface TileContent {
+interface TileContent {
   features: TileFeature[];
   labels: TileLabel[];
 }

@@ -7,7 +7,7 @@ import type {TileManifest, TileSetName} from '@/map/tiles/types';
 
 import type {BuiltTile} from './types';
 
-const MAX_BYTE_COUNT = 50_000_000;
+const MAX_BYTE_COUNT = Number(process.env.MAX_TILE_SET_MB ?? 50) * 1_000_000;
 const FINGERPRINT_FILE_NAME = 'fingerprint.txt';
 
 export interface TileSetOutput {
@@ -16,7 +16,7 @@ export interface TileSetOutput {
   fingerprint: string;
 }
 
-export interface TileSetStatistics {
+interface TileSetStatistics {
   tileCount: number;
   byteCount: number;
   maxVertexCount: number;
@@ -53,7 +53,9 @@ export async function writeTileSet(
   }
   byteCount += writeJsonFile(path.join(directory, 'manifest.json'), manifest);
   if (byteCount > MAX_BYTE_COUNT) {
-    throw new Error(`Tile set '${name}' has ${byteCount} bytes; the limit is ${MAX_BYTE_COUNT}`);
+    throw new Error(
+      `Tile set '${name}' has ${byteCount} bytes; MAX_TILE_SET_MB allows ${MAX_BYTE_COUNT}`,
+    );
   }
 
   // The fingerprint is written last, so an interrupted build is never current.

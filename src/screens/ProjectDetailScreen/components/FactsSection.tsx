@@ -12,6 +12,8 @@ import {listFacts} from '../listFacts';
 export function FactsSection({project}: {project: ProjectDetail}): ReactNode {
   const {t} = useTranslation();
   const facts = listFacts(t, project);
+  const hasAssignedPupils =
+    project.subtype === 'school' && !project.facts.officialKind?.includes('대학');
   if (facts.length === 0) {
     return null;
   }
@@ -28,7 +30,7 @@ export function FactsSection({project}: {project: ProjectDetail}): ReactNode {
           </AppText>
         </View>
       ))}
-      {project.subtype === 'school' && <Note text={t('project.schoolNote')} />}
+      {hasAssignedPupils && <Note text={t('project.schoolNote')} />}
     </Section>
   );
 }
