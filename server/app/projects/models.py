@@ -40,6 +40,7 @@ class ProjectRow(SQLModel, table=True):
     __table_args__ = (
         CheckConstraint(PRECISION_RULE, name="project_precision"),
         *(define_stage_constraint(stage) for stage in STAGE_NAMES),
+        *(Index(f"project_{stage}_date", f"{stage}_date", "id") for stage in STAGE_NAMES[1:]),
         Index(
             "project_unknown_location",
             "region_code",

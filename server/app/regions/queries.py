@@ -2,11 +2,12 @@ from datetime import date
 from functools import cache
 from itertools import product
 
-from sqlalchemy import bindparam, literal, true, union_all
+from sqlalchemy import bindparam, literal, union_all
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
-from app.core.enums import STAGE_NAMES, Grade
+from app.core.enums import STAGE_NAMES, DatePrecision, Grade, StageName
 from app.core.schemas import Coordinate
 from app.projects.models import IS_NOT_CANCELLED, ProjectRegionRow, ProjectRow
 from app.projects.schemas import Project
@@ -47,31 +48,33 @@ async def list_region_counts(session: AsyncSession, region_code: str) -> list[Re
     ]
 
 
-# One row per future stage of the project row that it is joined to.
-FUTURE_STAGES = union_all(
-    *(
+def select_stage_targets(stage: StageName) -> Select[str, int, date, DatePrecision]:
+    """Select the soonest targets of one stage, which its index provides without a full sort."""
+    target_date = getattr(ProjectRow, f"{stage}_date")
+    return (
         select(
+            ProjectRow.id,
             literal(stage.order).label("stage_order"),
-            getattr(ProjectRow, f"{stage}_date").label("date"),
+            target_date.label("date"),
             getattr(ProjectRow, f"{stage}_date_precision").label("date_precision"),
         )
-        .where(ProjectRow.current_stage < stage)
-        .correlate(ProjectRow)
-        for stage in STAGE_NAMES[1:]
+        .join(ProjectRegionRow)
+        .where(
+            ProjectRegionRow.region_code == bindparam("region_code"),
+            ProjectRow.current_stage < stage,
+            target_date >= bindparam("today"),
+            IS_NOT_CANCELLED,
+        )
+        .order_by(target_date, col(ProjectRow.id))
+        .limit(UPCOMING_TARGET_COUNT)
     )
-).lateral()
 
 
+TARGETS = union_all(*(select_stage_targets(stage) for stage in STAGE_NAMES[1:])).subquery()
 SELECT_UPCOMING_TARGETS = (
-    select(ProjectRow.summary_json, *FUTURE_STAGES.c)
-    .join_from(ProjectRow, ProjectRegionRow)
-    .join(FUTURE_STAGES, true())
-    .where(
-        ProjectRegionRow.region_code == bindparam("region_code"),
-        FUTURE_STAGES.c.date >= bindparam("today"),
-        IS_NOT_CANCELLED,
-    )
-    .order_by(FUTURE_STAGES.c.date, col(ProjectRow.id), FUTURE_STAGES.c.stage_order)
+    select(ProjectRow.summary_json, TARGETS.c.stage_order, TARGETS.c.date, TARGETS.c.date_precision)
+    .join(TARGETS, TARGETS.c.id == ProjectRow.id)
+    .order_by(TARGETS.c.date, TARGETS.c.id, TARGETS.c.stage_order)
     .limit(UPCOMING_TARGET_COUNT)
 )
 

@@ -522,6 +522,11 @@ def upgrade() -> None:
             "lifecycle_status",
         ],
     )
+    op.create_index("project_completed_date", "project", ["completed_date", "id"], unique=False)
+    op.create_index("project_confirmed_date", "project", ["confirmed_date", "id"], unique=False)
+    op.create_index(
+        "project_construction_date", "project", ["construction_date", "id"], unique=False
+    )
     op.create_index(
         "project_unknown_location",
         "project",
