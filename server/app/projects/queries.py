@@ -70,8 +70,10 @@ def select_project_page(parameter_names: tuple[str, ...]) -> AnySelect:
         IS_NOT_CANCELLED, *build_filter_conditions(parameter_names)
     )
     if "bbox" in parameter_names:
-        project_ids = union_all(SELECT_LOCATED_IDS, SELECT_UNKNOWN_LOCATION_IDS)
-        statement = statement.where(col(ProjectRow.id).in_(project_ids))
+        (matching_id,) = union_all(SELECT_LOCATED_IDS, SELECT_UNKNOWN_LOCATION_IDS).subquery().c
+        # With sorted IDs, PostgreSQL reads one page of projects instead of sorting all their JSON.
+        sorted_ids = select(matching_id.label("id")).distinct().order_by("id").subquery()
+        statement = statement.join(sorted_ids, sorted_ids.c.id == ProjectRow.id)
     if "region_code" in parameter_names:
         statement = statement.join(ProjectRegionRow).where(
             ProjectRegionRow.region_code == bindparam("region_code")
