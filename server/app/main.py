@@ -17,7 +17,7 @@ from app.changes.listener import RevisionListener
 from app.changes.router import revision_router
 from app.changes.router import router as changes_router
 from app.complexes.router import router as complexes_router
-from app.core.api_database import create_api_engine, create_listener_engine
+from app.core.api_database import POOL_SIZE, create_api_engine, create_listener_engine
 from app.core.errors import describe_errors, handle_validation_error
 from app.core.etag import ETagMiddleware
 from app.core.install_id import parse_install_id
@@ -44,6 +44,7 @@ async def open_resources(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
         yield {
             "engine": engine,
             "snapshot_engine": engine.execution_options(isolation_level="REPEATABLE READ"),
+            "pool_semaphore": asyncio.Semaphore(POOL_SIZE),
             "revision_listener": revision_listener,
             "rate_limiter": FixedWindowRateLimiter(MemoryStorage()),
         }

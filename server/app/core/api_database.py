@@ -3,11 +3,12 @@
 import asyncio
 import socket
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
 from psycopg import AsyncConnection
-from sqlalchemy import NullPool, event
+from sqlalchemy import NullPool, event, exc
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -73,18 +74,39 @@ def shut_down_socket(connection: AsyncConnection[Any] | None) -> None:
             duplicate.shutdown(socket.SHUT_RDWR)
 
 
-async def get_api_engine(request: Request) -> AsyncEngine:
-    engine: AsyncEngine = request.state.engine
-    return engine
+@asynccontextmanager
+async def reserve_connection(semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
+    """Admit requests to the pool in arrival order.
+
+    The pool's own queue lets a new request overtake a waiting one, which can then time out.
+    """
+    try:
+        async with asyncio.timeout(DATABASE_TIMEOUT_S):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise exc.TimeoutError(f"no connection was free for {DATABASE_TIMEOUT_S} s") from error
+    try:
+        yield
+    finally:
+        semaphore.release()
+
+
+async def reserve_api_engine(request: Request) -> AsyncIterator[AsyncEngine]:
+    async with reserve_connection(request.state.pool_semaphore):
+        yield request.state.engine
 
 
 async def open_api_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with AsyncSession(request.state.snapshot_engine) as session, session.begin():
+    async with (
+        reserve_connection(request.state.pool_semaphore),
+        AsyncSession(request.state.snapshot_engine) as session,
+        session.begin(),
+    ):
         yield session
 
 
 # For a route with one statement, which reads one snapshot without BEGIN and COMMIT round trips.
-ApiEngine = Annotated[AsyncEngine, Depends(get_api_engine)]
+ApiEngine = Annotated[AsyncEngine, Depends(reserve_api_engine, scope="function")]
 # For a route with several statements. They share a snapshot, so no response mixes two publishes.
 # The function scope returns the connection to the pool before the response is sent.
 ApiSession = Annotated[AsyncSession, Depends(open_api_session, scope="function")]
