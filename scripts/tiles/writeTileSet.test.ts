@@ -56,7 +56,7 @@ it('is current only for the fingerprint of its build', async () => {
 
 it('does not accept a set over 50 MB', async () => {
   await expect(writeTileSet(output, [createBuiltTile(54, '0'.repeat(50_000_000))])).rejects.toThrow(
-    'the limit is 50000000',
+    'MAX_TILE_SET_MB allows 50000000',
   );
 
   expect(isOutputCurrent(output)).toBe(false);
