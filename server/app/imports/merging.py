@@ -5,7 +5,6 @@ every statement was corrected by an editor, and a value that a file repeats is n
 """
 
 from dataclasses import dataclass
-from datetime import date
 from typing import Any
 
 from app.core.enums import STAGE_NAMES, StageName
@@ -29,6 +28,11 @@ def merge_statement(
 ) -> MergeResult:
     """Apply what `statement` changes, relative to the previous statement of `namespace`."""
     previous_values = state.statements[namespace].values if namespace in state.statements else {}
+    newer_statements = [
+        other
+        for other_namespace, other in state.statements.items()
+        if other_namespace != namespace and other.stated_at > statement.stated_at
+    ]
     result = MergeResult(dict(current_values), corrected_paths=[], outdated_paths=[])
     for path in list_changed_paths(previous_values, statement.values):
         current_value, stated_value = current_values.get(path), statement.values.get(path)
@@ -40,7 +44,9 @@ def merge_statement(
             )
         elif is_corrected(state, path, current_value):
             result.corrected_paths.append(path)
-        elif is_stated_after(state, path, current_value, statement.stated_at):
+        elif current_value is not None and any(
+            newer.values.get(path) == current_value for newer in newer_statements
+        ):
             result.outdated_paths.append(path)
         elif stated_value is None:
             del result.values[path]
@@ -59,13 +65,6 @@ def is_corrected(state: ImportState, path: str, current_value: Any) -> bool:
         if path in statement.values
     ]
     return current_value not in (stated_values or [None])
-
-
-def is_stated_after(state: ImportState, path: str, value: Any, stated_at: date) -> bool:
-    return value is not None and any(
-        statement.values.get(path) == value and statement.stated_at > stated_at
-        for statement in state.statements.values()
-    )
 
 
 def merge_sources(

@@ -9,11 +9,10 @@ from datetime import date
 from sqlmodel import Session, col, delete, select
 
 from app.core.bulk import BATCH_SIZE, copy_rows, split_into_batches
-from app.imports.adapter import Adapter, ImportContext, ImportFormat
+from app.imports.adapter import Adapter, ImportContext
 from app.imports.conversion import convert_rows
-from app.imports.editions import load_missing_records
+from app.imports.editions import find_missing_titles
 from app.imports.errors import ImportFileError, MissingSourceError
-from app.imports.field_values import get_payload_title
 from app.imports.formats.address_points import save_address_points
 from app.imports.models import ImportResultRow, ImportRunRow, Outcome
 from app.imports.queries import match_run_drafts
@@ -130,15 +129,6 @@ def process_rows(
     )
     context = ImportContext(session, run_id, today, rows, source, evidence_by_id)
     return convert_rows(import_format(context), request.author)
-
-
-def find_missing_titles(
-    session: Session, import_format: type[ImportFormat], listed_ids: set[str | None]
-) -> dict[str, str]:
-    if not issubclass(import_format, Adapter) or not import_format.has_editions:
-        return {}
-    records = load_missing_records(session, import_format, listed_ids)
-    return {record_id: get_payload_title(record.payload) for record_id, record in records.items()}
 
 
 def save_results(session: Session, run_id: int, results: Sequence[RowResult]) -> None:

@@ -17,12 +17,9 @@ from app.imports.field_values import (
     list_changed_paths,
     unflatten_values,
 )
-from app.imports.merging import (
-    MergeResult,
-    merge_statement,
-)
+from app.imports.merging import MergeResult, merge_statement
 from app.imports.models import Outcome
-from app.imports.statements import ImportState, build_statement, get_known_date
+from app.imports.statements import ImportState, build_statement, get_known_date, is_order_unknown
 from app.imports.table.rows import Row
 from app.publishing.drafts import build_draft
 from app.publishing.inputs import RecordInput, StagedInput
@@ -33,6 +30,9 @@ from app.publishing.validation import find_record_problems
 COMPLETED_RETENTION_YEARS = 3
 STAGE_REGRESSION_NOTE = "가져온 파일의 단계가 게시된 단계보다 앞 단계예요."
 REVERSION_NOTE = "예전에 가져왔던 내용으로 되돌리는 행이에요. 옛 파일이 아닌지 확인해 주세요."
+UNKNOWN_ORDER_NOTE = (
+    "출처 일자 없이 가져온 파일이 있어 어느 값이 최신인지 알 수 없어요. 확인하고 게시해 주세요."
+)
 CORRECTED_STAGE_NOTE = (
     "편집자가 고친 단계나 절차가 파일에서도 바뀌었어요. 서로 맞는지 확인해 주세요."
 )
@@ -87,6 +87,8 @@ def reconcile_record(
     published_state = read_import_state(published) if pending else state
     if published and statement.hash_values() in published_state.superseded_hashes:
         review_note = review_note or REVERSION_NOTE
+    if published and is_order_unknown(statement, adapter.namespace, state, published_state):
+        review_note = review_note or describe_replaced_values(record, published)
     new_state = ImportState(
         namespace=adapter.namespace,
         statements=state.statements | {adapter.namespace: statement},
@@ -142,6 +144,16 @@ def build_merged_record(
     except ValidationError as error:
         reason = "파일의 단계나 날짜가 편집자가 고친 값과 맞지 않아요. 직접 고쳐 주세요."
         raise RowRejectedError(get_field_label("current_stage"), reason) from error
+
+
+def describe_replaced_values(record: RecordInput, published: PublishedRecord) -> str | None:
+    """Return a review note, or None if `record` at most fills empty values."""
+    published_values = flatten_payload(published.payload)
+    changed_paths = list_changed_paths(
+        published_values, flatten_payload(record.model_dump(mode="json"))
+    )
+    labels = join_field_labels(path for path in changed_paths if path in published_values)
+    return f"{labels}: {UNKNOWN_ORDER_NOTE}" if labels else None
 
 
 def is_stage_regression(record: RecordInput, published: PublishedRecord | None) -> bool:

@@ -15,6 +15,8 @@ from app.imports.table.rows import Row
 
 class Statement(BaseModel):
     stated_at: date
+    # True if the file has no date. `stated_at` is then the day of the import, an upper bound.
+    is_undated: bool = False
     values: FieldValues
     # The optional columns that no edition has had so far.
     unused_columns: list[str] = []
@@ -54,6 +56,7 @@ def build_statement(
     stated_at = imported.stated_at or get_source_date(values)
     if stated_at is None and adapter.context.source:
         stated_at = adapter.context.source.published_at
+    is_undated = stated_at is None
     absent_columns = adapter.list_absent_columns(row)
     unused_columns = [
         name for name in absent_columns if not previous or name in previous.unused_columns
@@ -67,10 +70,13 @@ def build_statement(
                 values = retain_exact_location(values, previous.values)
         if is_repeated_by_new_edition(previous.values, values):
             values = previous.values
-        if values == previous.values:
-            stated_at = stated_at or previous.stated_at
+        if is_undated and values == previous.values:
+            stated_at, is_undated = previous.stated_at, previous.is_undated
     return Statement(
-        stated_at=stated_at or adapter.context.today, values=values, unused_columns=unused_columns
+        stated_at=stated_at or adapter.context.today,
+        is_undated=is_undated,
+        values=values,
+        unused_columns=unused_columns,
     )
 
 
@@ -80,10 +86,23 @@ def get_source_date(values: FieldValues) -> date | None:
 
 
 def get_known_date(state: ImportState, namespace: str, current_values: FieldValues) -> date:
-    """Return the date of the newest edition that the record reflects."""
+    """Return the date of the newest edition that the record reflects, or `date.min`."""
     if previous := state.statements.get(namespace):
-        return previous.stated_at
+        return date.min if previous.is_undated else previous.stated_at
     return get_source_date(current_values) or date.min
+
+
+def is_order_unknown(
+    statement: Statement, namespace: str, state: ImportState, published_state: ImportState
+) -> bool:
+    """Return whether an undated edition leaves open if `statement` predates the published ones."""
+    if statement.is_undated:
+        return True
+    editions = (state.statements.get(namespace), published_state.statements.get(namespace))
+    return any(edition and edition.is_undated for edition in editions) and any(
+        published.stated_at > statement.stated_at
+        for published in published_state.statements.values()
+    )
 
 
 def retain_omitted_values(stated_values: FieldValues, previous_values: FieldValues) -> FieldValues:

@@ -2,7 +2,7 @@
 
 import pytest
 
-from app.complexes.models import ComplexRow
+from tests.factories import build_source
 from tests.imports.files import COMPLEX_ROW, correct_only_record, get_only_record, import_rows
 
 APARTMENT_ROW = {
@@ -127,23 +127,61 @@ def test_a_complex_that_only_an_older_file_lists_is_held_for_review(session):
     assert get_only_record(session).id == "A2"
 
 
-def test_an_undated_file_that_a_later_one_replaced_is_held_for_review(session):
-    import_rows(session, "complexes", COMPLEX_ROW | {"용적률": "276"})
-    import_rows(session, "complexes", COMPLEX_ROW | {"용적률": "280"})
-
-    [result] = import_rows(session, "complexes", COMPLEX_ROW | {"용적률": "276"})
-
-    assert "옛 파일" in result.reason
-    assert get_only_record(session).floor_area_ratio == 280
+def import_edition(session, cells, source_date=None):
+    source = build_source(published_at=source_date) if source_date else None
+    [result] = import_rows(session, "complexes", COMPLEX_ROW | cells, source=source)
+    return result
 
 
-@pytest.mark.parametrize(("missing_year", "expected_households"), [("2026", 1200), ("1979", 900)])
-def test_an_edition_is_held_for_review_only_if_it_lacks_the_newest_complexes(
-    session, missing_year, expected_households
+def test_an_undated_file_fills_an_empty_value(session):
+    import_edition(session, {}, "2026-06-01")
+
+    import_edition(session, {"용적률": "276"})
+
+    assert get_only_record(session).floor_area_ratio == 276
+
+
+@pytest.mark.parametrize("households", ["900", ""])
+@pytest.mark.parametrize(
+    ("first_date", "second_date"), [(None, None), ("2026-06-01", None), (None, "2026-06-01")]
+)
+def test_a_replaced_value_is_held_for_review_if_the_order_of_the_files_is_unknown(
+    session, first_date, second_date, households
 ):
-    other_row = COMPLEX_ROW | {"단지코드": "A2", "사용승인일": missing_year}
-    import_rows(session, "complexes", COMPLEX_ROW, other_row)
+    import_edition(session, {}, first_date)
 
-    import_rows(session, "complexes", COMPLEX_ROW | {"세대수": "900"})
+    result = import_edition(session, {"세대수": households}, second_date)
 
-    assert session.get(ComplexRow, "A00000001").households == expected_households
+    assert result.reason.startswith("세대수: 출처 일자 없이")
+    assert get_only_record(session).households == 1200
+
+
+def test_an_undated_file_does_not_replace_the_value_of_another_format(session):
+    import_edition(session, {})
+    import_rows(session, "building-register", REGISTER_ROW)
+
+    import_edition(session, {"용적률": "199"})
+
+    assert get_only_record(session).floor_area_ratio == 223.2
+
+
+def test_a_file_dated_on_the_day_of_an_undated_import_replaces_its_values(session):
+    import_edition(session, {})
+
+    import_edition(session, {"세대수": "900"}, "2027-01-09")
+
+    assert get_only_record(session).households == 900
+
+
+@pytest.mark.parametrize(
+    ("source_date", "expected_households"), [("2026-12-01", 900), ("2025-12-01", 1200)]
+)
+def test_a_held_file_applies_once_it_is_dated_after_the_published_one(
+    session, source_date, expected_households
+):
+    import_edition(session, {}, "2026-06-01")
+    import_edition(session, {"세대수": "900"})
+
+    import_edition(session, {"세대수": "900"}, source_date)
+
+    assert get_only_record(session).households == expected_households
