@@ -35,6 +35,12 @@ STAGE_BY_FIRST_STEP = {
     CONSTRUCTION: StageName.CONSTRUCTION,
     COMPLETION: StageName.COMPLETED,
 }
+# The law allows no other order for these steps. A later date is an amendment or a placeholder.
+SUCCESSORS_BY_STEP = {
+    DIAGNOSIS: (IMPLEMENTATION, DISPOSAL, CONSTRUCTION),
+    DESIGNATION: (IMPLEMENTATION, DISPOSAL, CONSTRUCTION),
+    COMMITTEE: (ASSOCIATION, IMPLEMENTATION, DISPOSAL, CONSTRUCTION),
+}
 # 주거환경개선 has several statutory procedures, most of them without these steps.
 IMPROVEMENT_OPTIONAL_STEPS = (COMMITTEE, ASSOCIATION, DESIGN_REVIEW, DISPOSAL, RELOCATION)
 
@@ -122,15 +128,21 @@ def read_procedure(
         name: value
         for name, value in dates.items()
         if get_stage(name).order <= get_stage(current_step).order
+        and not is_after_successor(name, dates)
     }
     steps = build_procedure_steps(names, usable_dates, current_step)
 
     for step in steps:
         if step.name in dates and step.started_at is None:
-            row.omit_value(columns[step.name], "현재 단계와 순서가 맞지 않아요.")
+            row.omit_value(columns[step.name], "다른 절차나 현재 단계와 순서가 맞지 않아요.")
         if step.name == DIAGNOSIS and step.started_at and step.started_at < DIAGNOSIS_RENAMED_AT:
             step.name = FORMER_DIAGNOSIS
     return steps
+
+
+def is_after_successor(name: str, dates: Mapping[str, date]) -> bool:
+    successors = SUCCESSORS_BY_STEP.get(name, ())
+    return any(dates[name] > dates[successor] for successor in successors if successor in dates)
 
 
 def list_step_names(

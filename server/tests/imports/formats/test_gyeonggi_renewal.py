@@ -97,3 +97,37 @@ def test_a_missing_lot_is_not_shown_in_the_address(session):
     import_zones(session, ZONE | {"위치": "경기도 안양시 nan"})
 
     assert get_only_record(session).address == "경기도 안양시"
+
+
+def list_steps(session):
+    steps = get_only_record(session).procedure_steps
+    return [(step.name, step.started_at and step.started_at.year) for step in steps]
+
+
+def test_a_designation_dated_after_the_disposal_plan_loses_its_date(session):
+    dates = {"관리처분인가일자": "20170601", "착공일자": "20200302"}
+
+    import_zones(session, ZONE | dates | {"사업단계": "착공"})
+
+    assert list_steps(session)[:6] == [
+        ("안전진단", 2016),
+        ("정비구역 지정", None),
+        ("건축심의", None),
+        ("사업시행계획인가", None),
+        ("관리처분계획인가", 2017),
+        ("이주·철거", None),
+    ]
+
+
+def test_a_committee_dated_after_its_association_loses_its_date(session):
+    dates = {"조합설립인가일자": "20190701", "추진위승인일자": "20210802"}
+
+    import_zones(session, ZONE | dates | {"사업단계": "사업시행"})
+
+    assert list_steps(session)[2:4] == [("추진위원회 승인", None), ("조합설립인가", 2019)]
+
+
+def test_an_association_can_precede_the_designation(session):
+    import_zones(session, ZONE | {"사업단계": "사업시행", "조합설립인가일자": "20170701"})
+
+    assert list_steps(session)[1:3] == [("조합설립인가", 2017), ("정비구역 지정", 2018)]
