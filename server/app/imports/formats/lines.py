@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 from app.core.enums import LineMode, Precision, RecordKind, StageName
 from app.imports.adapter import Adapter, ImportedRecord
 from app.imports.errors import ImportFileError
+from app.imports.formats.sources import is_dataset_title
 from app.imports.formats.stage_cells import read_stage_fields
 from app.imports.formats.titles import split_title
 from app.imports.limits import validate_file_size, validate_row_count
@@ -18,7 +19,7 @@ from app.imports.table.numbers import parse_length_km
 from app.imports.table.reader import clean_text, decode_text
 from app.imports.table.rows import Row, build_schema_rejection
 from app.imports.table.texts import parse_record_id
-from app.publishing.inputs import FactsInput, LineInput, NodeInput, SectionInput
+from app.publishing.inputs import FactsInput, LineInput, NodeInput, SectionInput, SourceInput
 
 ACTUAL_COLUMNS = {stage: f"actualDates.{stage}" for stage in StageName}
 TARGET_COLUMNS = {stage: f"targetDates.{stage}" for stage in StageName}
@@ -100,6 +101,7 @@ class LinesAdapter(Adapter):
             duplicate.error = duplicate.build_rejection("code", f"{row.number}번째 노선과 겹쳐요.")
         properties = row.feature.properties
         source_date = max(source.published_at for source in properties.sources)
+        title_fields = split_title(row.require_text("name"))
         line = LineInput(
             id=record_id,
             mode=properties.mode,
@@ -107,8 +109,10 @@ class LinesAdapter(Adapter):
             facts=FactsInput(length_km=row.get_value("lengthKm", parse_length_km)),
             sections=build_sections(row),
             nodes=properties.nodes,
-            sources=properties.sources,
-            **split_title(row.require_text("name")),
+            sources=[
+                classify_source(source, title_fields["title"]) for source in properties.sources
+            ],
+            **title_fields,
             **read_stage_fields(
                 row,
                 properties.stage,
@@ -137,6 +141,13 @@ def read_feature(number: int, value: Any) -> Row:
     }
     cells = {column: clean_text(str(cell or "")) for column, cell in values.items()}
     return FeatureRow(number, cells, feature=feature)
+
+
+def classify_source(source: SourceInput, line_title: str) -> SourceInput:
+    """Set `is_dataset` from the title, unless the file states it."""
+    if "is_dataset" in source.model_fields_set:
+        return source
+    return source.model_copy(update={"is_dataset": is_dataset_title(source.title, line_title)})
 
 
 def build_sections(row: FeatureRow) -> list[SectionInput]:

@@ -7,6 +7,7 @@ from app.core.labels import SIZE_METRIC_UNITS, STAGE_LABELS, SUBTYPE_LABELS
 from app.imports.adapter import Adapter, ImportedRecord, reject_conflicting_rows
 from app.imports.field_values import ACTUAL_DATE_LABELS, TARGET_LABELS
 from app.imports.formats.location_cells import read_site_location, read_stated_precision
+from app.imports.formats.sources import is_dataset_title
 from app.imports.formats.stage_cells import read_stage_fields
 from app.imports.formats.titles import split_title
 from app.imports.table.dates import parse_date
@@ -51,11 +52,13 @@ class ProjectsAdapter(Adapter):
         row, today = rows[0], self.context.today
         subtype = row.require_value("세부유형", parse_subtype)
         stage = row.require_value("현재단계", parse_stage)
+        title_fields = split_title(row.require_text("사업명"))
         source = SourceInput(
             title=row.require_text("출처제목"),
             issuer=row.require_text("출처기관"),
             published_at=row.require_value("출처일자", parse_date),
             url=row.require_value("출처URL", parse_web_url),
+            is_dataset=is_dataset_title(row.get_text("출처제목"), title_fields["title"]),
         )
         if source.published_at > today:
             raise row.build_rejection("출처일자", "아직 오지 않은 날짜예요.")
@@ -65,7 +68,7 @@ class ProjectsAdapter(Adapter):
             sources=[source],
             facts=read_facts(row, subtype),
             grade_override=row.get_value("규모등급", parse_grade),
-            **split_title(row.require_text("사업명")),
+            **title_fields,
             **read_site_location(self.context.session, row),
             **read_stage_fields(
                 row, stage, ACTUAL_DATE_LABELS, TARGET_COLUMNS, source.published_at, today

@@ -1,12 +1,23 @@
 import json
+from datetime import date
 
 import pytest
+from sqlmodel import select
 
+from app.changes.models import ChangeEventRow
 from app.imports.errors import ImportFileError
 from app.imports.queries import list_results
+from app.projects.models import ProjectRow
 from tests.imports.files import format_dates, get_only_record, import_content
 
 SECTION = {"name": "1단계", "from": "솔빛", "to": "가온", "stage": "construction"}
+SOURCE = {
+    "title": "고시",
+    "issuer": "예시 기관",
+    "publishedAt": "2026-03-05",
+    "url": "https://example.org",
+}
+DATASET_SOURCE = SOURCE | {"title": "철도 공사현황", "publishedAt": "2027-01-04"}
 PROPERTIES = {
     "code": "L-1",
     "name": "한빛선",
@@ -15,14 +26,7 @@ PROPERTIES = {
     "stage": "construction",
     "targetDates": {"completed": "2027 상반기"},
     "sections": [SECTION],
-    "sources": [
-        {
-            "title": "고시",
-            "issuer": "예시 기관",
-            "publishedAt": "2026-03-05",
-            "url": "https://example.org",
-        }
-    ],
+    "sources": [SOURCE],
 }
 
 
@@ -73,3 +77,18 @@ def test_a_reimport_updates_the_precision_of_a_line(session):
     import_features(session, build_feature(precision="exact"))
 
     assert get_only_record(session).precision == "exact"
+
+
+def test_the_date_of_a_dataset_page_is_not_news(session):
+    feature = build_feature(sources=[DATASET_SOURCE], actualDates={"construction": "2019-02"})
+
+    import_features(session, feature)
+
+    assert session.exec(select(ProjectRow.last_activity_at)).one() == date(2019, 2, 28)
+    assert session.exec(select(ChangeEventRow.at)).one() == date(2019, 2, 28)
+
+
+def test_a_stated_source_kind_overrides_the_title(session):
+    import_features(session, build_feature(sources=[DATASET_SOURCE | {"isDataset": False}]))
+
+    assert not get_only_record(session).sources[0].is_dataset

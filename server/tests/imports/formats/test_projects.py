@@ -94,3 +94,9 @@ def test_the_size_is_the_metric_of_its_subtype_and_unit(session, subtype, unit, 
     project = import_project(session, {"세부유형": subtype, "규모": "1,200", "규모단위": unit})
 
     assert project.facts.model_dump(exclude_none=True) == {metric: 1200}
+
+
+def test_a_source_that_lists_many_projects_is_a_dataset(session):
+    project = import_project(session, {"출처제목": "공공건축 사업 현황"})
+
+    assert project.sources[0].is_dataset
