@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from app.core.enums import RecordKind
 from app.imports.adapter import Adapter, ImportedRecord, reject_conflicting_rows
 from app.imports.formats.location_cells import read_building_location
+from app.imports.formats.titles import clean_complex_name
 from app.imports.table.dates import parse_year
 from app.imports.table.headers import Column
 from app.imports.table.numbers import parse_count, parse_coverage_ratio, parse_floor_area_ratio
@@ -30,7 +31,7 @@ class ComplexesAdapter(Adapter):
         row = rows[0]
         record = ComplexInput(
             id=record_id,
-            name=row.require_text("단지명"),
+            name=clean_complex_name(row.require_text("단지명")),
             households=row.get_value("세대수", parse_count),
             floor_area_ratio=row.get_value("용적률", parse_floor_area_ratio),
             coverage_ratio=row.get_value("건폐율", parse_coverage_ratio),

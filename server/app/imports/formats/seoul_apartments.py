@@ -8,6 +8,7 @@ from app.complexes.models import ComplexRow
 from app.core.enums import RecordKind
 from app.imports.adapter import Adapter, ImportContext, ImportedRecord, reject_conflicting_rows
 from app.imports.formats.location_cells import LocationColumns, read_building_location
+from app.imports.formats.titles import clean_complex_name
 from app.imports.table.dates import parse_year
 from app.imports.table.headers import Column
 from app.imports.table.numbers import parse_count
@@ -56,7 +57,7 @@ class SeoulApartmentsAdapter(Adapter):
         address = row.get_text(LOCATION_COLUMNS.address) or dong_address
         record = ComplexInput(
             id=record_id,
-            name=row.require_text(NAME),
+            name=clean_complex_name(row.require_text(NAME)),
             households=row.get_value(HOUSEHOLDS, parse_count),
             completion_year=row.get_value(APPROVAL_DATE, parse_year),
             **read_building_location(self.context.session, row, address, LOCATION_COLUMNS),

@@ -10,6 +10,11 @@ RENEWAL_KIND_PATTERN = re.compile(r"(도시정비형|주택)?(재개발|재건�
 # CP949 lacks some middle dots, which then become question marks.
 MIDDLE_DOT_PATTERN = re.compile(r"(?<=[가-힣])[.?](?=[가-힣])")
 LOT_AREA_PATTERN = re.compile(r"([동가]) ?(\d+(?:-\d+)?(?:번지)?) ?(일[대원]) ?")
+REPEATED_NAME_PATTERN = re.compile(r"^(.+?) ?\(\1\)$")
+# A numbered office (제2관리사무소) distinguishes two parts of one site, so it stays.
+MANAGEMENT_BODY_PATTERN = re.compile(
+    r"(?<=[^\d ]) ?(?:입주자 ?대표회의|관리사무소|관리단|자치관리[회소])$"
+)
 
 
 class TitleFields(TypedDict):
@@ -36,3 +41,8 @@ def build_zone_title(zone_name: str, kind_label: str) -> str:
     if kind_label != "재건축" and name[-1:].isdigit() and not re.search("구역|지구", name):
         name += "구역"
     return name if kind_label in name else f"{name} {kind_label}"
+
+
+def clean_complex_name(name: str) -> str:
+    """Remove a repetition of the name, and the management body that registered the complex."""
+    return MANAGEMENT_BODY_PATTERN.sub("", REPEATED_NAME_PATTERN.sub(r"\1", name))

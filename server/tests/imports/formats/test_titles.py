@@ -1,6 +1,6 @@
 import pytest
 
-from app.imports.formats.titles import build_zone_title, split_title
+from app.imports.formats.titles import build_zone_title, clean_complex_name, split_title
 
 
 @pytest.mark.parametrize(
@@ -27,3 +27,16 @@ def test_a_provisional_mark_becomes_a_flag():
     fields = split_title("(가칭) 한빛초등학교")
 
     assert (fields["title"], fields["is_provisional_name"]) == ("한빛초등학교", True)
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("나루 한빛(나루 한빛)", "나루 한빛"),
+        ("나루아파트 입주자대표회의", "나루아파트"),
+        ("나루(나루2차)", "나루(나루2차)"),
+        ("나루아파트 제2관리사무소", "나루아파트 제2관리사무소"),
+    ],
+)
+def test_a_complex_name_omits_a_repetition_and_its_management_body(name, expected):
+    assert clean_complex_name(name) == expected
