@@ -3,8 +3,8 @@
 import re
 import unicodedata
 from abc import ABC, abstractmethod
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, field
+from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import date
 from hashlib import sha256
 from typing import Any, ClassVar
@@ -30,8 +30,6 @@ class ImportContext:
     rows: Sequence[Row]
     # The dataset page that the editor gave for the whole file.
     source: SourceInput | None = None
-    # The last `ImportedRecord.evidence` of each record, from its pending draft if it has one.
-    evidence_by_id: Mapping[str, dict[str, Any]] = field(default_factory=dict)
 
     def require_source(self) -> SourceInput:
         if self.source is None:

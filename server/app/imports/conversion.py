@@ -1,11 +1,13 @@
 """Runs an adapter over the rows of a file, and gives each row exactly one outcome."""
 
 from collections.abc import Iterator, Sequence
+from dataclasses import replace
 
 from pydantic import ValidationError
 
 from app.core.bulk import split_into_batches
 from app.imports.adapter import Adapter, ImportedRecord
+from app.imports.duplicates import DuplicateFinder
 from app.imports.errors import RowError
 from app.imports.field_values import get_field_label
 from app.imports.models import ImportStateChangeRow, Outcome
@@ -14,7 +16,7 @@ from app.imports.record_ids import group_rows_by_record_id
 from app.imports.results import RowResult
 from app.imports.stored_records import delete_drafts, load_pending_drafts, save_import_states
 from app.imports.table.rows import Row, build_schema_rejection
-from app.publishing.inputs import ComplexInput
+from app.publishing.inputs import ComplexInput, ProjectInput
 from app.publishing.records import load_published_records
 
 
@@ -22,12 +24,16 @@ def convert_rows(adapter: Adapter, author: str) -> Iterator[RowResult]:
     rows = adapter.context.rows
     rows_by_id = group_rows_by_record_id(adapter, rows)
     yield from (RowResult.from_error(row, row.error) for row in rows if row.error)
+    duplicate_finder = DuplicateFinder(adapter.context.session, rows_by_id)
     for batch in split_into_batches(rows_by_id.items()):
-        yield from convert_batch(adapter, dict(batch), author)
+        yield from convert_batch(adapter, dict(batch), duplicate_finder, author)
 
 
 def convert_batch(
-    adapter: Adapter, rows_by_id: dict[str, list[Row]], author: str
+    adapter: Adapter,
+    rows_by_id: dict[str, list[Row]],
+    duplicate_finder: DuplicateFinder,
+    author: str,
 ) -> Iterator[RowResult]:
     session = adapter.context.session
     published_records = load_published_records(session, adapter.record_kind, rows_by_id)
@@ -40,6 +46,8 @@ def convert_batch(
         try:
             imported = build_record(adapter, record_id, rows)
             published = published_records.get(record_id)
+            if adapter.id_prefix and not published:
+                imported = hold_possible_duplicate(imported, duplicate_finder)
             decision = reconcile_record(adapter, first_row, imported, published, pending, author)
         except RowError as error:
             yield from (RowResult.from_error(row, row.error or error, record_id) for row in rows)
@@ -84,3 +92,11 @@ def build_record(adapter: Adapter, record_id: str, rows: Sequence[Row]) -> Impor
         return adapter.build_record(record_id, rows)
     except ValidationError as error:
         raise build_schema_rejection(error, get_field_label) from error
+
+
+def hold_possible_duplicate(imported: ImportedRecord, finder: DuplicateFinder) -> ImportedRecord:
+    record = imported.record
+    note = finder.find_review_note(record) if isinstance(record, ProjectInput) else None
+    return replace(
+        imported, review_note=" ".join(filter(None, [note, imported.review_note])) or None
+    )

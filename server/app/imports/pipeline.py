@@ -18,7 +18,6 @@ from app.imports.models import ImportResultRow, ImportRunRow, Outcome
 from app.imports.queries import match_run_drafts
 from app.imports.registry import get_format
 from app.imports.results import RowResult
-from app.imports.stored_records import load_evidence
 from app.imports.table.rows import Row
 from app.imports.undo import apply_undo_log, delete_record_keys, delete_undo_log
 from app.publishing.inputs import SourceInput
@@ -124,10 +123,7 @@ def process_rows(
     if not issubclass(import_format, Adapter):
         return save_address_points(session, run_id, rows)
     source = request.source.model_copy(update={"is_dataset": True}) if request.source else None
-    evidence_by_id = (
-        load_evidence(session, import_format.id_prefix) if import_format.id_prefix else {}
-    )
-    context = ImportContext(session, run_id, today, rows, source, evidence_by_id)
+    context = ImportContext(session, run_id, today, rows, source)
     return convert_rows(import_format(context), request.author)
 
 

@@ -22,13 +22,14 @@ def load_pending_drafts(
 
 
 def load_evidence(session: Session, id_prefix: str) -> dict[str, dict[str, Any]]:
+    """Return each record's `ImportedRecord.evidence`, from its pending draft if it has one."""
     evidence_by_id = {}
     for record_id, state in (
         (col(RecordRow.id), col(RecordRow.import_state)),
         (col(DraftRow.record_id), col(DraftRow.import_state)),
     ):
         statement = select(record_id, state["evidence"]).where(
-            record_id.startswith(id_prefix), func.jsonb_typeof(state["evidence"]) == "object"
+            record_id.startswith(f"{id_prefix}-"), func.jsonb_typeof(state["evidence"]) == "object"
         )
         evidence_by_id.update(dict(session.exec(statement).all()))
     return evidence_by_id

@@ -7,7 +7,9 @@ from app.imports.adapter import Adapter, ImportContext, ImportedRecord
 from app.imports.infrastructure.consolidation import build_project, find_review_note
 from app.imports.infrastructure.identity import FacilityIndex
 from app.imports.infrastructure.reports import Evidence, Report
+from app.imports.stored_records import load_evidence
 from app.imports.table.rows import Row
+from app.publishing.records import load_published_records
 
 
 class InfrastructureAdapter(Adapter):
@@ -21,10 +23,15 @@ class InfrastructureAdapter(Adapter):
         self.source = context.require_source()
         self.evidence_by_id = {
             record_id: Evidence.model_validate(evidence)
-            for record_id, evidence in context.evidence_by_id.items()
-            if record_id.startswith(f"{self.id_prefix}-")
+            for record_id, evidence in load_evidence(context.session, self.namespace).items()
         }
-        self.facility_index = FacilityIndex(self.evidence_by_id.values())
+        records = load_published_records(context.session, self.record_kind, self.evidence_by_id)
+        published_aliases = {
+            record_id: record.payload["aliases"]
+            for record_id, record in records.items()
+            if not record.is_withdrawn
+        }
+        self.facility_index = FacilityIndex(self.evidence_by_id, published_aliases)
 
     @abstractmethod
     def build_report(self, rows: Sequence[Row]) -> Report:

@@ -2,11 +2,12 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Mapping
 
 from app.imports.adapter import build_record_key
 from app.imports.infrastructure.classification import is_generic_name
 from app.imports.infrastructure.reports import Evidence, Report
+from app.imports.infrastructure.titles import parse_title
 from app.imports.table.headers import normalize_label
 from app.regions.directory import get_region_directory
 
@@ -26,14 +27,32 @@ def remove_region_names(region_code: str, name: str) -> str:
 
 
 class FacilityIndex:
-    def __init__(self, evidence_items: Iterable[Evidence]) -> None:
+    def __init__(
+        self, evidence_by_id: Mapping[str, Evidence], published_aliases: Mapping[str, list[str]]
+    ) -> None:
+        """`published_aliases` has an entry per published project, with the aliases of editors."""
         self._entries_by_key: dict[str, list[tuple[str, Report]]] = defaultdict(list)
-        for evidence in evidence_items:
+        # The first entry of a name wins: a published name, then an alias, then a draft's name.
+        for record_id in published_aliases:
+            self.add_reported_names(evidence_by_id[record_id])
+        for record_id, aliases in published_aliases.items():
+            evidence = evidence_by_id[record_id]
+            names = [parse_title(alias).qualified_name for alias in aliases]
             for report in evidence.reports:
-                for code in get_region_directory().list_enclosing_codes(report.key_region_code):
-                    for name in (report.description.name, *report.description.aliases):
-                        entry = (evidence.record_key, report)
-                        self._entries_by_key[build_facility_key(code, name)].append(entry)
+                self.add_names(evidence.record_key, report, names)
+        for record_id, evidence in evidence_by_id.items():
+            if record_id not in published_aliases:
+                self.add_reported_names(evidence)
+
+    def add_reported_names(self, evidence: Evidence) -> None:
+        for report in evidence.reports:
+            names = [report.description.name, *report.description.aliases]
+            self.add_names(evidence.record_key, report, names)
+
+    def add_names(self, record_key: str, report: Report, names: list[str]) -> None:
+        for code in get_region_directory().list_enclosing_codes(report.key_region_code):
+            for name in names:
+                self._entries_by_key[build_facility_key(code, name)].append((record_key, report))
 
     def get_record_key(self, region_code: str, name: str, *, is_review: bool = False) -> str:
         """Return the key of the known facility that `name` denotes, or else a new key.

@@ -131,3 +131,19 @@ def test_an_association_can_precede_the_designation(session):
     import_zones(session, ZONE | {"사업단계": "사업시행", "조합설립인가일자": "20170701"})
 
     assert list_steps(session)[1:3] == [("조합설립인가", 2017), ("정비구역 지정", 2018)]
+
+
+def test_a_renamed_zone_on_the_same_lot_is_held_for_review(session):
+    import_zones(session, ZONE)
+
+    [result] = import_zones(session, ZONE | {"정비구역명": "솔빛아파트"})
+
+    assert "중복" in result.reason
+
+
+def test_a_second_zone_on_a_lot_is_published_if_the_file_lists_both(session):
+    import_zones(session, ZONE)
+
+    import_zones(session, ZONE, ZONE | {"정비구역명": "솔빛아파트"})
+
+    assert len(session.exec(select(ProjectRow.id)).all()) == 2

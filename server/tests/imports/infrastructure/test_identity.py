@@ -1,16 +1,23 @@
 import pytest
 
+from app.imports.pipeline import discard_import
 from app.publishing.models import RecordRow
-from tests.imports.files import count_rows, format_dates, get_only_record
+from tests.factories import publish
+from tests.imports.files import correct_only_record, count_rows, format_dates, get_only_record
 from tests.imports.infrastructure.official_files import (
     CONTRACT_ROW,
     REVIEW_ROW,
     SCHOOL_ROW,
+    get_only_draft,
     import_contracts,
     import_reviews,
     import_schools,
 )
 
+RENAMED_CONTRACT_ROW = CONTRACT_ROW | {
+    "프로젝트 코드": "1000000000002",
+    "프로젝트 명": "솔빛도서관 신축공사",
+}
 CITY_REVIEW_ROW = REVIEW_ROW | {
     "광역명\n(시군명)": "서울(본청)",
     "사업명": "서울시립 나루도서관 건립(신규)",
@@ -83,5 +90,70 @@ def test_a_generic_name_does_not_match_in_a_nested_region(session):
     import_contracts(session, CONTRACT_ROW | {"프로젝트 명": "구립미술관 신축공사"})
 
     import_reviews(session, CITY_REVIEW_ROW | {"사업명": "서울시립미술관 건립"})
+
+    assert count_rows(session, RecordRow) == 2
+
+
+@pytest.mark.parametrize("alias", ["솔빛도서관", "솔빛도서관 건립"])
+def test_a_name_that_an_editor_added_as_an_alias_merges(session, alias):
+    import_reviews(session, REVIEW_ROW)
+    correct_only_record(session, aliases=[alias])
+
+    import_contracts(session, RENAMED_CONTRACT_ROW)
+
+    project = get_only_record(session)
+    assert (project.title, project.current_stage) == ("솔빛도서관 신축", "construction")
+
+
+def test_an_alias_does_not_take_the_rows_of_another_published_project(session):
+    import_reviews(session, REVIEW_ROW)
+    project = get_only_record(session)
+    [first_result] = import_contracts(session, RENAMED_CONTRACT_ROW)
+    publish(session, project.model_copy(update={"aliases": ["솔빛도서관"]}))
+
+    [result] = import_contracts(session, RENAMED_CONTRACT_ROW)
+
+    assert result.record_id == first_result.record_id
+
+
+def test_a_new_name_at_the_site_of_a_published_facility_is_held_for_review(session):
+    import_contracts(session, CONTRACT_ROW)
+
+    [result] = import_contracts(session, RENAMED_CONTRACT_ROW, source_date="2026-11-30")
+
+    assert "‘나루도서관 신축’" in result.reason
+    assert count_rows(session, RecordRow) == 1
+
+
+def test_a_discarded_duplicate_merges_once_its_name_is_an_alias(session):
+    import_contracts(session, CONTRACT_ROW)
+    [held] = import_contracts(session, RENAMED_CONTRACT_ROW, source_date="2026-11-30")
+    discard_import(session, held.run_id)
+    correct_only_record(session, aliases=["솔빛도서관"])
+
+    import_contracts(session, RENAMED_CONTRACT_ROW, source_date="2026-11-30")
+
+    assert get_only_record(session).title == "솔빛도서관 신축"
+
+
+def test_a_renamed_school_at_the_same_address_is_held_for_review(session):
+    import_schools(session, SCHOOL_ROW)
+
+    import_schools(session, SCHOOL_ROW | {"학교명": "솔빛초등학교"}, source_date="2026-11-30")
+
+    assert "중복" in get_only_draft(session).review_note
+
+
+@pytest.mark.parametrize(
+    "cells",
+    [
+        {"프로젝트 명": "솔빛공원 조성공사"},
+        {"프로젝트 주소": "서울 송파구 잠실동 901", "위치좌표(위도)": "37.511"},
+    ],
+)
+def test_another_subtype_or_a_neighboring_site_is_another_project(session, cells):
+    import_contracts(session, CONTRACT_ROW)
+
+    import_contracts(session, RENAMED_CONTRACT_ROW | cells, source_date="2026-11-30")
 
     assert count_rows(session, RecordRow) == 2
