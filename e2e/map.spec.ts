@@ -1,6 +1,7 @@
 import {expect, type Locator, type Page, test} from '@playwright/test';
 
 import {getMapCenter, performGesture, recordDataRequests} from './support/map';
+import {waitForSheet} from './support/navigation';
 import {launchApp} from './support/phone';
 
 const PAN_FRAME_COUNT = 10;
@@ -63,6 +64,7 @@ test('moves a tapped pin above its sheet', async ({page}) => {
 test('opens a sheet again after a tap on its backdrop closed it', async ({page}) => {
   const resetButton = page.getByRole('button', {name: 'Reset'});
   await page.getByRole('button', {name: 'Filters'}).tap();
+  await waitForSheet(page);
   await resetButton.tap({trial: true});
   await page.touchscreen.tap(200, 30);
   await expect(resetButton).toBeHidden();
@@ -75,6 +77,7 @@ test('opens a sheet again after a tap on its backdrop closed it', async ({page})
 test('restores the filters after a restart', async ({page}) => {
   await page.getByRole('checkbox', {name: 'Housing'}).tap();
   await page.getByRole('button', {name: 'Filters'}).tap();
+  await waitForSheet(page);
   await page.getByRole('checkbox', {name: 'Confirmed'}).tap();
   await expect(page.getByRole('checkbox', {name: 'Confirmed'})).toBeChecked();
 

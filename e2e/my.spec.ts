@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {buildFavorite, buildHome} from '@test/factories';
 
-import {chooseHome, getButton, openTab} from './support/navigation';
+import {chooseHome, getButton, openTab, waitForSheet} from './support/navigation';
 import {launchApp, swipeElement} from './support/phone';
 import {storeUserData} from './support/userData';
 
@@ -49,6 +49,7 @@ test('returns the open map to its first view when all local data is cleared', as
   await openTab(page, 'My');
 
   await getButton(page, 'Clear all local data').tap();
+  await waitForSheet(page);
   await getButton(page, 'Clear all').tap();
 
   await expect(page.getByText('Set your home')).toBeVisible();

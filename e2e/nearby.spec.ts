@@ -1,6 +1,7 @@
 import {expect, test} from '@playwright/test';
 
 import {expectSortedByDistance, getDistanceList, scrollDistanceList} from './support/distanceList';
+import {waitForSheet} from './support/navigation';
 import {launchApp} from './support/phone';
 
 test('acceptance check 2: an unknown-location project has no pin and is excluded from Nearby', async ({
@@ -11,6 +12,7 @@ test('acceptance check 2: an unknown-location project has no pin and is excluded
   await launchApp(page);
 
   await page.getByRole('button', {name: /^Location unknown \d+/}).tap();
+  await waitForSheet(page);
   await expect(sheet.getByTestId(rowTestId)).toBeVisible();
   await expect(page.getByTestId('map-project-saesol-elementary-school')).toBeAttached();
   await expect(page.getByTestId('map-project-solbit-childrens-hospital')).not.toBeAttached();

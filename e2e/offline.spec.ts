@@ -1,6 +1,6 @@
 import {expect, type Page, test} from '@playwright/test';
 
-import {chooseHome, getButton, openTab} from './support/navigation';
+import {chooseHome, getButton, openTab, waitForSheet} from './support/navigation';
 import {launchApp, updateDevice} from './support/phone';
 
 const SYNC_TIME = new Date('2027-03-01T09:00:00+09:00');
@@ -9,6 +9,7 @@ const SYNC_BANNER = /Offline · last synced 2027\.03\.01 09:0\d/;
 
 async function addFavoriteFromMapSheet(page: Page) {
   await page.getByTestId('map-project-saesol-elementary-school').tap();
+  await waitForSheet(page);
   const detailResponse = page.waitForResponse('**/api/projects/saesol-elementary-school');
   await getButton(page, 'Add to favourites').tap();
   await detailResponse;

@@ -3,7 +3,7 @@ import {buildHome} from '@test/factories';
 
 import type {Home} from '@/domain/userData';
 
-import {chooseHome, getButton, openTab} from './support/navigation';
+import {chooseHome, getButton, openTab, waitForSheet} from './support/navigation';
 import {launchApp} from './support/phone';
 import {storeUserData} from './support/userData';
 
@@ -56,6 +56,7 @@ async function visitEveryScreen(page: Page) {
   await openTab(page, 'Regions');
   await getButton(page, '서울 송파구').tap();
   await getButton(page, 'Compare').tap();
+  await waitForSheet(page);
   await getButton(page, '강동구').tap();
   await page.getByRole('group', {name: '서울 강동구'}).waitFor();
   await goBack(page, 2);

@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 
-import {getButton} from './support/navigation';
+import {getButton, waitForSheet} from './support/navigation';
 import {launchApp} from './support/phone';
 
 const CELL_LABEL = /^Size [SABC], /;
@@ -43,6 +43,7 @@ test('shows the same counts for a province in Region Detail and in Compare', asy
   const detailCounts = await page.getByLabel(CELL_LABEL).allTextContents();
 
   await getButton(page, 'Compare').tap();
+  await waitForSheet(page);
   await getButton(page, 'All 수원시').tap();
 
   await expect(page.getByRole('group', {name: '경기도'}).getByLabel(CELL_LABEL)).toHaveText(

@@ -1,5 +1,6 @@
 import {expect, test} from '@playwright/test';
 
+import {waitForSheet} from './support/navigation';
 import {launchApp} from './support/phone';
 
 test('finds a complex by its initial consonants', async ({page}) => {
@@ -16,6 +17,7 @@ test('shows a searched address on the map, where it can become the home', async 
 
   await page.getByRole('button', {name: /^예시로 99/}).tap();
   await expect(page.getByTestId(/^map-address-/)).toBeInViewport();
+  await waitForSheet(page);
   await page.getByRole('button', {name: 'Set as my home'}).tap();
 
   await expect(page.getByTestId(/^map-home-/)).toBeInViewport();
