@@ -51,6 +51,8 @@ test('keeps markers, details, the home and favorites readable after an offline c
   await page.getByTestId('distance-list').waitFor();
   await getButton(page, 'Back').tap();
   await addFavoriteFromMapSheet(page);
+  await openTab(page, 'Updates');
+  await page.getByTestId('change-list').waitFor();
   await openTab(page, 'My');
   await chooseHome(page, '나루마을 아파트');
   const homeCardText = await page.getByTestId('home-card').innerText();

@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useAtomValue} from 'jotai';
 import type {LucideIcon} from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -8,10 +9,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
+import {useChangeIdsQuery} from '@/api/changes';
+import {seenChangeIdSetAtom} from '@/atoms/seenChanges';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import {UnseenDot} from '@/components/UnseenDot';
-import {useUnseenChanges} from '@/hooks/useUnseenChanges';
 
 import type {TabParamList} from './routes';
 
@@ -24,7 +26,9 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 
 export function MainTabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const {t} = useTranslation();
-  const unseenChanges = useUnseenChanges();
+  const {data: changeIds = []} = useChangeIdsQuery();
+  const seenChangeIds = useAtomValue(seenChangeIdSetAtom);
+  const hasUnseenChanges = changeIds.some(id => !seenChangeIds.has(id));
   return (
     <View
       role="tablist"
@@ -35,7 +39,7 @@ export function MainTabBar({state, navigation, insets}: BottomTabBarProps): Reac
         const isSelected = index === state.index;
         const color = isSelected ? 'foreground' : 'secondary';
         const label = t(`common.tab.${name}`);
-        const hasDot = name === 'Updates' && unseenChanges.length > 0;
+        const hasDot = name === 'Updates' && hasUnseenChanges;
         return (
           <Pressable
             key={route.key}

@@ -1,6 +1,7 @@
 import {PROJECT_TYPES} from '@/domain/classification';
 
 import {setInitialCamera} from '../../support/map';
+import {waitForSheet} from '../../support/navigation';
 import {updateDevice} from '../../support/phone';
 import {defineScene} from '../scene';
 
@@ -27,7 +28,7 @@ defineScene('map-project-sheet', async ({page, t, launch}) => {
     await page.getByRole('checkbox', {name: t(`project.type.${type}`)}).tap();
   }
   await page.getByTestId('map-project-saesol-elementary-school').tap();
-  await page.getByRole('dialog').waitFor();
+  await waitForSheet(page);
 });
 
 defineScene('map-address-sheet', async ({page, t, launch}) => {
@@ -44,12 +45,13 @@ defineScene('map-chooser', async ({page, launch}) => {
   await setInitialCamera(page, {lat: 37.5027, lng: 127.0938, zoom: 17});
   await launch('/');
   await page.getByTestId(/^map-cluster-naru-cluster/).tap();
-  await page.getByRole('dialog').waitFor();
+  await waitForSheet(page);
 });
 
 defineScene('map-filters', async ({page, t, launch}) => {
   await launch('/');
   await page.getByRole('button', {name: t('map.filter.title')}).tap();
+  await waitForSheet(page);
   await page.getByRole('checkbox', {name: t('project.stage.construction')}).tap();
 });
 

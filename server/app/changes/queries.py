@@ -38,6 +38,19 @@ def build_json_text(fields: dict[str, Any]) -> ColumnElement[str]:
     return cast(func.json_build_object(*chain.from_iterable(fields.items())), Text)
 
 
+REGION_CODE = col(ProjectRegionRow.region_code)
+SELECT_REGION_CODES = select(func.array_agg(aggregate_order_by(REGION_CODE, REGION_CODE))).where(
+    ProjectRegionRow.project_id == ProjectRow.id
+)
+PROJECT_CHANGE_JSON = build_json_text(
+    CHANGE_EVENT_FIELDS
+    | {
+        "project": cast(ProjectRow.summary_json, JSON),
+        "regionCodes": SELECT_REGION_CODES.scalar_subquery(),
+    }
+)
+CHANGE_ID_JSON = cast(func.to_json(CHANGE_EVENT_FIELDS["id"]), Text)
+
 SELECT_PROJECT_CHANGES = (
     select(build_json_text(CHANGE_EVENT_FIELDS))
     .where(ChangeEventRow.project_id == bindparam("project_id"))
@@ -59,18 +72,12 @@ def parse_change_cursor(cursor: str) -> tuple[date, int]:
     return date.fromordinal(ordinal), event_id
 
 
-async def fetch_change_page_json(engine: AsyncEngine, since: date, cursor: str | None) -> str:
-    region_code = col(ProjectRegionRow.region_code)
-    region_codes = select(func.array_agg(aggregate_order_by(region_code, region_code))).where(
-        ProjectRegionRow.project_id == ProjectRow.id
-    )
-    fields = CHANGE_EVENT_FIELDS | {
-        "project": cast(ProjectRow.summary_json, JSON),
-        "regionCodes": region_codes.scalar_subquery(),
-    }
-    change_json = build_json_text(fields).label("change_json")
+async def fetch_feed_page_json(
+    engine: AsyncEngine, item_json: ColumnElement[str], since: date, cursor: str | None
+) -> str:
+    """Return a page with one `item_json` per change. It can use the event and its project."""
     statement = (
-        select(col(ChangeEventRow.at), col(ChangeEventRow.id), change_json)
+        select(col(ChangeEventRow.at), col(ChangeEventRow.id), item_json.label("item_json"))
         .join(ProjectRow, col(ProjectRow.id) == ChangeEventRow.project_id)
         .where(ChangeEventRow.at >= since, ChangeEventRow.kind != ChangeKind.SOURCE)
         .order_by(*NEWEST_FIRST)
@@ -79,5 +86,5 @@ async def fetch_change_page_json(engine: AsyncEngine, since: date, cursor: str |
         sort_key = tuple_(col(ChangeEventRow.at), col(ChangeEventRow.id))
         statement = statement.where(sort_key < parse_change_cursor(cursor))
     return await fetch_page_json(
-        engine, statement.limit(ROW_LIMIT), {}, attrgetter("change_json"), format_change_cursor
+        engine, statement.limit(ROW_LIMIT), {}, attrgetter("item_json"), format_change_cursor
     )

@@ -1,12 +1,18 @@
 import asyncio
 from contextlib import suppress
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, Depends, Query, WebSocket, WebSocketDisconnect
 
 from app.changes.listener import RevisionListener
-from app.changes.queries import CHANGE_CURSOR_PATTERN, SELECT_REVISION, fetch_change_page_json
+from app.changes.queries import (
+    CHANGE_CURSOR_PATTERN,
+    CHANGE_ID_JSON,
+    PROJECT_CHANGE_JSON,
+    SELECT_REVISION,
+    fetch_feed_page_json,
+)
 from app.changes.schemas import DatasetRevision
 from app.core.api_database import ApiEngine, ApiSession
 from app.core.clock import Today
@@ -20,20 +26,36 @@ router = APIRouter(tags=["changes"])
 revision_router = APIRouter(tags=["changes"])
 
 
-@router.get("/changes", response_model=Page[ProjectChange])
-async def list_changes(
-    engine: ApiEngine,
+async def get_first_date(
     today: Today,
     since: Annotated[
         str, Query(pattern=r"^[1-9][0-9]{0,2}d$", description="A day count from 1d to 999d.")
     ] = "30d",
-    cursor: Annotated[
-        str | None, Query(pattern=CHANGE_CURSOR_PATTERN, description=CURSOR_DESCRIPTION)
-    ] = None,
+) -> date:
+    return today - timedelta(days=int(since.removesuffix("d")))
+
+
+FirstDate = Annotated[date, Depends(get_first_date)]
+ChangeCursor = Annotated[
+    str | None, Query(pattern=CHANGE_CURSOR_PATTERN, description=CURSOR_DESCRIPTION)
+]
+
+
+@router.get("/changes", response_model=Page[ProjectChange])
+async def list_changes(
+    engine: ApiEngine, first_date: FirstDate, cursor: ChangeCursor = None
 ) -> RawJsonResponse:
     """List recent changes of every kind except `source`, newest first."""
-    first_date = today - timedelta(days=int(since.removesuffix("d")))
-    return RawJsonResponse(await fetch_change_page_json(engine, first_date, cursor))
+    page_json = await fetch_feed_page_json(engine, PROJECT_CHANGE_JSON, first_date, cursor)
+    return RawJsonResponse(page_json)
+
+
+@router.get("/changes/ids", response_model=Page[str])
+async def list_change_ids(
+    engine: ApiEngine, first_date: FirstDate, cursor: ChangeCursor = None
+) -> RawJsonResponse:
+    """List only the IDs of `/changes`, which tell a client whether it has unseen changes."""
+    return RawJsonResponse(await fetch_feed_page_json(engine, CHANGE_ID_JSON, first_date, cursor))
 
 
 @revision_router.get("/health")

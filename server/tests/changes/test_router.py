@@ -87,6 +87,17 @@ def test_cursor_continues_within_one_date(client, publish):
     assert [list_project_ids(page) for page in pages] == [["a", "e"], ["d", "c"], ["b"]]
 
 
+@pytest.mark.usefixtures("page_size_of_two")
+def test_change_ids_are_those_of_the_feed(client, publish):
+    publish(*(build_announced_project(str(age_days), age_days) for age_days in (1, 7, 30, 31)))
+    feed_pages = fetch_pages(client, "/changes")
+
+    id_pages = fetch_pages(client, "/changes/ids")
+
+    assert [len(page) for page in id_pages] == [2, 1]
+    assert id_pages == [[change["id"] for change in page] for page in feed_pages]
+
+
 def test_health_reports_the_revision(client, publish):
     publish(build_project())
 

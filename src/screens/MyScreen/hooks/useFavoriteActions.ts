@@ -1,14 +1,14 @@
-import {useStore} from 'jotai';
+import {useAtomValue, useStore} from 'jotai';
 import {useTranslation} from 'react-i18next';
 
+import {useChangesQuery} from '@/api/changes';
 import {favoritesAtom} from '@/atoms/favorites';
-import {seenChangeIdsAtom} from '@/atoms/seenChanges';
+import {seenChangeIdsAtom, seenChangeIdSetAtom} from '@/atoms/seenChanges';
 import {toastAtom} from '@/atoms/toast';
 import {isProjectOrLine, selectFavoriteChanges} from '@/domain/changeFeed';
 import {type Favorite, MAX_FAVORITE_COUNT} from '@/domain/userData';
 import {useOpenRecord} from '@/hooks/useOpenRecord';
 import {useSaveUserData} from '@/hooks/useSaveUserData';
-import {useUnseenChanges} from '@/hooks/useUnseenChanges';
 
 interface FavoriteActions {
   hasUnseenChanges: (favorite: Favorite) => boolean;
@@ -23,7 +23,9 @@ export function useFavoriteActions(): FavoriteActions {
   const store = useStore();
   const openRecord = useOpenRecord();
   const saveUserData = useSaveUserData();
-  const unseenChanges = useUnseenChanges();
+  const {data: changes = []} = useChangesQuery();
+  const seenChangeIds = useAtomValue(seenChangeIdSetAtom);
+  const unseenChanges = changes.filter(({id}) => !seenChangeIds.has(id));
   const unseenProjectIds = new Set(unseenChanges.map(({projectId}) => projectId));
 
   /** The toast outlives this screen's focus, so the list can have changed since the deletion. */
