@@ -38,13 +38,14 @@ test('a stage change of an uploaded project reaches Updates', async ({page}) => 
   });
 
   await test.step('correct the location on the map and publish', async () => {
-    await page.getByRole('link', {name: '초안 고치기'}).click();
+    await page.getByRole('link', {name: '위치 정하기'}).click();
     const map = page.getByRole('img', {name: '위치 지도'});
     await expect(map).toContainText('유성구');
     await map.click();
     await page.getByRole('button', {name: '저장하고 미리보기'}).click();
     await page.getByRole('button', {name: '게시하기'}).click();
     await expect(page.getByRole('status')).toContainText('게시했어요');
+    await page.getByRole('link', {name: '게시한 내용 보기'}).click();
     await expect(page.getByText('정확', {exact: true})).toBeVisible();
   });
 

@@ -5,9 +5,9 @@ import json
 from contextlib import suppress
 
 from pydantic import ValidationError
-from sqlmodel import Session
+from sqlmodel import Session, func, select
 
-from app.backoffice.record_queries import find_record_at, get_record_row
+from app.backoffice.record_queries import find_record_at, get_record_row, list_record_drafts
 from app.imports.field_values import (
     FieldValues,
     flatten_payload,
@@ -42,9 +42,20 @@ def save_draft(
     replaced_draft: DraftRow | None = None,
 ) -> DraftRow:
     """Commit a new draft, or update `replaced_draft` so that it stays linked to its import."""
-    draft = replaced_draft or build_draft(record, base_version, author)
-    draft.payload = record.model_dump(mode="json")
-    draft.author = author
+    if replaced_draft is None:
+        return add_draft(session, build_draft(record, base_version, author))
+    replaced_draft.payload = record.model_dump(mode="json")
+    replaced_draft.author = author
+    session.commit()
+    return replaced_draft
+
+
+def add_draft(session: Session, draft: DraftRow) -> DraftRow:
+    """Commit `draft`, unless an equal one exists, as after a form that was submitted twice."""
+    session.exec(select(func.pg_advisory_xact_lock(func.hashtext(f"draft {draft.record_id}"))))
+    for saved_draft in list_record_drafts(session, draft.record_kind, draft.record_id):
+        if calculate_draft_digest(saved_draft) == calculate_draft_digest(draft):
+            draft = saved_draft
     session.add(draft)
     session.commit()
     return draft

@@ -10,6 +10,7 @@ from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from app.backoffice.dependencies import SignInRequiredError
+from app.backoffice.navigation import get_relative_url
 from app.backoffice.rendering import redirect_to, render_page
 
 logger = logging.getLogger(__name__)
@@ -22,8 +23,7 @@ def render_error_page(request: Request, status_code: int) -> Response:
 def redirect_to_sign_in(request: Request, error: SignInRequiredError) -> Response:
     if request.method != "GET":
         return redirect_to(request, "/sign-in")
-    requested_path = f"{request.url.path}?{request.url.query}".removesuffix("?")
-    return redirect_to(request, f"/sign-in?{urlencode({'next': requested_path})}")
+    return redirect_to(request, f"/sign-in?{urlencode({'next': get_relative_url(request)})}")
 
 
 def handle_http_error(request: Request, error: HTTPException) -> Response:

@@ -46,6 +46,16 @@ def build_text_filter(query: str, *columns: Any) -> ColumnElement[bool]:
     return and_(true(), *word_filters)
 
 
+def list_region_codes_within(region_code: str) -> list[str]:
+    """Return `region_code` and the codes of the regions inside it, or nothing if it is unknown."""
+    directory = get_region_directory()
+    return [
+        region.code
+        for region in directory.regions
+        if region_code in directory.list_enclosing_codes(region.code)
+    ]
+
+
 def select_projects(filters: ListFilters, today: date) -> Select[ProjectRow, str]:
     """Select each project with its line ID, which is NULL for a site."""
     statement = (
@@ -69,6 +79,19 @@ def select_projects(filters: ListFilters, today: date) -> Select[ProjectRow, str
     return statement
 
 
+def select_projects_after(
+    project: ProjectRow, filters: ListFilters, today: date
+) -> Select[ProjectRow, str]:
+    """Select the rows that `select_projects` orders after `project`."""
+    activity_date = col(ProjectRow.last_activity_at)
+    return select_projects(filters, today).where(
+        or_(
+            activity_date < project.last_activity_at,
+            and_(activity_date == project.last_activity_at, col(ProjectRow.id) > project.id),
+        )
+    )
+
+
 def select_lines(filters: ListFilters, today: date) -> Select[ProjectRow, str]:
     return select_projects(filters, today).where(col(LineRow.id).is_not(None))
 
@@ -80,10 +103,8 @@ def select_complexes(filters: ListFilters) -> SelectOfScalar[ComplexRow]:
         .order_by(col(ComplexRow.households).desc().nulls_last(), ComplexRow.id)
     )
     if filters.region:
-        directory = get_region_directory()
-        is_known = directory.get_region(filters.region) is not None
-        district_codes = directory.get_district_codes(filters.region) if is_known else frozenset()
-        statement = statement.where(col(ComplexRow.region_code).in_(district_codes))
+        region_codes = list_region_codes_within(filters.region)
+        statement = statement.where(col(ComplexRow.region_code).in_(region_codes))
     if filters.lacks_ratios:
         missing_count = func.num_nulls(ComplexRow.floor_area_ratio, ComplexRow.coverage_ratio)
         statement = statement.where(missing_count > 0)
@@ -97,13 +118,20 @@ def select_drafts(filters: ListFilters) -> Select[DraftRow, Any]:
     is_same_record = and_(
         RecordRow.kind == DraftRow.record_kind, RecordRow.id == DraftRow.record_id
     )
+    searched_columns = (title, DraftRow.record_id, DraftRow.author, DraftRow.review_note)
     statement = (
         select(DraftRow, title)
         .outerjoin(RecordRow, is_same_record)
-        .where(build_text_filter(filters.q, title, DraftRow.record_id, DraftRow.author))
+        .where(build_text_filter(filters.q, *searched_columns))
         .order_by(col(DraftRow.id).desc())
     )
-    return statement.where(col(DraftRow.review_note).is_not(None)) if filters.is_held else statement
+    if filters.region:
+        # A line has no region of its own, so it is listed under every region.
+        region_code = func.coalesce(payload["region_code"].astext, filters.region)
+        statement = statement.where(region_code.in_(list_region_codes_within(filters.region)))
+    if filters.is_held:
+        statement = statement.where(col(DraftRow.review_note).is_not(None))
+    return statement
 
 
 def select_withdrawn_records() -> Select[RecordRow, RecordVersionRow]:

@@ -43,10 +43,8 @@ def select_versions(kind: RecordKind, record_id: str) -> SelectOfScalar[RecordVe
     )
 
 
-def list_record_drafts(session: Session, record_row: RecordRow) -> Sequence[DraftRow]:
-    statement = select(DraftRow).where(
-        DraftRow.record_kind == record_row.kind, DraftRow.record_id == record_row.id
-    )
+def list_record_drafts(session: Session, kind: RecordKind, record_id: str) -> Sequence[DraftRow]:
+    statement = select(DraftRow).filter_by(record_kind=kind, record_id=record_id)
     return session.exec(statement.order_by(col(DraftRow.id))).all()
 
 

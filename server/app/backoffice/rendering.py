@@ -2,7 +2,6 @@
 
 from collections.abc import Mapping
 from typing import Any
-from urllib.parse import quote
 
 from fastapi import Request, Response, status
 from fastapi.responses import RedirectResponse
@@ -10,18 +9,14 @@ from fastapi.templating import Jinja2Templates
 from jinja2 import Environment, PackageLoader, StrictUndefined
 from lucide.jinja import lucide
 
+from app.backoffice import formatting, navigation
 from app.backoffice.dependencies import get_csrf_token
-from app.backoffice.formatting import format_number, format_time, get_region_labels
+from app.backoffice.forms.base import ProblemForm
 from app.core import labels
-from app.core.enums import STAGE_NAMES, TYPE_BY_SUBTYPE, RecordKind
+from app.core.enums import STAGE_NAMES, TYPE_BY_SUBTYPE
 from app.core.partial_date import format_date
 from app.imports.field_values import get_payload_title
 from app.regions.directory import get_region_directory
-
-
-def build_record_path(kind: RecordKind, record_id: str) -> str:
-    return f"/records/{kind}/{quote(record_id)}"
-
 
 environment = Environment(
     loader=PackageLoader("app.backoffice"),
@@ -33,15 +28,23 @@ environment = Environment(
 environment.globals.update(
     STAGE_NAMES=STAGE_NAMES,
     TYPE_BY_SUBTYPE=TYPE_BY_SUBTYPE,
-    build_record_path=build_record_path,
+    build_draft_url=navigation.build_draft_url,
+    build_edit_url=navigation.build_edit_url,
+    build_location_url=navigation.build_location_url,
+    build_record_url=navigation.build_record_url,
+    build_url=navigation.build_url,
+    format_next_target=formatting.format_next_target,
     get_csrf_token=get_csrf_token,
+    get_list_url=navigation.get_list_url,
     get_payload_title=get_payload_title,
     get_region_directory=get_region_directory,
-    get_region_labels=get_region_labels,
+    get_region_labels=formatting.get_region_labels,
     labels=labels,
     lucide=lucide,
 )
-environment.filters.update(number=format_number, date=format_date, time=format_time)
+environment.filters.update(
+    number=formatting.format_number, date=format_date, time=formatting.format_time
+)
 templates = Jinja2Templates(env=environment)
 
 
@@ -55,8 +58,17 @@ def render_page(
     return templates.TemplateResponse(request, template_name, page_context, status_code)
 
 
-def redirect_to(request: Request, path: str, notice: str | None = None) -> Response:
-    """`notice` is shown once, at the top of the next page."""
+def render_form_page(
+    request: Request, template_name: str, form: ProblemForm, context: Mapping[str, Any]
+) -> Response:
+    status_code = status.HTTP_422_UNPROCESSABLE_CONTENT if form.messages else status.HTTP_200_OK
+    return render_page(request, template_name, {"form": form, **context}, status_code)
+
+
+def redirect_to(
+    request: Request, url: str, notice: str | None = None, *, record_path: str | None = None
+) -> Response:
+    """`notice` is shown once, at the top of the next page, with a link to `record_path`."""
     if notice:
-        request.session["notice"] = notice
-    return RedirectResponse(path, status.HTTP_303_SEE_OTHER)
+        request.session["notice"] = {"text": notice, "record_path": record_path}
+    return RedirectResponse(url, status.HTTP_303_SEE_OTHER)

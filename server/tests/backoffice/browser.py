@@ -1,6 +1,7 @@
 """Reads and submits the back office's forms as a browser without scripts would."""
 
 import re
+from html import unescape
 from html.parser import HTMLParser
 
 from markupsafe import Markup
@@ -45,6 +46,12 @@ def read_text(page):
 
 def read_field_errors(page):
     return dict(re.findall(r'class="field-error" id="([\w-]+)-note"[^>]*>([^<]*)', page.text))
+
+
+def follow_link(client, page, text):
+    """Open the first link whose text contains `text`."""
+    links = re.findall(r'<a [^>]*href="([^"]*)"[^>]*>(.*?)</a>', page.text, re.DOTALL)
+    return client.get(next(unescape(href) for href, content in links if text in content))
 
 
 def submit_form(client, page, changes=None, *, action=None, files=None):

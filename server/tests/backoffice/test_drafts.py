@@ -29,6 +29,24 @@ def test_saved_draft_is_not_published(client, session):
     assert list_published_titles(session) == ["옛 이름"]
 
 
+def test_form_that_is_submitted_twice_saves_one_draft(client, session):
+    publish(session, build_project())
+    edit_project(client, {"title": "새 이름"})
+
+    edit_project(client, {"title": "새 이름"})
+
+    assert session.exec(select(DraftRow.record_id)).all() == ["P-1"]
+
+
+def test_withdrawal_that_is_submitted_twice_saves_one_draft(client, session):
+    publish(session, build_project())
+    press_record_button(client, "withdraw")
+
+    press_record_button(client, "withdraw")
+
+    assert session.exec(select(DraftRow.record_id)).all() == ["P-1"]
+
+
 def test_preview_shows_old_and_new_values(client, session):
     publish(session, build_project(title="옛 이름"))
 

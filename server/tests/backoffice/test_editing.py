@@ -165,6 +165,14 @@ def test_geocoding_a_dong_fills_an_approximate_location(client, session):
     assert (values["region_code"], values["precision"]) == ("1168000000", "approximate")
 
 
+def test_address_without_a_region_is_geocoded_in_the_selected_one(client, session):
+    publish(session, build_project())
+
+    values = read_form(edit_project(client, {"command": "geocode", "address": "문정동"}))
+
+    assert (values["address"], values["precision"]) == ("서울 송파구 문정동", "approximate")
+
+
 def test_failed_geocoding_keeps_the_coordinates(client, session):
     publish(session, build_project())
 

@@ -16,7 +16,7 @@ from tests.factories import (
 def list_ids(client, kind, **parameters):
     page = client.get(f"/records/{kind}", params=parameters)
     assert page.status_code == 200
-    return re.findall(r'href="/records/\w+/([\w-]+)"', page.text)
+    return re.findall(r'class="item" href="/\w+/\w+/([\w-]+)\?', page.text)
 
 
 def build_project_with_news(record_id, news_date):

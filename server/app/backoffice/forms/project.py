@@ -34,7 +34,7 @@ class ProjectForm(StagedForm, SiteForm):
     input_class = ProjectInput
 
     subtype = ChoiceField("세부유형", list_subtype_choices, blank_label="선택")
-    precision = ChoiceField("위치 정확도", PRECISION_LABELS, default=Precision.EXACT)
+    precision = ChoiceField("위치 정확도", PRECISION_LABELS, default=Precision.UNKNOWN)
     radius_m = ParsedField("반경 (m)", parse_radius_m)
     procedure_steps = FieldList(FormField(ProcedureStepForm))
 

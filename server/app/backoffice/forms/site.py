@@ -8,10 +8,11 @@ from app.backoffice.forms.base import RecordForm
 from app.backoffice.forms.fields import ChoiceField, ParsedField
 from app.core.enums import Precision
 from app.imports.table.numbers import parse_latitude, parse_longitude
+from app.regions.directory import get_region_directory
 
 
 class SiteForm(RecordForm):
-    address = ParsedField("주소", placeholder="시·도부터 도로명 또는 지번까지")
+    address = ParsedField("주소", placeholder="도로명 주소, 지번 또는 읍·면·동")
     region_code = ChoiceField("지역", get_region_labels(), blank_label="선택")
     lat = ParsedField("위도", parse_latitude)
     lng = ParsedField("경도", parse_longitude)
@@ -20,15 +21,28 @@ class SiteForm(RecordForm):
     geocoded_precision: Precision | None = None
 
     def apply_command(self, session: Session, command: str) -> None:
-        if command != "geocode":
+        if command == "geocode":
+            self.locate_address(session)
+        else:
             super().apply_command(session, command)
-            return
-        result = geocode_address(session, self.address.data or "")
+
+    def locate_address(self, session: Session) -> None:
+        address = self.build_full_address()
+        result = geocode_address(session, address)
         self.geocoded_precision = result.precision if result else Precision.UNKNOWN
         if result and result.precision is not Precision.UNKNOWN:
+            self.address.set_data(address)
             self.set_location(result)
         elif result and self.lat.data is None:
             self.region_code.data = result.region_code
+
+    def build_full_address(self) -> str:
+        """Start an address that names no region with the selected one."""
+        directory, address = get_region_directory(), self.address.data or ""
+        region = directory.get_region(self.region_code.data)
+        if region is None or directory.split_region_prefix(address).district_codes:
+            return address
+        return f"{region.label} {address}"
 
     def set_location(self, result: GeocodeResult) -> None:
         self.region_code.data = result.region_code

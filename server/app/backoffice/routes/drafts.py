@@ -9,9 +9,12 @@ from app.backoffice.dependencies import DatabaseSession, EditorName, SerialNumbe
 from app.backoffice.descriptions import describe_record, list_differences
 from app.backoffice.draft_store import calculate_draft_digest, lock_unchanged_draft, rebase_draft
 from app.backoffice.forms.publish import PublishForm
+from app.backoffice.navigation import build_draft_url, build_record_path, get_list_url
 from app.backoffice.record_queries import find_record_at
-from app.backoffice.rendering import build_record_path, redirect_to, render_page
+from app.backoffice.rendering import redirect_to, render_form_page
+from app.backoffice.work_queues import find_next_url
 from app.core.clock import Today
+from app.imports.field_values import get_payload_title
 from app.imports.models import ImportResultRow
 from app.publishing.draft_review import review_drafts
 from app.publishing.models import DraftRow
@@ -36,7 +39,6 @@ def render_preview(
     ).one()
     context = {
         "draft": draft,
-        "form": form,
         "review": review,
         "record": record,
         "description": describe_record(record),
@@ -46,15 +48,20 @@ def render_preview(
         "change_date": review.get_change_date(today),
         "updates_start_date": today - UPDATES_PERIOD,
         "import_run_id": import_run_id,
+        "next_url": find_next_url(request, session, draft, today),
     }
-    status_code = status.HTTP_422_UNPROCESSABLE_CONTENT if form.messages else status.HTTP_200_OK
-    return render_page(request, "drafts/preview.html", context, status_code)
+    return render_form_page(request, "drafts/preview.html", form, context)
 
 
 def redirect_to_changed_draft(request: Request, draft_id: int) -> Response:
     return redirect_to(
-        request, f"/drafts/{draft_id}", "그사이 초안이 바뀌었어요. 다시 확인해 주세요."
+        request, build_draft_url(request, draft_id), "그사이 초안이 바뀌었어요. 다시 확인해 주세요."
     )
+
+
+def prefix_title(draft: DraftRow, notice: str) -> str:
+    """Name the draft in a notice that appears on the page of another item."""
+    return f"{get_payload_title(draft.payload) if draft.payload else draft.record_id}: {notice}"
 
 
 @router.get("")
@@ -63,7 +70,9 @@ def show_preview(
 ) -> Response:
     draft = session.get(DraftRow, draft_id)
     if draft is None:
-        return redirect_to(request, "/drafts", "이미 게시했거나 버린 초안이에요.")
+        return redirect_to(
+            request, get_list_url(request) or "/drafts", "이미 게시했거나 버린 초안이에요."
+        )
     form = PublishForm(reason=draft.reason, draft_digest=calculate_draft_digest(draft))
     return render_preview(request, session, draft, form, today)
 
@@ -87,6 +96,8 @@ def publish_draft(
     if form.messages:
         return render_preview(request, session, draft, form, today)
 
+    # Publishing can move the record within its list, so the next item is found first.
+    return_url = find_next_url(request, session, draft, today) or get_list_url(request)
     draft.author, draft.reason = editor, form.reason.data
     try:
         publish_drafts(session, [draft], today)
@@ -94,7 +105,10 @@ def publish_draft(
         form.add_problems(error.problems[draft.record_id])
         return render_preview(request, session, draft, form, today)
     notice = "게시했어요. 앱에 바로 반영돼요." if draft.payload else "게시를 철회했어요."
-    return redirect_to(request, build_record_path(draft.record_kind, draft.record_id), notice)
+    record_path = build_record_path(draft.record_kind, draft.record_id)
+    if return_url is None:
+        return redirect_to(request, record_path, notice)
+    return redirect_to(request, return_url, prefix_title(draft, notice), record_path=record_path)
 
 
 @router.post("/rebase")
@@ -106,16 +120,21 @@ def rebase_stale_draft(
         return redirect_to_changed_draft(request, draft_id)
     rebase_draft(session, draft)
     notice = "최신 버전을 기준으로 초안을 고쳤어요. 달라지는 내용을 확인해 주세요."
-    return redirect_to(request, f"/drafts/{draft_id}", notice)
+    return redirect_to(request, build_draft_url(request, draft_id), notice)
 
 
 @router.post("/discard")
 def discard_draft(
-    request: Request, session: DatabaseSession, form_data: SubmittedForm, draft_id: SerialNumber
+    request: Request,
+    session: DatabaseSession,
+    form_data: SubmittedForm,
+    today: Today,
+    draft_id: SerialNumber,
 ) -> Response:
     draft = lock_unchanged_draft(session, draft_id, PublishForm(form_data).draft_digest.data)
     if draft is None:
         return redirect_to_changed_draft(request, draft_id)
     session.delete(draft)
     session.commit()
-    return redirect_to(request, "/drafts", "초안을 버렸어요.")
+    return_url = find_next_url(request, session, draft, today) or get_list_url(request) or "/drafts"
+    return redirect_to(request, return_url, prefix_title(draft, "초안을 버렸어요."))

@@ -12,8 +12,10 @@ from app.backoffice.forms.base import RecordForm
 from app.backoffice.forms.complex import ComplexForm
 from app.backoffice.forms.line import LineForm
 from app.backoffice.forms.project import ProjectForm
+from app.backoffice.navigation import build_draft_url
 from app.backoffice.record_queries import get_record_row
-from app.backoffice.rendering import redirect_to, render_page
+from app.backoffice.rendering import redirect_to, render_form_page
+from app.backoffice.work_queues import find_next_location_url
 from app.core.clock import Today
 from app.core.enums import RecordKind
 from app.core.field_types import RecordId
@@ -34,17 +36,18 @@ SEPARATE_DRAFT_NOTICE = "고치는 동안 원래 초안이 바뀌어서, 입력�
 router = APIRouter(prefix="/edit/{kind}")
 
 
-def render_form(request: Request, form: RecordForm, record_id: str | None = None) -> Response:
+def render_form(
+    request: Request, form: RecordForm, record_id: str | None = None, next_url: str | None = None
+) -> Response:
     kind = form.input_class.record_kind
     context = {
-        "form": form,
         "kind": kind,
         "record_id": record_id,
+        "next_url": next_url,
         "size_thresholds": SIZE_THRESHOLDS,
         "procedure_templates": PROCEDURE_TEMPLATES,
     }
-    status_code = status.HTTP_422_UNPROCESSABLE_CONTENT if form.messages else status.HTTP_200_OK
-    return render_page(request, f"edit/{kind}.html", context, status_code)
+    return render_form_page(request, f"edit/{kind}.html", form, context)
 
 
 def process_form(
@@ -78,13 +81,14 @@ def save_new_record(
     if record is None or form.messages:
         return render_form(request, form)
     draft = save_draft(session, record, 0, editor)
-    return redirect_to(request, f"/drafts/{draft.id}")
+    return redirect_to(request, build_draft_url(request, draft.id))
 
 
 @router.get("/{record_id}")
 def show_edit_form(
     request: Request,
     session: DatabaseSession,
+    today: Today,
     kind: RecordKind,
     record_id: RecordId,
     draft_id: SerialNumber | None = None,
@@ -104,7 +108,8 @@ def show_edit_form(
         digest = calculate_draft_digest(draft)
     record = INPUT_CLASS_BY_KIND[kind].model_validate(payload)
     form = FORM_CLASS_BY_KIND[kind](obj=record, base_version=base_version, draft_digest=digest)
-    return render_form(request, form, record_id)
+    next_url = find_next_location_url(request, session, record_id, today)
+    return render_form(request, form, record_id, next_url)
 
 
 @router.post("/{record_id}")
@@ -122,8 +127,9 @@ def save_edit(
     form.id.set_data(record_id)
     record = process_form(session, form, form_data, today)
     if record is None:
-        return render_form(request, form, record_id)
+        next_url = find_next_location_url(request, session, record_id, today)
+        return render_form(request, form, record_id, next_url)
     replaced = lock_unchanged_draft(session, draft_id, form.draft_digest.data) if draft_id else None
     draft = save_draft(session, record, form.base_version.data or 0, editor, replaced)
-    notice = SEPARATE_DRAFT_NOTICE if draft_id and not replaced else None
-    return redirect_to(request, f"/drafts/{draft.id}", notice)
+    notice = SEPARATE_DRAFT_NOTICE if draft_id and draft.id != draft_id else None
+    return redirect_to(request, build_draft_url(request, draft.id), notice)

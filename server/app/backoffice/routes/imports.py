@@ -25,8 +25,9 @@ from app.backoffice.import_queries import (
     select_results,
     select_runs,
 )
+from app.backoffice.navigation import get_list_url
 from app.backoffice.pagination import fetch_page
-from app.backoffice.rendering import redirect_to, render_page
+from app.backoffice.rendering import redirect_to, render_form_page, render_page
 from app.backoffice.settings import BackOfficeSettings
 from app.core.clock import Today
 from app.imports import exports, limits
@@ -66,6 +67,10 @@ def read_selected_rows(form_data: FormData) -> list[int] | None:
     return [int(text) for text in map(str, form_data.getlist("row_number")) if text.isdecimal()]
 
 
+def redirect_to_run(request: Request, run: ImportRunRow, notice: str) -> Response:
+    return redirect_to(request, get_list_url(request) or f"/imports/{run.id}", notice)
+
+
 def build_csv_response(content: bytes, file_name: str) -> Response:
     headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return Response(content, media_type="text/csv", headers=headers)
@@ -75,14 +80,12 @@ def render_upload_page(
     request: Request, session: Session, form: UploadForm, page_number: int = 1
 ) -> Response:
     context = {
-        "form": form,
         "page": fetch_page(session, select_runs(), page_number),
         "formats": FORMATS,
         "outcome_labels": OUTCOME_LABELS,
         "limits": limits,
     }
-    status_code = status.HTTP_422_UNPROCESSABLE_CONTENT if form.messages else status.HTTP_200_OK
-    return render_page(request, "imports/upload.html", context, status_code)
+    return render_form_page(request, "imports/upload.html", form, context)
 
 
 @router.get("")
@@ -163,7 +166,9 @@ def publish_run(
             "page": fetch_page(session, select_refused_results(run, error.problems), 1),
         }
         return render_page(request, "imports/refused.html", context, status.HTTP_409_CONFLICT)
-    return redirect_to(request, f"/imports/{run.id}", f"{result.record_count:,}건을 게시했어요.")
+    if result.record_count == 0:
+        return redirect_to_run(request, run, "이미 게시한 내용이라 새로 게시할 것이 없어요.")
+    return redirect_to_run(request, run, f"{result.record_count:,}건을 게시했어요.")
 
 
 @router.post("/{run_id}/discard")
@@ -171,13 +176,13 @@ def discard_run(
     request: Request, session: DatabaseSession, run: RequestedRun, form_data: SubmittedForm
 ) -> Response:
     draft_count = discard_import(session, run.id, read_selected_rows(form_data))
-    return redirect_to(request, f"/imports/{run.id}", f"초안 {draft_count:,}건을 버렸어요.")
+    return redirect_to_run(request, run, f"초안 {draft_count:,}건을 버렸어요.")
 
 
 @router.post("/{run_id}/revert-points")
 def revert_run_points(request: Request, session: DatabaseSession, run: RequestedRun) -> Response:
     discard_import(session, run.id)
-    return redirect_to(request, f"/imports/{run.id}", "주소 좌표를 가져오기 전으로 되돌렸어요.")
+    return redirect_to_run(request, run, "주소 좌표를 가져오기 전으로 되돌렸어요.")
 
 
 @router.get("/{run_id}/report.csv")

@@ -8,10 +8,11 @@ from sqlmodel import Session
 from app.backoffice import record_queries
 from app.backoffice.dependencies import DatabaseSession, EditorName, SerialNumber, SubmittedForm
 from app.backoffice.descriptions import describe_record, list_differences
-from app.backoffice.draft_store import save_draft
+from app.backoffice.draft_store import add_draft, save_draft
 from app.backoffice.forms.base import VersionedForm
 from app.backoffice.forms.stage_change import StageChangeForm
-from app.backoffice.rendering import redirect_to, render_page
+from app.backoffice.navigation import build_draft_url
+from app.backoffice.rendering import redirect_to, render_form_page, render_page
 from app.core.clock import Today
 from app.core.enums import RecordKind
 from app.core.field_types import RecordId
@@ -52,7 +53,7 @@ def show_record(request: Request, session: DatabaseSession, row: RequestedRecord
         "row": row,
         "record": record,
         "description": describe_record(record),
-        "drafts": record_queries.list_record_drafts(session, row),
+        "drafts": record_queries.list_record_drafts(session, row.kind, row.id),
         "versions": record_queries.list_versions(session, row),
         "change_events": record_queries.list_change_events(session, row.id),
     }
@@ -62,7 +63,7 @@ def show_record(request: Request, session: DatabaseSession, row: RequestedRecord
 @router.get("/stage")
 def show_stage_form(request: Request, session: DatabaseSession, row: RequestedRecord) -> Response:
     form = StageChangeForm(None, get_staged_record_at(session, row, row.version), row.version)
-    return render_page(request, "records/stage.html", {"row": row, "form": form})
+    return render_form_page(request, "records/stage.html", form, {"row": row})
 
 
 @router.post("/stage")
@@ -79,22 +80,17 @@ def save_stage_change(
     form = StageChangeForm(form_data, base_record, base_version)
     record = form.build_record(today)
     if record is None:
-        context = {"row": row, "form": form}
-        return render_page(
-            request, "records/stage.html", context, status.HTTP_422_UNPROCESSABLE_CONTENT
-        )
+        return render_form_page(request, "records/stage.html", form, {"row": row})
     draft = save_draft(session, record, base_version, editor)
-    return redirect_to(request, f"/drafts/{draft.id}")
+    return redirect_to(request, build_draft_url(request, draft.id))
 
 
 @router.post("/withdraw")
 def save_withdrawal(
     request: Request, session: DatabaseSession, row: RequestedRecord, editor: EditorName
 ) -> Response:
-    draft = build_withdrawal_draft(row.kind, row.id, row.version, editor)
-    session.add(draft)
-    session.commit()
-    return redirect_to(request, f"/drafts/{draft.id}")
+    draft = add_draft(session, build_withdrawal_draft(row.kind, row.id, row.version, editor))
+    return redirect_to(request, build_draft_url(request, draft.id))
 
 
 @router.get("/versions/{version}")
@@ -122,4 +118,4 @@ def save_restoration(
     version: SerialNumber,
 ) -> Response:
     draft = save_draft(session, get_record_at(session, row, version), row.version, editor)
-    return redirect_to(request, f"/drafts/{draft.id}")
+    return redirect_to(request, build_draft_url(request, draft.id))

@@ -33,7 +33,7 @@
       <header><h2>최근 초안</h2><a class="more-link" href="/drafts">모두 보기</a></header>
       {% for draft, title in drafts %}
       <div class="list-row">
-        {{ ui.render_draft_item(draft, title) }}
+        {{ ui.render_draft_item(draft, title, build_draft_url(request, draft.id)) }}
         {% if draft.review_note %}<span class="badge danger">검토 필요</span>{% else %}{{ ui.render_draft_badge(draft) }}{% endif %}
       </div>
       {% else %}
@@ -43,7 +43,7 @@
     <section class="card">
       <header><h2>목표 시기가 지난 사업</h2><a class="more-link" href="/records/project?work=passed_target">모두 보기</a></header>
       {% for project, line_id in passed_targets %}
-      <div class="list-row">{{ ui.render_project_item(project, line_id) }}{{ ui.render_stage(project) }}</div>
+      <div class="list-row">{{ ui.render_project_item(project, build_record_url(request, "line" if line_id else "project", project.id)) }}{{ ui.render_stage(project) }}</div>
       {% else %}
       {{ ui.render_empty_state("check", "목표 시기가 지난 사업이 없어요.") }}
       {% endfor %}

@@ -28,7 +28,10 @@
   </aside>
   <main>
     {% if notice %}
-    <p class="notice" role="status">{{ ui.render_icon("info") }}{{ notice }}</p>
+    <p class="notice" role="status">
+      {{ ui.render_icon("info") }}<span>{{ notice.text }}</span>
+      {% if notice.record_path %}<a href="{{ notice.record_path }}">게시한 내용 보기</a>{% endif %}
+    </p>
     {% endif %}
     <header class="page-header">
       <div>

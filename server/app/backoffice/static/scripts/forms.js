@@ -69,6 +69,16 @@ function showProposedGrade(subtypeSelect) {
   updateProposal();
 }
 
+/** Makes the Enter key press the input's own command button instead of saving the form. */
+function runCommandOnEnter(input) {
+  input.addEventListener('keydown', event => {
+    if (event.key === 'Enter' && !event.isComposing) {
+      event.preventDefault();
+      input.form.querySelector(`[name="command"][value="${input.dataset.enterCommand}"]`).click();
+    }
+  });
+}
+
 function keepExclusive(checkbox) {
   checkbox.addEventListener('change', () => {
     for (const other of document.querySelectorAll('[data-exclusive]:checked')) {
@@ -102,6 +112,7 @@ document.querySelectorAll('[data-unsaved]').forEach(warnAboutUnsavedChanges);
 document.querySelectorAll('[data-submit-on-change]').forEach(submitOnChange);
 document.querySelectorAll('[data-subtype]').forEach(toggleSubtypeGroups);
 document.querySelectorAll('[data-subtype]').forEach(showProposedGrade);
+document.querySelectorAll('[data-enter-command]').forEach(runCommandOnEnter);
 document.querySelectorAll('[data-exclusive]').forEach(keepExclusive);
 document.querySelectorAll('[data-select-all]').forEach(selectAllRows);
 document.querySelectorAll('[data-max-bytes]').forEach(limitFileSize);

@@ -118,6 +118,15 @@ a:is(.item, .list-row):hover strong {
   background: var(--foreground);
   color: var(--surface);
   font-weight: 500;
+  span {
+    flex: 1;
+  }
+  a {
+    flex: none;
+    text-decoration: underline;
+    text-underline-offset: 4px;
+    outline-color: currentColor;
+  }
 }
 .callout {
   display: flex;

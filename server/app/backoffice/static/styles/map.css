@@ -81,6 +81,14 @@
     translate: 0 23px;
   }
 }
+.map-card {
+  position: relative;
+  > .button {
+    position: absolute;
+    right: 12px;
+    bottom: 12px;
+  }
+}
 .map-buttons {
   position: absolute;
   top: 12px;

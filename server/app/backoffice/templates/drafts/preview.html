@@ -3,14 +3,15 @@
 {% import "macros/records.html" as record_ui %}
 {% import "macros/ui.html" as ui %}
 {% set section = "/drafts" %}
-{% set path = "/drafts/" ~ draft.id %}
 {% set is_withdrawal = draft.payload is none %}
 {% set problem_fields = review.problems|map(attribute="field")|list %}
 {% set is_stale = "base_version" in problem_fields %}
 {% set blocking_problems = review.problems|rejectattr("field", "eq", "reason")|list %}
 
 {% block eyebrow %}
-{% if import_run_id %}
+{% if get_list_url(request) %}
+{{ ui.render_back_link(get_list_url(request), "목록") }}
+{% elif import_run_id %}
 {{ ui.render_back_link("/imports/" ~ import_run_id, "가져오기 결과") }}
 {% else %}
 {{ ui.render_back_link("/drafts", "초안") }}
@@ -19,19 +20,19 @@
 {% endblock %}
 {% block title %}{{ record.title if record.title is defined else record.name }}{% endblock %}
 {% block subtitle %}
-게시 전 미리보기 · {{ draft.author }} · {{ draft.created_at|time }}
-{% if review.published %}· <a class="link" href="{{ build_record_path(draft.record_kind, draft.record_id) }}">게시한 내용 보기</a>{% endif %}
+게시 전 미리보기 · {{ get_region_labels().get(record.region_code) ~ " · " if record.region_code is defined }}{{ draft.author }} · {{ draft.created_at|time }}
+{% if review.published %}· <a class="link" href="{{ build_record_url(request, draft.record_kind, draft.record_id) }}">게시한 내용 보기</a>{% endif %}
 {% endblock %}
 
 {% block actions %}
 <button class="button quiet" form="discard-form">초안 버리기</button>
 {% if not is_withdrawal %}
-<a class="button" href="/edit/{{ draft.record_kind }}/{{ draft.record_id|urlencode }}?draft_id={{ draft.id }}">{{ ui.render_icon("pencil") }}초안 고치기</a>
+<a class="button" href="{{ build_edit_url(request, draft.record_kind, draft.record_id, draft_id=draft.id) }}">{{ ui.render_icon("pencil") }}초안 고치기</a>
 {% endif %}
 {% endblock %}
 
 {% block content %}
-<form id="discard-form" method="post" action="{{ path }}/discard" data-confirm="초안을 버릴까요? 되돌릴 수 없어요." hidden>
+<form id="discard-form" method="post" action="{{ build_draft_url(request, draft.id, '/discard') }}" data-confirm="초안을 버릴까요? 되돌릴 수 없어요." hidden>
   {{ ui.render_csrf_input(request) }}{{ form.draft_digest(id=false) }}
 </form>
 
@@ -42,7 +43,11 @@
 {% endcall %}
 {% endif %}
 {% if draft.review_note %}
-{% call ui.render_callout("scan-search") %}<strong>게시하기 전에 출처를 확인해 주세요.</strong><p>{{ draft.review_note }}</p>{% endcall %}
+{% call ui.render_callout("scan-search") %}
+<strong>게시하기 전에 출처를 확인해 주세요.</strong>
+<p>{{ draft.review_note }}</p>
+{% for source in record.sources|default([]) %}<p>{{ record_ui.render_source_link(source) }}</p>{% endfor %}
+{% endcall %}
 {% endif %}
 {% if is_withdrawal %}
 {% call ui.render_callout("archive") %}
@@ -89,18 +94,20 @@
       {% endfor %}
     </section>
     {% endif %}
-    {{ record_ui.render_location_card(record) }}
+    {{ record_ui.render_location_card(record, build_location_url(request, draft.record_id, draft.id) if draft.record_kind == "project" and not is_withdrawal else none) }}
   </div>
 </div>
 
-<form class="action-bar" method="post" action="{{ path }}{{ '/rebase' if is_stale }}" novalidate autocomplete="off">
+<form class="action-bar" method="post" action="{{ build_draft_url(request, draft.id, '/rebase' if is_stale else '') }}" novalidate autocomplete="off">
   {{ ui.render_csrf_input(request) }}{{ form.draft_digest }}
   {% if is_stale %}
   <p class="secondary">둘 다 고친 항목은 이 초안의 값을 써요. 합친 결과는 게시하기 전에 다시 볼 수 있어요.</p>
+  {{ ui.render_skip_link(next_url) }}
   <button class="button primary">{{ ui.render_icon("git-merge") }}최신 버전과 합치기</button>
   {% else %}
   {{ fields.render_field(form.reason, required=is_withdrawal or "reason" in problem_fields) }}
-  <button class="button primary {{ 'danger' if is_withdrawal }}" {{ "disabled" if blocking_problems }}>{{ "철회하기" if is_withdrawal else "게시하기" }}</button>
+  {{ ui.render_skip_link(next_url) }}
+  <button class="button primary {{ 'danger' if is_withdrawal }}" {{ "disabled" if blocking_problems }}>{{ "철회" if is_withdrawal else "게시" }}{{ "하고 다음" if next_url else "하기" }}</button>
   {% endif %}
 </form>
 {% endblock %}

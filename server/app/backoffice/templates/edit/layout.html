@@ -3,9 +3,9 @@
 {% import "macros/ui.html" as ui %}
 {% set section = "/records/" ~ kind %}
 {% set draft_id = request.query_params.get("draft_id") %}
-{% set back_path = "/drafts/" ~ draft_id if draft_id else build_record_path(kind, record_id) if record_id else section %}
+{% set record_url = build_draft_url(request, draft_id|int) if draft_id else build_record_url(request, kind, record_id) if record_id else section %}
 
-{% block eyebrow %}{{ ui.render_back_link(back_path, "돌아가기") }}{% endblock %}
+{% block eyebrow %}{{ ui.render_back_link(record_url, "돌아가기") }}{% endblock %}
 {% block title %}{{ labels.RECORD_KIND_LABELS[kind] ~ " 수정" if record_id else "새 " ~ labels.RECORD_KIND_LABELS[kind] }}{% endblock %}
 {% block subtitle %}출처가 밝힌 만큼만 적고, 모르는 값은 비워 두세요.{% endblock %}
 
@@ -18,7 +18,8 @@
   {% block fields %}{% endblock %}
   <footer class="action-bar">
     <p class="secondary">게시하기 전에 달라지는 내용을 확인할 수 있어요.</p>
-    <a class="button quiet" href="{{ back_path }}">취소</a>
+    <a class="button quiet" href="{{ record_url }}">취소</a>
+    {{ ui.render_skip_link(next_url) }}
     <button class="button primary">저장하고 미리보기</button>
   </footer>
 </form>

@@ -1,9 +1,19 @@
 {% extends "edit/layout.html" %}
 {% import "macros/fields.html" as fields with context %}
+{% import "macros/ui.html" as ui %}
+{% set is_location_first = request.query_params.get("focus") == "location" %}
+
+{% block eyebrow %}{{ ui.render_back_link(get_list_url(request), "목록") if is_location_first and get_list_url(request) else super() }}{% endblock %}
+{% block title %}{{ is_location_first and form.title.data or super() }}{% endblock %}
 
 {% block fields %}
+{% if is_location_first %}
+{% include "edit/site.html" %}
+{% include "edit/basics.html" %}
+{% else %}
 {% include "edit/basics.html" %}
 {% include "edit/site.html" %}
+{% endif %}
 <section class="card" id="procedure_steps" data-subtypes="{{ procedure_templates|join(' ') }}">
   <header>
     <h2>정비 절차</h2>

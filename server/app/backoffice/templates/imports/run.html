@@ -22,7 +22,7 @@
 <details>
   <summary>이전 파일에 있던 {{ run.missing_titles|length|number }}건이 이 파일에는 없어요. 게시한 내용은 그대로 뒀어요.</summary>
   {% for record_id, title in run.missing_titles.items() %}
-  <p><a class="link" href="{{ build_record_path(import_format.record_kind, record_id) }}">{{ title }}</a></p>
+  <p><a class="link" href="{{ build_record_url(request, import_format.record_kind, record_id) }}">{{ title }}</a></p>
   {% endfor %}
 </details>
 {% endcall %}
@@ -34,7 +34,7 @@
   {% endfor %}
 </nav>
 
-<form class="stack" method="post" action="{{ path }}/publish">
+<form class="stack" method="post" action="{{ build_url(request, path ~ '/publish') }}">
   {{ ui.render_csrf_input(request) }}
   <section class="card flush">
     {% if page.rows %}
@@ -47,18 +47,21 @@
       </thead>
       <tbody>
         {% for result, review_note, published_kind in page.rows %}
-        {% set href = "/drafts/" ~ result.draft_id if result.draft_id else build_record_path(published_kind, result.record_id) if published_kind else none %}
+        {% set href = build_draft_url(request, result.draft_id) if result.draft_id else build_record_url(request, published_kind, result.record_id) if published_kind else none %}
         <tr>
           {% if row_counts.pending %}
           <td>{% if result.draft_id %}<input type="checkbox" name="row_number" value="{{ result.row_number }}" aria-label="{{ result.row_number }}행 선택">{% endif %}</td>
           {% endif %}
           <td>{{ result.row_number }}</td>
           <td><span class="badge {{ 'danger' if result.outcome == 'rejected' }}">{{ outcome_labels[result.outcome] }}</span></td>
+          {% set has_name = href or result.title %}
+          {% if has_name %}
           <td class="wrapping">
-            {% if href %}<a class="link" href="{{ href }}">{{ result.title or result.record_id }}</a>{% else %}{{ result.title or "" }}{% endif %}
+            {% if href %}<a class="link" href="{{ href }}">{{ result.title or result.record_id }}</a>{% else %}{{ result.title }}{% endif %}
             {% if result.draft_id %}<span class="badge {{ 'danger' if review_note }}">{{ "검토 필요" if review_note else "게시 전" }}</span>{% endif %}
           </td>
-          <td class="wrapping">{{ result.reason or "" }}{% for warning in result.warnings %}<small>{{ warning }}</small>{% endfor %}</td>
+          {% endif %}
+          <td class="wrapping" colspan="{{ 1 if has_name else 2 }}">{{ result.reason or "" }}{% for warning in result.warnings %}<small>{{ warning }}</small>{% endfor %}</td>
         </tr>
         {% endfor %}
       </tbody>
@@ -73,11 +76,11 @@
   <footer class="action-bar">
     <p class="secondary">{{ "검토가 필요한 " ~ row_counts.held|number ~ "건은 직접 골라야 게시돼요." if row_counts.held else "행을 고르면 일부만 게시할 수 있어요." }}</p>
     <div class="when-unselected">
-      <button class="button quiet" name="scope" value="all" formaction="{{ path }}/discard" data-confirm="이 파일의 초안 {{ row_counts.pending|number }}건을 모두 버릴까요?">초안 모두 버리기</button>
+      <button class="button quiet" name="scope" value="all" formaction="{{ build_url(request, path ~ '/discard') }}" data-confirm="이 파일의 초안 {{ row_counts.pending|number }}건을 모두 버릴까요?">초안 모두 버리기</button>
       {% if ready_count %}<button class="button primary" name="scope" value="all" data-confirm="{{ ready_count|number }}건을 게시할까요? 앱에 바로 반영돼요.">{{ ready_count|number }}건 모두 게시</button>{% endif %}
     </div>
     <div class="when-selected">
-      <button class="button quiet" formaction="{{ path }}/discard" data-confirm="고른 초안을 버릴까요?">고른 초안 버리기</button>
+      <button class="button quiet" formaction="{{ build_url(request, path ~ '/discard') }}" data-confirm="고른 초안을 버릴까요?">고른 초안 버리기</button>
       <button class="button primary">고른 행 게시</button>
     </div>
   </footer>

@@ -19,7 +19,7 @@
 <tbody>
   {% for row in page.rows %}
   <tr>
-    <td class="wrapping">{{ ui.render_item(none, row.name, row.address, build_record_path("complex", row.id)) }}</td>
+    <td class="wrapping">{{ ui.render_item(none, row.name, row.address, build_record_url(request, "complex", row.id)) }}</td>
     {% for value, unit in [(row.households, ""), (row.floor_area_ratio, "%"), (row.coverage_ratio, "%")] %}
     <td class="number">{{ value|number ~ unit if value else "정보 없음" }}</td>
     {% endfor %}

@@ -7,7 +7,8 @@
 {% block order %} · 게시하기 전에는 주민에게 보이지 않아요.{% endblock %}
 
 {% block filters %}
-{% call filter_ui.render_filter_form(filters, "이름, 코드, 작성자 검색") %}
+{% call filter_ui.render_filter_form(filters, "이름, 코드, 검토할 점, 작성자 검색") %}
+{{ filter_ui.render_select(filters, "region", "지역", get_region_labels()) }}
 {{ filter_ui.render_toggle(filters, "is_held", "검토 필요만") }}
 {% endcall %}
 {% endblock %}
@@ -19,7 +20,7 @@
 <tbody>
   {% for draft, title in page.rows %}
   <tr>
-    <td class="wrapping">{{ ui.render_draft_item(draft, title) }}</td>
+    <td class="wrapping">{{ ui.render_draft_item(draft, title, build_draft_url(request, draft.id)) }}</td>
     <td>{{ ui.render_draft_badge(draft) }}</td>
     <td class="wrapping">{{ draft.review_note or "" }}</td>
     <td>{{ draft.author }}<small>{{ draft.created_at|time }}</small></td>

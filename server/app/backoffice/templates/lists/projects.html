@@ -21,9 +21,10 @@
 <thead><tr><th>이름</th><th>단계</th><th>규모</th><th>위치</th><th>마지막 소식</th></tr></thead>
 <tbody>
   {% for project, line_id in page.rows %}
+  {% set href = build_location_url(request, project.id) if filters.work == "unknown_location" else build_record_url(request, "line" if line_id else "project", project.id) %}
   <tr>
-    <td class="wrapping">{{ ui.render_project_item(project, line_id) }}</td>
-    <td>{{ ui.render_stage(project) }}</td>
+    <td class="wrapping">{{ ui.render_project_item(project, href) }}</td>
+    <td>{{ ui.render_stage(project) }}<small>{{ format_next_target(project) }}</small></td>
     <td>{{ project.grade }}</td>
     <td>{{ labels.PRECISION_LABELS[project.precision] }}</td>
     <td>{{ project.last_activity_at|date }}</td>

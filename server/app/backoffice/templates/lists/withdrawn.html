@@ -11,7 +11,7 @@
 <tbody>
   {% for row, entry in page.rows %}
   <tr>
-    <td class="wrapping">{{ ui.render_item(row.payload.get("subtype") or row.payload.get("mode"), get_payload_title(row.payload), row.id, build_record_path(row.kind, row.id)) }}</td>
+    <td class="wrapping">{{ ui.render_item(row.payload.get("subtype") or row.payload.get("mode"), get_payload_title(row.payload), row.id, build_record_url(request, row.kind, row.id)) }}</td>
     <td class="wrapping">{{ entry.reason or "" }}</td>
     <td>{{ entry.author }}<small>{{ entry.published_at|time }}</small></td>
   </tr>

@@ -1,5 +1,9 @@
 {% import "macros/ui.html" as ui %}
 
+{% macro render_source_link(source) %}
+<a class="link" href="{{ source.url }}" target="_blank" rel="noreferrer">{{ source.title }}</a>
+{% endmacro %}
+
 {% macro render_description(record, description) %}
 <dl class="description">
   {% for label, lines in description.items() if label != "출처" %}
@@ -11,7 +15,7 @@
     <dd>
       {% for source in record.sources %}
       <p>
-        <a class="link" href="{{ source.url }}" target="_blank" rel="noreferrer">{{ source.title }}</a>
+        {{ render_source_link(source) }}
         <small>{{ source.issuer }} · {{ source.published_at|date }}{{ " · 데이터셋" if source.is_dataset }}</small>
       </p>
       {% endfor %}
@@ -59,10 +63,11 @@
 </div>
 {% endmacro %}
 
-{% macro render_location_card(record) %}
+{% macro render_location_card(record, edit_url=none) %}
 {% if record.sections is defined or record.lat is not none %}
-<section class="card flush" aria-label="위치">
+<section class="card flush map-card" aria-label="위치">
   {{ render_map(record.subtype|default(none), record.region_code|default(none)) }}
+  {% if edit_url %}<a class="button small" href="{{ edit_url }}">{{ ui.render_icon("map-pin", 16) }}위치 고치기</a>{% endif %}
   {% for section in record.sections|default([]) %}
   <div hidden data-route><textarea>{{ {"coordinates": section.coordinates}|tojson }}</textarea></div>
   {% endfor %}
@@ -77,6 +82,6 @@
   {% endfor %}
 </section>
 {% else %}
-<section class="card">{{ ui.render_empty_state("map-pin-off", "위치가 미확인이라 지도에 나오지 않아요.") }}</section>
+<section class="card">{{ ui.render_empty_state("map-pin-off", "위치가 미확인이라 지도에 나오지 않아요.", edit_url, "위치 정하기") }}</section>
 {% endif %}
 {% endmacro %}

@@ -24,15 +24,15 @@
 </a>
 {% endmacro %}
 
-{% macro render_project_item(project, line_id) %}
+{% macro render_project_item(project, href) %}
 {% set caption = labels.SUBTYPE_LABELS[project.subtype] ~ " · " ~ get_region_directory().get_label(project.region_code) %}
-{{ render_item(project.subtype, project.title, caption, build_record_path("line" if line_id else "project", project.id)) }}
+{{ render_item(project.subtype, project.title, caption, href) }}
 {% endmacro %}
 
-{% macro render_draft_item(draft, title) %}
+{% macro render_draft_item(draft, title, href) %}
 {% set payload = draft.payload or {} %}
 {% set caption = get_region_directory().get_label(payload.region_code) if "region_code" in payload else draft.record_id %}
-{{ render_item(payload.get("subtype") or payload.get("mode"), title, caption, "/drafts/" ~ draft.id) }}
+{{ render_item(payload.get("subtype") or payload.get("mode"), title, caption, href) }}
 {% endmacro %}
 
 {% macro render_draft_badge(draft) %}
@@ -60,6 +60,10 @@
 
 {% macro render_back_link(href, label) %}
 <a class="back-link" href="{{ href }}">{{ render_icon("chevron-left", 16) }}{{ label }}</a>
+{% endmacro %}
+
+{% macro render_skip_link(href) %}
+{% if href %}<a class="button quiet" href="{{ href }}">건너뛰기</a>{% endif %}
 {% endmacro %}
 
 {% macro render_callout(icon, is_danger=false) %}

@@ -2,9 +2,9 @@
 {% import "macros/records.html" as record_ui %}
 {% import "macros/ui.html" as ui %}
 {% set section = "/withdrawn" if row.is_withdrawn else "/records/" ~ row.kind %}
-{% set path = build_record_path(row.kind, row.id) %}
 
 {% block eyebrow %}
+{{ ui.render_back_link(get_list_url(request) or section, "목록") }}
 {{ ui.render_type_badge(record) }}
 {% if row.kind != "complex" %}{{ ui.render_stage(record) }}{% endif %}
 {% endblock %}
@@ -13,17 +13,17 @@
 
 {% block actions %}
 {% if row.is_withdrawn %}
-<form method="post" action="{{ path }}/versions/{{ row.version }}/restore">
+<form method="post" action="{{ build_record_url(request, row.kind, row.id, '/versions/%d/restore' % row.version) }}">
   {{ ui.render_csrf_input(request) }}
   <button class="button primary">{{ ui.render_icon("archive-restore") }}다시 게시</button>
 </form>
 {% else %}
-<form method="post" action="{{ path }}/withdraw">
+<form method="post" action="{{ build_record_url(request, row.kind, row.id, '/withdraw') }}">
   {{ ui.render_csrf_input(request) }}
   <button class="button quiet">게시 철회</button>
 </form>
-<a class="button {{ 'primary' if row.kind == 'complex' }}" href="/edit/{{ row.kind }}/{{ row.id|urlencode }}">{{ ui.render_icon("pencil") }}수정</a>
-{% if row.kind != "complex" %}<a class="button primary" href="{{ path }}/stage">{{ ui.render_icon("milestone") }}단계 변경</a>{% endif %}
+<a class="button {{ 'primary' if row.kind == 'complex' }}" href="{{ build_edit_url(request, row.kind, row.id) }}">{{ ui.render_icon("pencil") }}수정</a>
+{% if row.kind != "complex" %}<a class="button primary" href="{{ build_record_url(request, row.kind, row.id, '/stage') }}">{{ ui.render_icon("milestone") }}단계 변경</a>{% endif %}
 {% endif %}
 {% endblock %}
 
@@ -35,7 +35,7 @@
 {% call ui.render_callout("file-pen-line") %}
 <strong>아직 게시하지 않은 초안이 있어요.</strong>
 {% for draft in drafts %}
-<p><a class="link" href="/drafts/{{ draft.id }}">{{ draft.author }} · {{ draft.created_at|time }}</a> {{ ui.render_draft_badge(draft) }}</p>
+<p><a class="link" href="{{ build_draft_url(request, draft.id) }}">{{ draft.author }} · {{ draft.created_at|time }}</a> {{ ui.render_draft_badge(draft) }}</p>
 {% endfor %}
 {% endcall %}
 {% endif %}
@@ -46,7 +46,7 @@
     {{ record_ui.render_description(record, description) }}
   </section>
   <div class="stack span-5">
-    {{ record_ui.render_location_card(record) }}
+    {{ record_ui.render_location_card(record, build_location_url(request, row.id) if row.kind == "project" and not row.is_withdrawn else none) }}
     {% if row.kind != "complex" %}
     <section class="card">
       <header><h2>주민이 보는 변경 기록</h2></header>
@@ -60,7 +60,7 @@
     <section class="card">
       <header><h2>편집 이력</h2></header>
       {% for entry in versions %}
-      <a class="list-row" href="{{ path }}/versions/{{ entry.version }}">
+      <a class="list-row" href="{{ build_record_url(request, row.kind, row.id, '/versions/%d' % entry.version) }}">
         <p><strong>버전 {{ entry.version }}</strong>{{ " · " ~ entry.reason if entry.reason }}<small>{{ entry.author }} · {{ entry.published_at|time }}</small></p>
         {% if entry.payload is none %}<span class="badge danger">철회</span>{% endif %}
         {{ ui.render_icon("chevron-right") }}

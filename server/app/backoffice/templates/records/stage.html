@@ -2,9 +2,9 @@
 {% import "macros/fields.html" as fields with context %}
 {% import "macros/ui.html" as ui %}
 {% set section = "/records/" ~ row.kind %}
-{% set path = build_record_path(row.kind, row.id) %}
+{% set record_url = build_record_url(request, row.kind, row.id) %}
 
-{% block eyebrow %}{{ ui.render_back_link(path, form.record.title) }}{{ ui.render_stage(form.record) }}{% endblock %}
+{% block eyebrow %}{{ ui.render_back_link(record_url, form.record.title) }}{{ ui.render_stage(form.record) }}{% endblock %}
 {% block title %}단계 변경{% endblock %}
 {% block subtitle %}공사 중은 실제 착공부터, 완료는 쓸 수 있게 된 날부터예요.{% endblock %}
 
@@ -32,7 +32,7 @@
     </div>
   </section>
   <div class="actions end">
-    <a class="button quiet" href="{{ path }}">취소</a>
+    <a class="button quiet" href="{{ record_url }}">취소</a>
     <button class="button primary">저장하고 미리보기</button>
   </div>
 </form>

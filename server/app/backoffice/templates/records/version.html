@@ -2,15 +2,14 @@
 {% import "macros/records.html" as record_ui %}
 {% import "macros/ui.html" as ui %}
 {% set section = "/records/" ~ row.kind %}
-{% set path = build_record_path(row.kind, row.id) %}
 
-{% block eyebrow %}{{ ui.render_back_link(path, get_payload_title(row.payload)) }}{% endblock %}
+{% block eyebrow %}{{ ui.render_back_link(build_record_url(request, row.kind, row.id), get_payload_title(row.payload)) }}{% endblock %}
 {% block title %}버전 {{ entry.version }}{{ " · 게시 철회" if entry.payload is none }}{% endblock %}
 {% block subtitle %}{{ entry.author }} · {{ entry.published_at|time }}{{ " · " ~ entry.reason if entry.reason }}{% endblock %}
 
 {% block actions %}
 {% if entry.payload is not none and entry.version != row.version %}
-<form method="post" action="{{ path }}/versions/{{ entry.version }}/restore">
+<form method="post" action="{{ build_record_url(request, row.kind, row.id, '/versions/%d/restore' % entry.version) }}">
   {{ ui.render_csrf_input(request) }}
   <button class="button primary">{{ ui.render_icon("undo-2") }}이 버전으로 되돌리기</button>
 </form>
