@@ -6,7 +6,7 @@ from sqlmodel import select
 from app.changes.models import ChangeEventRow
 from app.publishing.models import DraftRow
 from tests.backoffice.browser import read_field_errors, submit_form
-from tests.factories import build_line, build_project, publish
+from tests.factories import build_line, build_project, build_stage_fields, publish
 
 VALID_VALUES = {
     "stage": "confirmed",
@@ -16,6 +16,14 @@ VALID_VALUES = {
     "source-published_at": "2027.01.05",
     "source-url": "https://example.org/notices/2",
 }
+RENEWAL_PROJECT = build_project(
+    subtype="small_block",
+    procedure_steps=[
+        {"name": "조합설립인가", "started_at": "2026-03-05", "is_current": True},
+        {"name": "건축심의"},
+    ],
+)
+STEP_CHANGE = {"stage": "planned", "step_name": "건축심의"}
 
 
 def submit_stage_change(client, changes=None, record_path="/records/project/P-1"):
@@ -56,6 +64,47 @@ def test_selected_procedure_step_starts_with_the_stage(client, session):
         {"name": "건축심의", "started_at": None, "is_current": False},
         {"name": "사업시행계획인가", "started_at": "2027-01-04", "is_current": True},
     ]
+
+
+def test_procedure_step_can_start_within_the_current_stage(client, session):
+    publish(session, RENEWAL_PROJECT)
+
+    submit_stage_change(client, STEP_CHANGE)
+
+    step = session.exec(select(DraftRow.payload)).one()["procedure_steps"][1]
+    assert step == {"name": "건축심의", "started_at": "2027-01-04", "is_current": True}
+
+
+def test_procedure_step_keeps_the_date_of_the_current_stage(client, session):
+    publish(session, RENEWAL_PROJECT)
+
+    submit_stage_change(client, STEP_CHANGE)
+
+    actual_dates = session.exec(select(DraftRow.payload)).one()["actual_dates"]
+    assert actual_dates["planned"]["date"] == "2026-03-05"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_message"),
+    [
+        ("2026.03.04", "앞 절차(조합설립인가)보다 날짜가 빨라요."),
+        ("2026년 12월", "절차의 시작일은 일까지 적거나 비워 주세요."),
+    ],
+)
+def test_unusable_step_date_is_refused(client, session, text, expected_message):
+    publish(session, RENEWAL_PROJECT)
+
+    page = submit_stage_change(client, STEP_CHANGE | {"actual_date": text})
+
+    assert read_field_errors(page) == {"actual_date": expected_message}
+
+
+def test_section_can_reach_the_current_stage_of_its_line(client, session):
+    publish(session, build_line(**build_stage_fields("confirmed")))
+
+    submit_stage_change(client, {"section_indexes": "0"}, "/records/line/L-1")
+
+    assert session.exec(select(DraftRow.payload)).one()["sections"][0]["stage"] == "confirmed"
 
 
 def test_sections_at_the_stage_of_their_line_move_with_it(client, session):

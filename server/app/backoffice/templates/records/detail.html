@@ -23,7 +23,7 @@
   <button class="button quiet">게시 철회</button>
 </form>
 <a class="button {{ 'primary' if row.kind == 'complex' }}" href="{{ build_edit_url(request, row.kind, row.id) }}">{{ ui.render_icon("pencil") }}수정</a>
-{% if row.kind != "complex" %}<a class="button primary" href="{{ build_record_url(request, row.kind, row.id, '/stage') }}">{{ ui.render_icon("milestone") }}단계 변경</a>{% endif %}
+{% if row.kind != "complex" %}<a class="button primary" href="{{ build_record_url(request, row.kind, row.id, '/stage') }}">{{ ui.render_icon("milestone") }}단계{{ "·절차" if record.procedure_steps|default([]) }} 변경</a>{% endif %}
 {% endif %}
 {% endblock %}
 

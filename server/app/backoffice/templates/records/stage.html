@@ -3,10 +3,20 @@
 {% import "macros/ui.html" as ui %}
 {% set section = "/records/" ~ row.kind %}
 {% set record_url = build_record_url(request, row.kind, row.id) %}
+{% set has_steps = form.step_name.choices|length > 1 %}
+{% set CONFIRMATION_EVENTS = {
+  "rail": "기본계획 고시나 실시협약", "road": "기본계획 고시, 도로구역 결정이나 실시협약",
+  "station": "실시계획 승인", "interchange": "실시계획 승인",
+  "industrial_complex": "지정·승인 고시", "logistics_complex": "지정·승인 고시", "factory": "공장설립 승인",
+  "school": "투자심사 통과", "park": "실시계획인가나 투자심사 통과", "hospital": "건축허가나 투자심사 통과",
+  "cultural_facility": "투자심사 통과", "public_office": "투자심사 통과",
+  "redevelopment": "사업시행계획인가", "reconstruction": "사업시행계획인가", "small_block": "사업시행계획인가",
+  "remodeling": "리모델링 허가",
+} %}
 
 {% block eyebrow %}{{ ui.render_back_link(record_url, form.record.title) }}{{ ui.render_stage(form.record) }}{% endblock %}
-{% block title %}단계 변경{% endblock %}
-{% block subtitle %}공사 중은 실제 착공부터, 완료는 쓸 수 있게 된 날부터예요.{% endblock %}
+{% block title %}단계{{ "·절차" if has_steps }} 변경{% endblock %}
+{% block subtitle %}확정은 {{ CONFIRMATION_EVENTS[form.record.subtype] }}부터, 공사 중은 실제 착공부터, 완료는 쓸 수 있게 된 날부터예요.{% endblock %}
 
 {% block content %}
 <form class="stack narrow" method="post" novalidate autocomplete="off" data-unsaved="{{ (request.method == 'POST')|lower }}">
@@ -15,8 +25,8 @@
   <section class="card">
     <div class="grid">
       {{ fields.render_segments(form.stage, 6) }}
+      {% if has_steps %}{{ fields.render_field(form.step_name, 6) }}{% endif %}
       {{ fields.render_field(form.actual_date, 6) }}
-      {% if form.step_name.choices|length > 1 %}{{ fields.render_field(form.step_name, 6) }}{% endif %}
       {% if form.section_indexes.choices %}
       <div class="field span-12" role="group" aria-label="{{ form.section_indexes.label.text }}">
         <span class="label">{{ form.section_indexes.label.text }}</span>
