@@ -18,6 +18,7 @@ from app.backoffice.routes import auth, dashboard, drafts, editing, imports, lis
 from app.backoffice.settings import BackOfficeSettings
 from app.jobs.mail import MailSettings
 from app.jobs.scheduler import create_scheduler
+from app.regions.boundaries import get_boundary_index
 from app.regions.bundled_files import preload_bundled_files
 
 STATIC_DIRECTORY = Path(__file__).with_name("static")
@@ -46,6 +47,8 @@ def create_app(settings: BackOfficeSettings, mail_settings: MailSettings) -> Fas
     async def open_resources(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
         settings.upload_directory.mkdir(parents=True, exist_ok=True)
         await preload_bundled_files()
+        # Decoding the boundaries takes about a second, which the first map would wait for.
+        get_boundary_index()
         scheduler = create_scheduler(mail_settings, str(settings.url))
         scheduler.start()
         yield {"settings": settings, "rate_limiter": MovingWindowRateLimiter(MemoryStorage())}

@@ -6,13 +6,12 @@ from math import cos, radians
 from typing import Literal, NamedTuple
 
 import shapely
-from shapely import STRtree
 from sqlmodel import Session, col, select
 
 from app.complexes.models import ComplexRow
 from app.core.enums import RegionLevel
 from app.core.spatial import BoundingBox, build_point_filter
-from app.regions.boundaries import get_boundary_index
+from app.regions.boundaries import PolygonLayer, get_boundary_index
 from app.regions.directory import get_region_directory
 from app.regions.dongs import list_dongs
 
@@ -69,31 +68,42 @@ class Viewport:
 @dataclass(frozen=True)
 class BaseMap:
     district_paths: list[str]
+    # The districts of the selected region.
+    selected_paths: list[str]
     dong_paths: list[str]
     labels: list[MapLabel]
 
 
-def build_base_map(session: Session, viewport: Viewport) -> BaseMap:
+def build_base_map(session: Session, viewport: Viewport, region_code: str) -> BaseMap:
     boundaries = get_boundary_index()
-    district_tree, dong_tree = boundaries.districts.tree, boundaries.dongs.tree
+    district_paths = build_paths(boundaries.districts, viewport)
+    dong_paths = build_paths(boundaries.dongs, viewport) if viewport.scale <= MAX_DONG_SCALE else {}
     candidates = [*generate_region_labels(viewport), *generate_complex_labels(session, viewport)]
     return BaseMap(
-        district_paths=list_paths(district_tree, viewport),
-        dong_paths=list_paths(dong_tree, viewport) if viewport.scale <= MAX_DONG_SCALE else [],
+        district_paths=list(district_paths.values()),
+        selected_paths=[
+            path
+            for code, path in district_paths.items()
+            if region_code in get_region_directory().list_enclosing_codes(code)
+        ],
+        dong_paths=list(dong_paths.values()),
         labels=select_labels(candidates, viewport),
     )
 
 
-def list_paths(tree: STRtree, viewport: Viewport) -> list[str]:
-    """Return the SVG path data of each polygon in view."""
-    polygons = tree.geometries[tree.query(shapely.box(*astuple(viewport.bbox)))]
-    return [
-        "".join(
-            format_ring(shapely.get_coordinates(ring).tolist(), viewport)
-            for ring in shapely.get_rings(shapely.get_parts(polygon))
-        )
-        for polygon in shapely.simplify(polygons, viewport.scale / 2)
-    ]
+def build_paths(layer: PolygonLayer, viewport: Viewport) -> dict[str, str]:
+    """Return the SVG path data of each polygon in view, by polygon ID."""
+    view_box = shapely.box(*astuple(viewport.bbox))
+    polygon_ids = list(layer.polygon_by_id)
+    return {
+        polygon_ids[index]: format_polygon(layer.tree.geometries[index], viewport)
+        for index in layer.tree.query(view_box)
+    }
+
+
+def format_polygon(polygon: shapely.MultiPolygon, viewport: Viewport) -> str:
+    rings = shapely.get_rings(shapely.get_parts(polygon.simplify(viewport.scale / 2)))
+    return "".join(format_ring(shapely.get_coordinates(ring).tolist(), viewport) for ring in rings)
 
 
 def format_ring(positions: list[list[float]], viewport: Viewport) -> str:

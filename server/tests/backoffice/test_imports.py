@@ -110,7 +110,13 @@ def test_unreadable_file_gets_a_message_beside_the_file_field(client):
 def test_official_format_requires_a_source(client):
     errors = read_field_errors(upload_file(client, format_name="seoul-renewal"))
 
-    assert list(errors) == ["source-title", "source-issuer", "source-published_at", "source-url"]
+    assert list(errors) == [
+        "file",
+        "source-title",
+        "source-issuer",
+        "source-published_at",
+        "source-url",
+    ]
 
 
 def test_original_file_can_be_downloaded(client):

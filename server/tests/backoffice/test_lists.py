@@ -56,6 +56,13 @@ def test_project_has_no_news_after_twelve_whole_months(client, session):
     assert list_ids(client, "project", work="no_news") == ["twelve"]
 
 
+def test_list_shows_the_next_target_of_a_project(client, session):
+    target = {"date": "2026-12-31", "precision": "year"}
+    publish(session, build_project(target_dates={"construction": target}))
+
+    assert "2026년 착공 목표" in client.get("/records/project").text
+
+
 def test_line_list_has_only_lines(client, session):
     publish(session, build_project(), build_line())
 

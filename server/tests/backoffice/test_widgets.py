@@ -15,6 +15,18 @@ def test_base_map_names_the_surrounding_dongs(client):
     assert ">잠실동<" in client.get("/widgets/base-map", params=VIEW).text
 
 
+def test_base_map_marks_the_selected_district(client):
+    markup = client.get("/widgets/base-map", params=VIEW | {"region_code": "1171000000"}).text
+
+    assert markup.count('class="selected-land"') == 1
+
+
+def test_fetched_csrf_token_is_accepted(client):
+    token = client.get("/widgets/csrf-token").text
+
+    assert client.post("/sign-out", data={"csrf_token": token}).url.path == "/sign-in"
+
+
 def test_pressed_point_resolves_to_its_district(client):
     assert client.get("/widgets/district-code?lat=37.5&lng=127.04").text == "1168000000"
 

@@ -38,6 +38,8 @@ class UploadForm(ProblemForm):
             self.messages[self.file.name] = "가져올 파일을 골라 주세요."
             return None
         if self.messages:
+            # A browser cannot fill a file input from the page.
+            self.messages[self.file.name] = f"파일을 한 번 더 골라 주세요: {upload.filename}"
             return None
         content = await upload.read()
         return ImportRequest(self.format_name.data, upload.filename, content, author, source)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import PlainTextResponse
 
 from app.backoffice.boundary_map import Viewport, build_base_map
-from app.backoffice.dependencies import DatabaseSession
+from app.backoffice.dependencies import DatabaseSession, get_csrf_token
 from app.backoffice.forms.staged import FactsForm
 from app.backoffice.rendering import templates
 from app.core.enums import SizeMetric, Subtype
@@ -21,6 +21,11 @@ PixelCount = Annotated[int, Query(ge=1, le=4_000)]
 router = APIRouter(prefix="/widgets")
 
 
+@router.get("/csrf-token", response_class=PlainTextResponse)
+def show_csrf_token(request: Request) -> str:
+    return get_csrf_token(request)
+
+
 @router.get("/base-map")
 def render_base_map(
     request: Request,
@@ -30,8 +35,9 @@ def render_base_map(
     scale: Annotated[float, Query(ge=1e-6, le=0.1)],
     width: PixelCount,
     height: PixelCount,
+    region_code: str = "",
 ) -> Response:
-    base_map = build_base_map(session, Viewport(lat, lng, scale, width, height))
+    base_map = build_base_map(session, Viewport(lat, lng, scale, width, height), region_code)
     return templates.TemplateResponse(request, "base_map.html", {"base_map": base_map})
 
 

@@ -1,4 +1,5 @@
 {% for path in base_map.district_paths %}<path class="land" d="{{ path }}"/>{% endfor %}
+{% for path in base_map.selected_paths %}<path class="selected-land" d="{{ path }}"/>{% endfor %}
 {% for path in base_map.dong_paths %}<path class="dong-border" d="{{ path }}"/>{% endfor %}
 {% for path in base_map.district_paths %}<path class="district-border" d="{{ path }}"/>{% endfor %}
 {% for label in base_map.labels %}

@@ -8,8 +8,8 @@
   {% for name in ["base", "layout", "components", "buttons", "tables", "forms", "map"] %}
   <link rel="stylesheet" href="/static/styles/{{ name }}.css">
   {% endfor %}
-  {% for name in ["forms", "locationMap"] %}
-  <script type="module" src="/static/scripts/{{ name }}.js"></script>
+  {% for name in ["submissions", "forms", "locationMap"] %}
+  <script type="module" blocking="render" src="/static/scripts/{{ name }}.js"></script>
   {% endfor %}
 </head>
 <body>

@@ -43,5 +43,16 @@
     </header>
     {% block content %}{% endblock %}
   </main>
+  <p class="notice busy-notice" aria-live="polite">{{ ui.render_icon("loader-circle") }}처리하고 있어요. 큰 파일을 가져오거나 게시하는 동안에는 오래 걸릴 수 있어요.</p>
+  <dialog aria-labelledby="session-dialog-title" data-session-dialog>
+    <form class="card" method="dialog">
+      <h2 id="session-dialog-title">아직 보내지 못했어요</h2>
+      <p class="secondary">로그인이 끝났거나 서버에 연결할 수 없어요. 입력한 내용은 그대로 있으니, 새 탭에서 로그인한 뒤 다시 눌러 주세요.</p>
+      <div class="actions end">
+        <button class="button quiet">닫기</button>
+        <a class="button primary" href="/" target="_blank" autofocus>새 탭에서 로그인</a>
+      </div>
+    </form>
+  </dialog>
 </div>
 {% endblock %}

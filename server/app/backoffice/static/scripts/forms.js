@@ -1,36 +1,6 @@
 // Conveniences for the server-rendered forms. The server validates and saves everything.
 import {fetchWidget} from './fetchWidget.js';
 
-/** Asks before a submit that has a `data-confirm` message, and blocks a second submit. */
-function guardSubmissions() {
-  document.addEventListener('submit', event => {
-    const form = event.target;
-    const question = event.submitter?.dataset.confirm ?? form.dataset.confirm;
-    if (form.ariaBusy === 'true' || (question && !confirm(question))) {
-      event.preventDefault();
-    } else {
-      form.ariaBusy = 'true';
-    }
-  });
-  // The back-forward cache restores a page in its submitted state.
-  addEventListener('pageshow', () => {
-    for (const form of document.forms) {
-      form.ariaBusy = null;
-    }
-  });
-}
-
-function warnAboutUnsavedChanges(form) {
-  form.addEventListener('input', () => {
-    form.dataset.unsaved = 'true';
-  });
-  addEventListener('beforeunload', event => {
-    if (form.dataset.unsaved === 'true' && form.ariaBusy !== 'true') {
-      event.preventDefault();
-    }
-  });
-}
-
 function submitOnChange(form) {
   form.addEventListener('change', event => {
     if (event.target.type !== 'search') {
@@ -107,8 +77,6 @@ function limitFileSize(input) {
   });
 }
 
-guardSubmissions();
-document.querySelectorAll('[data-unsaved]').forEach(warnAboutUnsavedChanges);
 document.querySelectorAll('[data-submit-on-change]').forEach(submitOnChange);
 document.querySelectorAll('[data-subtype]').forEach(toggleSubtypeGroups);
 document.querySelectorAll('[data-subtype]').forEach(showProposedGrade);

@@ -1,6 +1,8 @@
 // Reads and writes the inputs of a [data-point] or [data-route] group. A position is [lng, lat].
 import {fetchWidget} from './fetchWidget.js';
 
+const MAX_EXACT_TOLERANCE_M = 50;
+
 function findPrecisionInput(group) {
   return group.querySelector('[data-precision], [name="precision"]:checked');
 }
@@ -28,12 +30,23 @@ export function readPoint(group) {
   };
 }
 
-export async function writePoint(group, [lng, lat]) {
+/** Gives an unknown location the precision of a position that is within `toleranceM` of it. */
+function replaceUnknownPrecision(group, toleranceM) {
   const precisionInput = findPrecisionInput(group);
-  if (precisionInput?.value === 'unknown') {
-    const exactChoice = group.querySelector('[value="exact"]');
-    exactChoice[precisionInput.type === 'radio' ? 'checked' : 'selected'] = true;
+  if (precisionInput?.value !== 'unknown') {
+    return;
   }
+  const isExact = toleranceM <= MAX_EXACT_TOLERANCE_M;
+  const choice = group.querySelector(`[value="${isExact ? 'exact' : 'approximate'}"]`);
+  choice[precisionInput.type === 'radio' ? 'checked' : 'selected'] = true;
+  const radiusInput = group.querySelector('[data-radius]');
+  if (radiusInput && !isExact) {
+    radiusInput.value = Math.ceil(toleranceM / 100) * 100;
+  }
+}
+
+export async function writePoint(group, [lng, lat], toleranceM = 0) {
+  replaceUnknownPrecision(group, toleranceM);
   setInputValue(group.querySelector('[data-lat]'), lat);
   setInputValue(group.querySelector('[data-lng]'), lng);
 

@@ -2,6 +2,8 @@
 import {readPoint, readRoute, writePoint, writeRoute, writeRouteText} from './locationFields.js';
 import {MapView, METERS_PER_DEGREE} from './mapView.js';
 
+const PRESS_TOLERANCE_PX = 10;
+
 function listPoints() {
   return [...document.querySelectorAll('[data-point]')].map(readPoint).filter(Boolean);
 }
@@ -37,13 +39,15 @@ function createPointShapes(map, {position, precision, radiusM, name}) {
   ];
 }
 
-/** The labels of points take priority over those of the base layer. */
+/** A site's marker and the labels of points take priority over the labels of the base layer. */
 function hideOverlappingLabels(element) {
   const labels = [
     ...element.querySelectorAll('.point-label'),
     ...element.querySelectorAll('[data-base-layer] text'),
   ];
-  const keptBoxes = [];
+  const keptBoxes = [...element.querySelectorAll('.point:has(+ :empty)')].map(marker =>
+    marker.getBoundingClientRect(),
+  );
   for (const label of labels) {
     const box = label.getBoundingClientRect();
     const isOverlapping = keptBoxes.some(
@@ -81,13 +85,30 @@ function fitContent(map) {
   map.fitPositions(positions.length > 0 ? positions : JSON.parse(map.element.dataset.bounds));
 }
 
-function editAtPosition(position) {
+async function editAtPosition(map, position) {
   const group = document.querySelector('[data-editing]');
   if (group?.matches('[data-route]')) {
     writeRoute(group, [...readRoute(group), position]);
   } else if (group) {
-    writePoint(group, position);
+    const isFirstPoint = listPoints().length === 0 && listRoutes().length === 0;
+    await writePoint(group, position, PRESS_TOLERANCE_PX * map.view.scale * METERS_PER_DEGREE);
+    if (isFirstPoint) {
+      fitContent(map);
+    }
   }
+}
+
+function connectSiteControls(map) {
+  const group = document.querySelector('[data-point]:has([data-region])');
+  // Map services copy a point as "latitude, longitude".
+  group?.addEventListener('paste', async event => {
+    const match = event.clipboardData.getData('text').match(/^\s*(\d+\.\d+)[,\s]+(\d+\.\d+)\s*$/);
+    if (match) {
+      event.preventDefault();
+      await writePoint(group, [match[2], match[1]]);
+      fitContent(map);
+    }
+  });
 }
 
 function connectLineControls(map) {
@@ -120,8 +141,12 @@ function connectLineControls(map) {
 }
 
 function createLocationMap(element) {
-  const map = new MapView(element, {onPress: editAtPosition, onViewChange: () => drawOverlay(map)});
+  const map = new MapView(element, {
+    onPress: position => editAtPosition(map, position),
+    onViewChange: () => drawOverlay(map),
+  });
   document.addEventListener('input', () => drawOverlay(map));
+  connectSiteControls(map);
   connectLineControls(map);
   new ResizeObserver(() => {
     if (element.clientWidth > 0) {

@@ -70,7 +70,8 @@ export class MapView {
       height: this.element.clientHeight,
     };
     this.requestedView = view;
-    const markup = await fetchWidget('base-map', view);
+    const regionCode = document.querySelector('[data-region]')?.value ?? '';
+    const markup = await fetchWidget('base-map', {...view, region_code: regionCode});
     if (view !== this.requestedView) {
       return;
     }

@@ -128,6 +128,39 @@ a:is(.item, .list-row):hover strong {
     outline-color: currentColor;
   }
 }
+.busy-notice {
+  position: fixed;
+  top: 16px;
+  left: 50%;
+  z-index: 2;
+  width: max-content;
+  max-width: 90vw;
+  translate: -50%;
+  visibility: hidden;
+  .shell:has([aria-busy='true']) & {
+    visibility: visible;
+    transition: visibility 0s 1.5s;
+    .icon {
+      animation: spin 1s linear infinite;
+    }
+  }
+}
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
+}
+dialog {
+  width: 440px;
+  margin: auto;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  &::backdrop {
+    background: rgb(10 14 25 / 45%);
+  }
+}
 .callout {
   display: flex;
   gap: 12px;

@@ -201,6 +201,43 @@
   grid-column: span 12;
 }
 
+/* On a small laptop the sidebar becomes a rail, so that forms and tables keep their columns. */
+@media (1000px <= width < 1240px) {
+  .shell {
+    grid-template-columns: 84px 1fr;
+    > main {
+      padding: 24px;
+    }
+  }
+  .sidebar {
+    gap: 16px;
+    padding: 20px 6px 8px;
+    overflow-y: auto;
+    nav a {
+      flex-direction: column;
+      justify-content: center;
+      gap: 2px;
+      height: 54px;
+      padding: 0;
+      font-size: 12px;
+    }
+  }
+  .brand {
+    flex-direction: column;
+    gap: 0;
+    font-size: 0;
+    img {
+      margin: 0;
+    }
+  }
+  .account {
+    flex-direction: column;
+    gap: 0;
+    padding: 0;
+    font-size: 12px;
+  }
+}
+
 @media (width < 1000px) {
   .shell {
     display: block;

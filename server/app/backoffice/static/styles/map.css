@@ -24,6 +24,10 @@
     fill: light-dark(#efede4, #26282e);
     fill-rule: evenodd;
   }
+  .selected-land {
+    fill: light-dark(#dfe5d6, #303a36);
+    fill-rule: evenodd;
+  }
   .dong-border {
     fill: none;
     stroke: light-dark(#ffffff, #3b4457);

@@ -2,7 +2,7 @@
 {% import "macros/records.html" as record_ui %}
 {% set is_first = is_location_first|default(false) %}
 <section class="card" id="location">
-  <header><h2>위치</h2><small>주소로 찾거나 지도를 눌러 정해요.</small></header>
+  <header><h2>위치</h2><small>주소로 찾거나, 지도를 누르거나, ‘위도, 경도’를 붙여 넣어요.</small></header>
   <div class="grid">
     <div class="grid site-fields span-5" data-point data-editing>
       {{ fields.render_field(form.address, required=kind == "complex", autofocus=is_first and not form.messages, data_enter_command="geocode") }}
