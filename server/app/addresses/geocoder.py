@@ -1,16 +1,20 @@
 """Geocodes addresses on the imported address points and the bundled dongs."""
 
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cache
+from typing import Any
 
-from sqlalchemy import ARRAY, String, any_, bindparam
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import ARRAY, ColumnElement, Integer, String, any_, bindparam, column, true
+from sqlalchemy.dialects.postgresql import JSONB, distinct_on
+from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, func, or_, select
-from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel.sql.expression import Select
 
 from app.addresses.errors import OutsideRegionError
 from app.addresses.models import AddressPointRow
 from app.addresses.parser import ROAD_POINT_NUMBER, ParsedAddress, find_stated_dongs, parse_address
+from app.core.bulk import split_into_batches
 from app.core.enums import Precision
 from app.core.field_types import MAX_RADIUS_M
 from app.regions.boundaries import MAX_DISTANCE_OUTSIDE_M, get_boundary_index
@@ -20,12 +24,16 @@ from app.regions.dongs import Dong
 # Building numbers advance by about one per 10 m of road.
 MAX_NEIGHBOR_NUMBER_DIFFERENCE = 50
 
-DISTRICT_CODES_PARAMETER = bindparam("district_codes", type_=ARRAY(String))
-# An empty list means that the address states no region.
-IS_IN_STATED_DISTRICTS = or_(
-    func.cardinality(DISTRICT_CODES_PARAMETER) == 0,
-    col(AddressPointRow.district_code) == any_(DISTRICT_CODES_PARAMETER),
-)
+
+def match_stated_districts(district_codes: ColumnElement[Any]) -> ColumnElement[bool]:
+    """An empty array means that the address states no region."""
+    return or_(
+        func.cardinality(district_codes) == 0,
+        col(AddressPointRow.district_code) == any_(district_codes),
+    )
+
+
+IS_IN_STATED_DISTRICTS = match_stated_districts(bindparam("district_codes", type_=ARRAY(String)))
 
 
 @dataclass(frozen=True)
@@ -41,60 +49,105 @@ class GeocodeResult:
 
 def geocode_address(session: Session, address: str) -> GeocodeResult | None:
     """Return the most precise unambiguous location, or None if no region is recognized."""
-    parsed = parse_address(address)
-    if not parsed.district_codes:
+    return geocode_addresses(session, [address])[address]
+
+
+def geocode_addresses(
+    session: Session, addresses: Iterable[str]
+) -> dict[str, GeocodeResult | None]:
+    """Return the result of `geocode_address` for each address, with one query per batch."""
+    results = {}
+    for batch in split_into_batches(set(addresses)):
+        parsed_addresses = [parse_address(address) for address in batch]
+        point_lists = load_closest_points(session, parsed_addresses)
+        for address, parsed, points in zip(batch, parsed_addresses, point_lists, strict=True):
+            results[address] = build_result(parsed, points)
+    return results
+
+
+def build_result(address: ParsedAddress, points: list[AddressPointRow]) -> GeocodeResult | None:
+    if not address.district_codes:
         return None
-    dongs = find_stated_dongs(parsed)
+    dongs = find_stated_dongs(address)
     # Points cover only some lots, so a match does not distinguish dongs of the same name.
     is_ambiguous = len({dong.id for dong in dongs}) > 1
-    points = [] if is_ambiguous else list_closest_points(session, parsed)
-    result = locate_address(parsed, points, dongs)
+    result = locate_address(address, [] if is_ambiguous else points, dongs)
     if result and (result.radius_m or 0) <= MAX_RADIUS_M:
         return result
-    district_codes = {dong.district_code for dong in dongs} or parsed.district_codes
+    district_codes = {dong.district_code for dong in dongs} or address.district_codes
     region_code = get_region_directory().find_common_region_code(district_codes)
     return GeocodeResult(region_code, Precision.UNKNOWN) if region_code else None
 
 
 def list_closest_points(session: Session, address: ParsedAddress) -> list[AddressPointRow]:
     """Return per district the point of `address`, else a neighbor's, else the road point."""
-    if not address.street_name:
-        return []
-    number = address.number or ROAD_POINT_NUMBER
+    return load_closest_points(session, [address])[0]
+
+
+def load_closest_points(
+    session: Session, addresses: Sequence[ParsedAddress]
+) -> list[list[AddressPointRow]]:
+    lookups = [
+        build_lookup(index, address)
+        for index, address in enumerate(addresses)
+        if address.street_name
+    ]
+    point_lists: list[list[AddressPointRow]] = [[] for _ in addresses]
+    if lookups:
+        for index, point in session.exec(select_closest_points(), params={"lookups": lookups}):
+            point_lists[index].append(point)
+    return point_lists
+
+
+def build_lookup(index: int, address: ParsedAddress) -> dict[str, Any]:
     # Adjacent lot numbers can be far apart, so only a building has neighbors.
     max_difference = MAX_NEIGHBOR_NUMBER_DIFFERENCE if address.road_name and address.number else 0
-    parameters = number._asdict() | {
+    return (address.number or ROAD_POINT_NUMBER)._asdict() | {
+        "address_index": index,
         "street_name": address.street_name,
-        "min_main": number.main - max_difference,
-        "max_main": number.main + max_difference,
+        "max_difference": max_difference,
         "district_codes": list(address.district_codes),
     }
-    return list(session.exec(select_closest_points(), params=parameters))
 
 
 @cache
-def select_closest_points() -> SelectOfScalar[AddressPointRow]:
+def select_closest_points() -> Select[int, AddressPointRow]:
+    lookups = (
+        func.jsonb_to_recordset(bindparam("lookups", type_=JSONB))
+        .table_valued(
+            *(column(name, Integer) for name in ("address_index", "main", "sub", "max_difference")),
+            *(column(name, String) for name in ("street_name", "prefix")),
+            column("district_codes", ARRAY(String)),
+        )
+        .render_derived(with_types=True)
+    )
+    lookup = lookups.columns
     main_number, sub_number = col(AddressPointRow.main_number), col(AddressPointRow.sub_number)
     district_code = col(AddressPointRow.district_code)
-    is_close = main_number.between(bindparam("min_main"), bindparam("max_main"))
-    return (
+    is_close = main_number.between(
+        lookup.main - lookup.max_difference, lookup.main + lookup.max_difference
+    )
+    closest_points = (
         select(AddressPointRow)
         .where(
-            AddressPointRow.street_name == bindparam("street_name"),
+            AddressPointRow.street_name == lookup.street_name,
             or_(main_number == 0, is_close),
-            IS_IN_STATED_DISTRICTS,
+            match_stated_districts(lookup.district_codes),
         )
         .ext(distinct_on(district_code))
         .order_by(
             district_code,
             main_number == 0,
-            func.abs(main_number - bindparam("main")),
-            col(AddressPointRow.number_prefix) != bindparam("prefix"),
-            func.abs(sub_number - bindparam("sub")),
+            func.abs(main_number - lookup.main),
+            col(AddressPointRow.number_prefix) != lookup.prefix,
+            func.abs(sub_number - lookup.sub),
             main_number,
             sub_number,
         )
+        .lateral()
     )
+    point = aliased(AddressPointRow, closest_points)
+    return select(lookup.address_index, point).join_from(lookups, point, true())
 
 
 def locate_address(

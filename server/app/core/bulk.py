@@ -1,6 +1,8 @@
 """Reading and writing many rows with few statements."""
 
+import gc
 from collections.abc import Iterable, Iterator, Mapping, Sequence
+from contextlib import contextmanager
 from itertools import islice
 from typing import Any, TypeVar, cast
 
@@ -13,6 +15,20 @@ from sqlmodel import Session, SQLModel
 ItemT = TypeVar("ItemT")
 # Bounds the memory of an import, a publish or a rebuild. All batches share one transaction.
 BATCH_SIZE = 2_500
+GC_ALLOCATION_THRESHOLD = 200_000
+
+
+@contextmanager
+def defer_garbage_collection() -> Iterator[None]:
+    """Collect reference cycles less often. By default, CPython rescans a batch as it grows."""
+    thresholds = gc.get_threshold()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    try:
+        yield
+    finally:
+        # A nested or concurrent block has read the raised threshold, and must not restore it.
+        if thresholds[0] != GC_ALLOCATION_THRESHOLD:
+            gc.set_threshold(*thresholds)
 
 
 def split_into_batches(items: Iterable[ItemT]) -> Iterator[list[ItemT]]:

@@ -2,6 +2,7 @@
 
 from functools import cache
 
+from pydantic_core import from_json
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import create_engine
 
@@ -15,4 +16,4 @@ def get_database_url() -> URL:
 
 @cache
 def get_engine() -> Engine:
-    return create_engine(get_database_url(), pool_pre_ping=True)
+    return create_engine(get_database_url(), pool_pre_ping=True, json_deserializer=from_json)

@@ -1,23 +1,22 @@
 """The entry points of importing: a file becomes drafts and a report, in one transaction."""
 
-import json
-from collections import Counter
-from collections.abc import Callable, Collection, Iterable, Sequence
+from collections.abc import Callable, Collection, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
 
 from sqlmodel import Session, col, delete, select
 
-from app.core.bulk import BATCH_SIZE, copy_rows, split_into_batches
+from app.core.bulk import defer_garbage_collection, split_into_batches
 from app.imports.adapter import Adapter, ImportContext
 from app.imports.conversion import convert_rows
 from app.imports.editions import find_missing_titles
 from app.imports.errors import ImportFileError, MissingSourceError
 from app.imports.formats.address_points import save_address_points
-from app.imports.models import ImportResultRow, ImportRunRow, Outcome
-from app.imports.queries import match_run_drafts
+from app.imports.models import ImportRunRow
+from app.imports.queries import count_outcomes, match_run_drafts
 from app.imports.registry import get_format
-from app.imports.results import RowResult
+from app.imports.results import RowResult, save_results
+from app.imports.stored_records import generate_drafts
 from app.imports.table.rows import Row
 from app.imports.undo import apply_undo_log, delete_record_keys, delete_undo_log
 from app.publishing.inputs import SourceInput
@@ -37,6 +36,7 @@ class ImportRequest:
     source: SourceInput | None = None
 
 
+@defer_garbage_collection()
 def import_file(
     session: Session,
     request: ImportRequest,
@@ -70,18 +70,15 @@ def import_file(
     session.add(run)
     session.flush()
 
-    results = track_progress(process_rows(session, run.id, request, rows, today), len(rows))
-    outcome_counts: Counter[str] = Counter(dict.fromkeys(Outcome, 0))
-    listed_ids: set[str | None] = set()
-    for batch in split_into_batches(results):
-        save_results(session, run.id, batch)
-        outcome_counts.update(result.outcome for result in batch)
-        listed_ids.update(result.record_id for result in batch)
-    run.outcome_counts = dict(outcome_counts)
-    run.missing_titles = find_missing_titles(session, import_format, listed_ids)
-
+    results = track_progress(
+        process_rows(session, run.id, request, rows, today, publish), len(rows)
+    )
     if publish:
-        publish_import(session, run.id, today)
+        publish_drafts(session, generate_ready_drafts(session, run, results), today)
+    else:
+        for batch in split_into_batches(results):
+            save_results(session, run.id, batch)
+        summarize_run(session, run)
     session.commit()
     return run
 
@@ -92,11 +89,11 @@ def publish_import(
     """Publish the drafts of `row_numbers`, or by default all that are not held for review."""
     acquire_publish_lock(session)
     delete_undo_log(session, run_id)
-    statement = select(DraftRow).where(match_run_drafts(run_id, row_numbers))
+    statement = select(DraftRow.id).where(match_run_drafts(session, run_id, row_numbers))
     if row_numbers is None:
         statement = statement.where(col(DraftRow.review_note).is_(None))
-    statement = statement.order_by(col(DraftRow.id)).execution_options(yield_per=BATCH_SIZE)
-    return publish_drafts(session, session.exec(statement), today)
+    draft_ids = session.exec(statement.order_by(col(DraftRow.id))).all()
+    return publish_drafts(session, generate_drafts(session, draft_ids), today)
 
 
 def discard_import(
@@ -107,7 +104,7 @@ def discard_import(
     Discarding all of an import that was never published also reverts its other changes.
     """
     acquire_publish_lock(session)
-    statement = delete(DraftRow).where(match_run_drafts(run_id, row_numbers))
+    statement = delete(DraftRow).where(match_run_drafts(session, run_id, row_numbers))
     record_ids = session.scalars(statement.returning(col(DraftRow.record_id))).all()
     delete_record_keys(session, run_id, record_ids)
     if row_numbers is None:
@@ -117,34 +114,37 @@ def discard_import(
 
 
 def process_rows(
-    session: Session, run_id: int, request: ImportRequest, rows: Sequence[Row], today: date
+    session: Session,
+    run_id: int,
+    request: ImportRequest,
+    rows: Sequence[Row],
+    today: date,
+    publish: bool,
 ) -> Iterable[RowResult]:
     import_format = get_format(request.format_name)
     if not issubclass(import_format, Adapter):
-        return save_address_points(session, run_id, rows)
+        return save_address_points(session, rows, undo_run_id=None if publish else run_id)
     source = request.source.model_copy(update={"is_dataset": True}) if request.source else None
     context = ImportContext(session, run_id, today, rows, source)
     return convert_rows(import_format(context), request.author)
 
 
-def save_results(session: Session, run_id: int, results: Sequence[RowResult]) -> None:
-    session.add_all(result.draft for result in results if result.draft)
-    session.flush()
-    result_rows = [
-        {
-            "run_id": run_id,
-            "row_number": result.row.number,
-            "outcome": result.outcome.value,
-            "record_id": result.record_id,
-            "title": result.title,
-            "column_name": result.column_name,
-            "reason": result.reason,
-            "warnings": json.dumps(
-                [] if result.outcome is Outcome.SKIPPED else result.row.warnings
-            ),
-            "cells": result.row.cells if result.outcome is Outcome.REJECTED else None,
-            "draft_id": result.draft.id if result.draft else None,
-        }
-        for result in results
-    ]
-    copy_rows(session, ImportResultRow, result_rows)
+def generate_ready_drafts(
+    session: Session, run: ImportRunRow, results: Iterable[RowResult]
+) -> Iterator[DraftRow]:
+    """Save the report and the held drafts, and yield the other drafts without saving them."""
+    for batch in split_into_batches(results):
+        ready_drafts = []
+        for result in batch:
+            if result.draft and result.draft.review_note is None:
+                ready_drafts.append(result.draft)
+                result.draft = None
+        save_results(session, run.id, batch)
+        yield from ready_drafts
+    summarize_run(session, run)
+    delete_undo_log(session, run.id)
+
+
+def summarize_run(session: Session, run: ImportRunRow) -> None:
+    run.outcome_counts = count_outcomes(session, run.id)
+    run.missing_titles = find_missing_titles(session, get_format(run.format_name), run.id)

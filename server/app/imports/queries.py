@@ -38,12 +38,21 @@ def list_problem_results(session: Session, run_id: int) -> Sequence[ImportResult
     return session.exec(statement).all()
 
 
-def match_run_drafts(run_id: int, row_numbers: Collection[int] | None) -> ColumnElement[bool]:
+def match_run_drafts(
+    session: Session, run_id: int, row_numbers: Collection[int] | None
+) -> ColumnElement[bool]:
     """Match the unpublished drafts of an import, or only those of `row_numbers`."""
     draft_ids = select(ImportResultRow.draft_id).where(ImportResultRow.run_id == run_id)
     if row_numbers is not None:
         draft_ids = draft_ids.where(match_any(ImportResultRow.row_number, row_numbers))
-    return col(DraftRow.id).in_(draft_ids)
+    # Right after an import, stale statistics would make a subquery a quadratic nested loop.
+    return match_any(DraftRow.id, filter(None, session.exec(draft_ids)))
+
+
+def count_outcomes(session: Session, run_id: int) -> dict[str, int]:
+    statement = select(ImportResultRow.outcome, func.count()).filter_by(run_id=run_id)
+    counts = dict(session.exec(statement.group_by(ImportResultRow.outcome)).all())
+    return {outcome: counts.get(outcome, 0) for outcome in Outcome}
 
 
 def count_run_drafts(session: Session, run_id: int) -> int:
@@ -56,8 +65,8 @@ def count_held_drafts(session: Session, run_id: int) -> int:
     return session.exec(statement.where(ImportResultRow.run_id == run_id)).one()
 
 
-def list_recent_record_ids(session: Session, format_name: str) -> list[set[str]]:
-    """Return the IDs of the records that each recent import of a format listed."""
+def load_recent_record_ids(session: Session, format_name: str) -> dict[int, set[str]]:
+    """Return, by run ID, the IDs of the records that each recent import of a format listed."""
     recent_run_ids = (
         select(ImportRunRow.id)
         .where(ImportRunRow.format_name == format_name)
@@ -65,8 +74,8 @@ def list_recent_record_ids(session: Session, format_name: str) -> list[set[str]]
         .limit(COMPARED_RUN_COUNT)
     )
     statement = (
-        select(func.array_agg(ImportResultRow.record_id))
+        select(ImportResultRow.run_id, func.array_agg(ImportResultRow.record_id))
         .where(col(ImportResultRow.run_id).in_(recent_run_ids))
         .group_by(col(ImportResultRow.run_id))
     )
-    return [set(filter(None, record_ids)) for record_ids in session.exec(statement)]
+    return {run_id: set(filter(None, ids)) for run_id, ids in session.exec(statement)}

@@ -1,11 +1,11 @@
 """Loads and saves what a re-import compares a file with: published records and pending drafts."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from typing import Any
 
 from sqlmodel import Session, col, delete, func, select, update
 
-from app.core.bulk import match_any
+from app.core.bulk import copy_rows, match_any, split_into_batches
 from app.imports.models import ImportStateChangeRow
 from app.publishing.models import DraftRow, RecordRow
 
@@ -42,8 +42,25 @@ def save_import_states(session: Session, changes: Sequence[ImportStateChangeRow]
         for change in changes
     ]
     if parameters:
-        session.add_all(changes)
+        copy_rows(session, ImportStateChangeRow, [change.model_dump() for change in changes])
         session.exec(update(RecordRow), params=parameters)
+
+
+def insert_drafts(session: Session, drafts: Sequence[DraftRow]) -> None:
+    """Insert `drafts` with COPY and set their IDs, without adding them to `session`."""
+    if not drafts:
+        return
+    next_id = func.nextval(func.pg_get_serial_sequence(DraftRow.__tablename__, "id"))
+    draft_ids = session.exec(select(next_id).select_from(func.generate_series(1, len(drafts))))
+    for draft, draft_id in zip(drafts, draft_ids, strict=True):
+        draft.id = draft_id
+    copy_rows(session, DraftRow, [draft.model_dump(exclude={"created_at"}) for draft in drafts])
+
+
+def generate_drafts(session: Session, draft_ids: Iterable[int | None]) -> Iterator[DraftRow]:
+    for batch in split_into_batches(draft_ids):
+        statement = select(DraftRow).where(match_any(DraftRow.id, batch))
+        yield from session.exec(statement.order_by(col(DraftRow.id)))
 
 
 def delete_drafts(session: Session, drafts: Sequence[DraftRow]) -> None:

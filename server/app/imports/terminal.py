@@ -35,9 +35,8 @@ def run_import(
         task_id = progress.add_task(f"Reading {request.file_name}", total=None)
 
         def track_progress(results: Iterable[RowResult], row_count: int) -> Iterator[RowResult]:
-            progress.update(task_id, description=f"Checking {request.file_name}")
+            progress.update(task_id, description=f"Importing {request.file_name}")
             yield from progress.track(results, total=row_count, task_id=task_id)
-            progress.add_task("Publishing" if publish else "Saving drafts", total=None)
 
         run = import_file(session, request, today, publish=publish, track_progress=track_progress)
 

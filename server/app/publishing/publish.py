@@ -8,7 +8,7 @@ from datetime import date
 from sqlmodel import Session, delete, func, select
 
 from app.changes.models import REVISION_CHANNEL, DatasetRevisionRow
-from app.core.bulk import match_any, split_into_batches
+from app.core.bulk import defer_garbage_collection, match_any, split_into_batches
 from app.publishing.draft_review import review_drafts
 from app.publishing.models import DraftRow
 from app.publishing.problems import RecordProblem
@@ -53,6 +53,7 @@ def publish_drafts(session: Session, drafts: Iterable[DraftRow], today: date) ->
     return result
 
 
+@defer_garbage_collection()
 def write_drafts(session: Session, drafts: Iterable[DraftRow], today: date) -> PublishResult:
     acquire_publish_lock(session)
     problems: dict[str, list[RecordProblem]] = {}

@@ -6,6 +6,7 @@ from functools import cache
 import shapely
 from shapely import MultiPolygon, Point, STRtree
 
+from app.core.bulk import defer_garbage_collection
 from app.core.distance import calculate_distance_m
 from app.regions.bundled_files import BundledFile, read_bundled_file
 from app.regions.directory import get_region_directory
@@ -68,6 +69,7 @@ class BoundaryIndex:
 
 
 @cache
+@defer_garbage_collection()
 def get_boundary_index() -> BoundaryIndex:
     topology = json.loads(read_bundled_file(BundledFile.BOUNDARIES))
     districts, dongs = decode_layers(topology, "districts", "dongs")

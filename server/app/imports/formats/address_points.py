@@ -24,14 +24,17 @@ class AddressPointsFormat(ImportFormat):
     columns = tuple(Column(name, is_required=True) for name in ("주소", "위도", "경도"))
 
 
-def save_address_points(session: Session, run_id: int, rows: Sequence[Row]) -> Iterator[RowResult]:
+def save_address_points(
+    session: Session, rows: Sequence[Row], undo_run_id: int | None
+) -> Iterator[RowResult]:
+    """With `undo_run_id`, discarding that import reverts the points."""
     points_by_row = {}
     for row in rows:
         try:
             points_by_row[row] = read_address_point(row)
         except RowError as error:
             yield RowResult.from_error(row, error)
-    outcomes = upsert_address_points(session, list(points_by_row.values()), run_id)
+    outcomes = upsert_address_points(session, list(points_by_row.values()), undo_run_id)
     for row, outcome in zip(points_by_row, map(Outcome, outcomes), strict=True):
         reason = MERGED_REASON if outcome is Outcome.MERGED else None
         yield RowResult(row, outcome, title=row.get_text("주소"), reason=reason)

@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 
 from app.core.enums import RecordKind
-from app.imports.adapter import Adapter, ImportedRecord, reject_conflicting_rows
-from app.imports.formats.location_cells import read_building_location
+from app.imports.adapter import Adapter, ImportContext, ImportedRecord, reject_conflicting_rows
+from app.imports.formats.location_cells import geocode_rows, read_building_location
 from app.imports.formats.titles import clean_complex_name
 from app.imports.table.dates import parse_year
 from app.imports.table.headers import Column
@@ -23,6 +23,10 @@ class ComplexesAdapter(Adapter):
         *map(Column, ("위도", "경도", "세대수", "용적률", "건폐율", "사용승인일")),
     )
 
+    def __init__(self, context: ImportContext) -> None:
+        super().__init__(context)
+        self.geocoded = geocode_rows(context.session, context.rows)
+
     def get_record_key(self, row: Row) -> str:
         return row.require_value("단지코드", parse_record_id)
 
@@ -36,6 +40,6 @@ class ComplexesAdapter(Adapter):
             floor_area_ratio=row.get_value("용적률", parse_floor_area_ratio),
             coverage_ratio=row.get_value("건폐율", parse_coverage_ratio),
             completion_year=row.get_value("사용승인일", parse_year),
-            **read_building_location(self.context.session, row, row.require_text("주소")),
+            **read_building_location(self.geocoded, row, row.require_text("주소")),
         )
         return ImportedRecord(record)

@@ -1,14 +1,14 @@
 """Reads the location of a row: its stated coordinates, or else its geocoded address."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, replace
 from typing import TypedDict
 
 from sqlmodel import Session
 
 from app.addresses.errors import OutsideRegionError
-from app.addresses.geocoder import GeocodeResult, geocode_address, resolve_district_code
+from app.addresses.geocoder import GeocodeResult, geocode_addresses, resolve_district_code
 from app.core.distance import calculate_distance_m
 from app.core.enums import Precision
 from app.core.field_types import MAX_RADIUS_M
@@ -18,6 +18,8 @@ from app.imports.table.numbers import parse_latitude, parse_longitude, parse_rad
 from app.imports.table.rows import Row
 from app.imports.table.texts import create_choice_parser
 from app.regions.boundaries import get_boundary_index
+
+GeocodeResults = Mapping[str, GeocodeResult | None]
 
 # A dong is not a circle, so a point inside it can lie beyond the radius of its area.
 DONG_RADIUS_FACTOR = 3
@@ -51,12 +53,20 @@ class BuildingLocation(TypedDict):
     lng: float
 
 
-def read_site_location(session: Session, row: Row) -> SiteLocation:
+def geocode_rows(
+    session: Session, rows: Sequence[Row], columns: LocationColumns = DEFAULT_COLUMNS
+) -> GeocodeResults:
+    """Geocode the addresses of the rows that lack readable coordinates."""
+    unlocated_rows = (row for row in rows if read_coordinates(row, columns) is None)
+    return geocode_addresses(session, (row.get_text(columns.address) for row in unlocated_rows))
+
+
+def read_site_location(geocoded: GeocodeResults, row: Row) -> SiteLocation:
     """Read the location columns of the `projects` format."""
     address = row.require_text("주소")
     stated_precision = read_stated_precision(row)
     radius_m = row.get_value("반경", parse_radius_m)
-    result = read_stated_point(row, address) or geocode_addresses(session, row, "주소", [address])
+    result = read_stated_point(row, address) or require_region(row, "주소", geocoded[address])
 
     if stated_precision is Precision.UNKNOWN:
         result = GeocodeResult(result.region_code, Precision.UNKNOWN)
@@ -76,10 +86,10 @@ def read_stated_precision(row: Row) -> Precision | None:
 
 
 def read_building_location(
-    session: Session, row: Row, address: str, columns: LocationColumns = DEFAULT_COLUMNS
+    geocoded: GeocodeResults, row: Row, address: str, columns: LocationColumns = DEFAULT_COLUMNS
 ) -> BuildingLocation:
     """A complex has no precision, so a row without an exact location is rejected."""
-    result = read_stated_point(row, address, columns) or geocode_address(session, address)
+    result = read_stated_point(row, address, columns) or geocoded.get(address)
     if not (result and result.precision is Precision.EXACT and result.lat and result.lng):
         row.validate_value(columns.lat, parse_latitude)
         row.validate_value(columns.lng, parse_longitude)
@@ -93,8 +103,17 @@ def read_building_location(
 
 
 def geocode_site(session: Session, row: Row, column: str, addresses: Sequence[str]) -> SiteLocation:
-    """Locate a site by `addresses`, of which the first is shown to residents."""
-    return build_site_location(addresses[0], geocode_addresses(session, row, column, addresses))
+    """Locate a site by its first address. Each further one can refine an inexact result."""
+    geocoded = geocode_addresses(session, addresses)
+    result = require_region(row, column, geocoded[addresses[0]])
+    for candidate in map(geocoded.get, addresses[1:]):
+        if (
+            result.precision is not Precision.EXACT
+            and candidate
+            and is_refinement(candidate, result)
+        ):
+            result = candidate
+    return build_site_location(addresses[0], result)
 
 
 def qualify_address(address: str, province: str, district: str) -> str:
@@ -110,17 +129,23 @@ def qualify_address(address: str, province: str, district: str) -> str:
     return f"{province} {district} {remainder}".strip()
 
 
+def read_coordinates(row: Row, columns: LocationColumns) -> tuple[float, float] | None:
+    lat = row.get_value(columns.lat, parse_latitude)
+    lng = row.get_value(columns.lng, parse_longitude)
+    if lat and lng:
+        return lat, lng
+    if lat or lng:
+        row.omit_value(columns.lat if lat else columns.lng, "위도와 경도가 모두 있어야 해요.")
+    return None
+
+
 def read_stated_point(
     row: Row, address: str, columns: LocationColumns = DEFAULT_COLUMNS
 ) -> GeocodeResult | None:
-    lat, lng = (
-        row.get_value(columns.lat, parse_latitude),
-        row.get_value(columns.lng, parse_longitude),
-    )
-    if lat is None or lng is None:
-        if lat or lng:
-            row.omit_value(columns.lat if lat else columns.lng, "위도와 경도가 모두 있어야 해요.")
+    coordinates = read_coordinates(row, columns)
+    if coordinates is None:
         return None
+    lat, lng = coordinates
     try:
         return GeocodeResult(resolve_district_code(address, lat, lng), Precision.EXACT, lat, lng)
     except OutsideRegionError as error:
@@ -131,18 +156,9 @@ def build_outside_rejection(row: Row, column: str, lat: float, lng: float) -> Ro
     return row.build_rejection(column, f"좌표({lat}, {lng})가 이 지역에서 1km 넘게 벗어나 있어요.")
 
 
-def geocode_addresses(
-    session: Session, row: Row, column: str, addresses: Sequence[str]
-) -> GeocodeResult:
-    """Geocode the first address. Each further one can refine a result that is not exact."""
-    result = geocode_address(session, addresses[0])
+def require_region(row: Row, column: str, result: GeocodeResult | None) -> GeocodeResult:
     if result is None:
         raise row.build_rejection(column, "지역을 알 수 없어요. 시·도와 시·군·구부터 적어 주세요.")
-    for address in addresses[1:]:
-        if result.precision is not Precision.EXACT:
-            candidate = geocode_address(session, address)
-            if candidate and is_refinement(candidate, result):
-                result = candidate
     return result
 
 

@@ -4,9 +4,13 @@ from collections.abc import Sequence
 
 from app.core.enums import Grade, Precision, SizeMetric, StageName, Subtype
 from app.core.labels import SIZE_METRIC_UNITS, STAGE_LABELS, SUBTYPE_LABELS
-from app.imports.adapter import Adapter, ImportedRecord, reject_conflicting_rows
+from app.imports.adapter import Adapter, ImportContext, ImportedRecord, reject_conflicting_rows
 from app.imports.field_values import ACTUAL_DATE_LABELS, TARGET_LABELS
-from app.imports.formats.location_cells import read_site_location, read_stated_precision
+from app.imports.formats.location_cells import (
+    geocode_rows,
+    read_site_location,
+    read_stated_precision,
+)
 from app.imports.formats.sources import is_dataset_title
 from app.imports.formats.stage_cells import read_stage_fields
 from app.imports.formats.titles import split_title
@@ -44,6 +48,10 @@ class ProjectsAdapter(Adapter):
         ),
     )
 
+    def __init__(self, context: ImportContext) -> None:
+        super().__init__(context)
+        self.geocoded = geocode_rows(context.session, context.rows)
+
     def get_record_key(self, row: Row) -> str:
         return row.require_value("사업코드", parse_record_id)
 
@@ -69,7 +77,7 @@ class ProjectsAdapter(Adapter):
             facts=read_facts(row, subtype),
             grade_override=row.get_value("규모등급", parse_grade),
             **title_fields,
-            **read_site_location(self.context.session, row),
+            **read_site_location(self.geocoded, row),
             **read_stage_fields(
                 row, stage, ACTUAL_DATE_LABELS, TARGET_COLUMNS, source.published_at, today
             ),

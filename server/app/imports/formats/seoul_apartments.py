@@ -7,7 +7,7 @@ from sqlmodel import select
 from app.complexes.models import ComplexRow
 from app.core.enums import RecordKind
 from app.imports.adapter import Adapter, ImportContext, ImportedRecord, reject_conflicting_rows
-from app.imports.formats.location_cells import LocationColumns, read_building_location
+from app.imports.formats.location_cells import LocationColumns, geocode_rows, read_building_location
 from app.imports.formats.titles import clean_complex_name
 from app.imports.table.dates import parse_year
 from app.imports.table.headers import Column
@@ -39,6 +39,7 @@ class SeoulApartmentsAdapter(Adapter):
 
     def __init__(self, context: ImportContext) -> None:
         super().__init__(context)
+        self.geocoded = geocode_rows(context.session, context.rows, LOCATION_COLUMNS)
         self.edition_date = context.find_edition_date(MODIFICATION_DATE)
         statement = select(ComplexRow.id, ComplexRow.completion_year)
         years_by_id = dict(context.session.exec(statement).all())
@@ -60,7 +61,7 @@ class SeoulApartmentsAdapter(Adapter):
             name=clean_complex_name(row.require_text(NAME)),
             households=row.get_value(HOUSEHOLDS, parse_count),
             completion_year=row.get_value(APPROVAL_DATE, parse_year),
-            **read_building_location(self.context.session, row, address, LOCATION_COLUMNS),
+            **read_building_location(self.geocoded, row, address, LOCATION_COLUMNS),
         )
         is_delisted = self.is_superseded and record_id not in self.published_ids
         review_note = DELISTED_NOTE if is_delisted else None
