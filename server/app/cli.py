@@ -15,7 +15,6 @@ from sqlmodel import Session
 from app.backoffice.passwords import print_password_hash
 from app.core.clock import get_today
 from app.core.database import get_engine
-from app.core.migrations import apply_migrations
 from app.imports.errors import ImportFileError
 from app.imports.exports import build_report_csv, build_template_csv
 from app.imports.limits import validate_file_size
@@ -125,6 +124,9 @@ def finish_imports(reports: list[ImportReport], max_line_count: int) -> None:
 @cli.command("migrate")
 def migrate_database() -> None:
     """Apply the migrations, load the bundled regions and rebuild a stale search index."""
+    # Importing Alembic would add a tenth to the start-up time of every other command.
+    from app.core.migrations import apply_migrations
+
     with report_failures(), Session(get_configured_engine()) as session:
         apply_migrations()
         load_bundled_regions(session)

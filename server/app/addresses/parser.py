@@ -2,13 +2,12 @@
 
 import re
 import unicodedata
-from dataclasses import dataclass
 from typing import NamedTuple
 
 from app.regions.directory import get_region_directory
 from app.regions.dongs import Dong, find_dongs
 
-# Each pair rewrites a spelling variant to the form that the patterns below expect.
+# Each pair rewrites a spelling of a number to the form that the patterns below expect.
 SPELLING_REPLACEMENTS = [
     (re.compile(r"(?<=\d) ?[-‐‑‒–—−의] ?(?=\d)"), "-"),  # 12 – 3, 12의3
     (re.compile(r"(?<![\d-])(\d+) ?번지 ?(\d+) ?호"), r"\1-\2"),  # 12번지 3호
@@ -16,6 +15,7 @@ SPELLING_REPLACEMENTS = [
     (re.compile(r"(?<=[로길]) (?=\d+[가-힣]{0,2}길)"), ""),  # 올림픽로 35길
     (re.compile(r"(?<=[동로]) (?=\d가(?![가-힣]))"), ""),  # 당산동 6가
 ]
+DIGIT_PATTERN = re.compile(r"\d")
 PARENTHESES_PATTERN = re.compile(r"\(([^()]*)\)?")
 WORD_END = r"(?=$|\W|일원|일대|외|및)"
 NAME_END = rf"(?:{WORD_END}|(?=\d|산 ?\d|지하 ?\d))"
@@ -28,6 +28,7 @@ NUMBER_PATTERN = re.compile(
     rf"(산|지하)? ?([0-9]{{1,5}})(?:-([0-9]{{1,5}})호?)?(?![-.~]?\d)(?:번지?|-|{WORD_END})(?!길)"
 )
 MAX_DONG_NAME_LENGTH = 7
+DONG_NAME_ENDINGS = "동가읍면로"
 
 
 class AddressNumber(NamedTuple):
@@ -44,8 +45,7 @@ class AddressNumber(NamedTuple):
 ROAD_POINT_NUMBER = AddressNumber(0)
 
 
-@dataclass(frozen=True, slots=True)
-class ParsedAddress:
+class ParsedAddress(NamedTuple):
     # The districts that the region names can denote. Empty when the address names no region.
     district_codes: frozenset[str]
     dong_name: str | None
@@ -84,8 +84,9 @@ def parse_address(address: str) -> ParsedAddress:
 
 def normalize_spelling(text: str) -> str:
     text = " ".join(text.split())
-    for pattern, replacement in SPELLING_REPLACEMENTS:
-        text = pattern.sub(replacement, text)
+    if DIGIT_PATTERN.search(text):
+        for pattern, replacement in SPELLING_REPLACEMENTS:
+            text = pattern.sub(replacement, text)
     return text
 
 
@@ -107,6 +108,8 @@ def split_dong(text: str, district_codes: frozenset[str]) -> tuple[str | None, s
     road = ROAD_PATTERN.match(text)
     ri = RI_PATTERN.match(text)
     for length in range(min(MAX_DONG_NAME_LENGTH, len(text)), 1, -1):
+        if text[length - 1] not in DONG_NAME_ENDINGS:
+            continue
         dong_name = find_current_dong_name(text[:length], district_codes)
         if not dong_name or (ri and ri.end() == length + 1):
             continue

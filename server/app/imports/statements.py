@@ -136,6 +136,5 @@ def retain_known_dates(stated_values: FieldValues, known_values: FieldValues) ->
 
 def is_repeated_by_new_edition(previous_values: FieldValues, stated_values: FieldValues) -> bool:
     """Return whether the edition of the dataset is the only difference."""
-    return list_changed_paths(previous_values, stated_values) == ["sources"] and all(
-        source["is_dataset"] for source in stated_values["sources"]
-    )
+    is_dataset = all(source["is_dataset"] for source in stated_values.get("sources", []))
+    return is_dataset and list_changed_paths(previous_values, stated_values) == ["sources"]

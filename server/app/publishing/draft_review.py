@@ -37,6 +37,10 @@ class DraftReview:
             return self.new_record is None
         return self.old_record == self.new_record
 
+    @cached_property
+    def new_payload_json(self) -> str | None:
+        return self.new_record.model_dump_json() if self.new_record else None
+
     @property
     def import_state(self) -> dict[str, Any] | None:
         """An editor's draft has no import state, and keeps that of the record."""

@@ -68,7 +68,7 @@ def generate_rows(
             "record_kind": draft.record_kind,
             "record_id": draft.record_id,
             "version": draft.base_version + 1,
-            "payload": record.model_dump_json() if record else None,
+            "payload": review.new_payload_json,
             "author": draft.author,
             "reason": draft.reason,
         },
@@ -101,12 +101,12 @@ def write_record_rows(session: Session, reviews: Sequence[DraftReview]) -> None:
 def build_record_values(review: DraftReview) -> dict[str, Any]:
     draft = review.draft
     # A withdrawn record keeps its last payload, so that it can be restored.
-    record = review.new_record or review.old_record
+    payload = review.new_payload_json or (review.published and review.published.payload)
     return {
         "kind": draft.record_kind,
         "id": draft.record_id,
         "version": draft.base_version if review.is_unchanged else draft.base_version + 1,
-        "payload": record.model_dump_json() if record else None,
+        "payload": payload,
         "is_withdrawn": review.new_record is None,
         "import_state": review.import_state,
     }

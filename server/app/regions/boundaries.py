@@ -1,9 +1,9 @@
 """Point queries on the bundled district and dong boundaries."""
 
-import json
 from functools import cache
 
 import shapely
+from pydantic_core import from_json
 from shapely import MultiPolygon, Point, STRtree
 
 from app.core.bulk import defer_garbage_collection
@@ -71,6 +71,6 @@ class BoundaryIndex:
 @cache
 @defer_garbage_collection()
 def get_boundary_index() -> BoundaryIndex:
-    topology = json.loads(read_bundled_file(BundledFile.BOUNDARIES))
+    topology = from_json(read_bundled_file(BundledFile.BOUNDARIES))
     districts, dongs = decode_layers(topology, "districts", "dongs")
     return BoundaryIndex(PolygonLayer(districts), PolygonLayer(dongs))

@@ -14,6 +14,7 @@ from app.core.text import normalize_spacing
 from app.regions.bundled_files import BundledFile, read_bundled_file
 from app.regions.former_names import FORMER_SHORT_NAMES, map_former_names
 
+MIN_NAME_LENGTH = 2
 # What follows a short name that is a word of its own: 서울 종로, but not 종로 12 or 세종대로.
 SHORT_NAME_END_PATTERN = re.compile(r"$|\W(?!\d)")
 # What follows a full name that is only the start of a road name: 안성시장길, 중구청로.
@@ -66,8 +67,9 @@ class RegionDirectory:
         self._short_names = FORMER_SHORT_NAMES | {
             region.short_name for region in regions if region.short_name != region.name
         }
-        longest_names_first = sorted(self.district_codes_by_name, key=len, reverse=True)
-        self._name_pattern = re.compile("|".join(longest_names_first))
+        self._names_by_start: dict[str, list[str]] = {}
+        for name in sorted(self.district_codes_by_name, key=len, reverse=True):
+            self._names_by_start.setdefault(name[:MIN_NAME_LENGTH], []).append(name)
 
     def _index_names(self) -> dict[str, frozenset[str]]:
         codes_by_label = {
@@ -116,17 +118,22 @@ class RegionDirectory:
         remainder = normalize_spacing(text)
         prefix = RegionPrefix(frozenset(), remainder)
         codes: frozenset[str] = frozenset()
-        while match := self._name_pattern.match(remainder):
-            name = match[0]
+        while name := self._find_longest_name(remainder):
             name_codes = self.district_codes_by_name[name]
             previous_codes, codes = codes, (codes & name_codes if codes else name_codes)
             if not codes:
                 break
-            following_text = remainder[match.end() :]
+            following_text = remainder.removeprefix(name)
             remainder = following_text.lstrip()
             if self._can_end_prefix(name, following_text, is_repeated=codes == previous_codes):
                 prefix = RegionPrefix(codes, remainder)
         return prefix
+
+    def _find_longest_name(self, text: str) -> str | None:
+        for name in self._names_by_start.get(text[:MIN_NAME_LENGTH], ()):
+            if text.startswith(name):
+                return name
+        return None
 
     def _can_end_prefix(self, name: str, following_text: str, *, is_repeated: bool) -> bool:
         """False if `name` is a road or dong name, or the start of one."""

@@ -3,7 +3,7 @@
 from itertools import accumulate
 from typing import Any
 
-from shapely import MultiPolygon, Polygon, linearrings
+from shapely import GeometryType, MultiPolygon, from_ragged_array
 
 Position = tuple[float, float]
 
@@ -11,13 +11,7 @@ Position = tuple[float, float]
 def decode_layers(topology: dict[str, Any], *layer_names: str) -> list[dict[str, MultiPolygon]]:
     """Return, for each of `layer_names`, its geometries by ID."""
     arcs = [decode_arc(deltas, topology["transform"]) for deltas in topology["arcs"]]
-    return [
-        {
-            geometry["id"]: decode_geometry(geometry, arcs)
-            for geometry in topology["objects"][layer_name]["geometries"]
-        }
-        for layer_name in layer_names
-    ]
+    return [decode_layer(topology["objects"][name]["geometries"], arcs) for name in layer_names]
 
 
 def decode_arc(deltas: list[list[int]], transform: dict[str, list[float]]) -> list[Position]:
@@ -29,13 +23,22 @@ def decode_arc(deltas: list[list[int]], transform: dict[str, list[float]]) -> li
     ]
 
 
-def decode_geometry(geometry: dict[str, Any], arcs: list[list[Position]]) -> MultiPolygon:
-    parts = [geometry["arcs"]] if geometry["type"] == "Polygon" else geometry["arcs"]
-    polygons = []
-    for rings in parts:
-        shell, *holes = (linearrings(join_arcs(arc_indexes, arcs)) for arc_indexes in rings)
-        polygons.append(Polygon(shell, holes))
-    return MultiPolygon(polygons)
+def decode_layer(
+    geometries: list[dict[str, Any]], arcs: list[list[Position]]
+) -> dict[str, MultiPolygon]:
+    positions: list[Position] = []
+    ring_offsets, polygon_offsets, geometry_offsets = [0], [0], [0]
+    for geometry in geometries:
+        for rings in [geometry["arcs"]] if geometry["type"] == "Polygon" else geometry["arcs"]:
+            for arc_indexes in rings:
+                positions += join_arcs(arc_indexes, arcs)
+                ring_offsets.append(len(positions))
+            polygon_offsets.append(len(ring_offsets) - 1)
+        geometry_offsets.append(len(polygon_offsets) - 1)
+    multipolygons = from_ragged_array(
+        GeometryType.MULTIPOLYGON, positions, (ring_offsets, polygon_offsets, geometry_offsets)
+    )
+    return dict(zip((geometry["id"] for geometry in geometries), multipolygons, strict=True))
 
 
 def join_arcs(arc_indexes: list[int], arcs: list[list[Position]]) -> list[Position]:

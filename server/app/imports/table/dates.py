@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from datetime import date, datetime, timedelta
+from functools import lru_cache
 
 from app.core.clock import SEOUL_TIME_ZONE
 from app.core.enums import DatePrecision
@@ -33,6 +34,7 @@ GROUPED_DIGITS_PATTERN = re.compile(r"\d,\d{3}|\d{2},\d{3},\d{3}")
 SHORT_YEAR_PATTERN = re.compile(r"^['‘’`](\d{2})(?!\d)")
 
 
+@lru_cache(maxsize=16_384)
 def parse_partial_date(text: str) -> PartialDate:
     """Parse a day, month, quarter, half or year. The year must come first."""
     normalized_text = " ".join(unicodedata.normalize("NFKC", text).upper().split())

@@ -5,6 +5,7 @@ import unicodedata
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import product, zip_longest
 
 MAX_HEADER_DEPTH = 5
@@ -37,6 +38,7 @@ class Header:
         ]
 
 
+@lru_cache(maxsize=4_096)
 def normalize_label(text: str) -> str:
     """Return `text` without spaces, punctuation and differences of case or character width."""
     return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", text).casefold())
