@@ -8,6 +8,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from app.backoffice.passwords import password_hasher
 
+VARIABLE_PREFIX = "BACKOFFICE_"
 LOOPBACK_HOSTS = ("127.0.0.1", "localhost", "[::1]")
 
 
@@ -27,7 +28,13 @@ PasswordHash = Annotated[str, AfterValidator(validate_password_hash)]
 
 
 class BackOfficeSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="BACKOFFICE_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_prefix=VARIABLE_PREFIX,
+        # The aliases make an error name the environment variable instead of the field.
+        alias_generator=lambda name: VARIABLE_PREFIX + name.upper(),
+        validate_by_name=True,
+        hide_input_in_errors=True,
+    )
 
     # Password hashes by editor name.
     editors: Annotated[dict[str, PasswordHash], Field(min_length=1)]
