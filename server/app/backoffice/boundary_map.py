@@ -1,11 +1,12 @@
 """The base layer of the location editor: boundaries, their names and complexes, in pixels."""
 
 from collections.abc import Iterable, Iterator
-from dataclasses import astuple, dataclass
+from dataclasses import astuple, dataclass, replace
 from math import cos, radians
 from typing import Literal, NamedTuple
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 from sqlmodel import Session, col, select
 
 from app.complexes.models import ComplexRow
@@ -28,6 +29,13 @@ class MapLabel(NamedTuple):
     text: str
     x: float
     y: float
+
+    def fits_in(self, viewport: "Viewport") -> bool:
+        margin_x, margin_y = len(self.text) * LABEL_CHARACTER_WIDTH / 2, LABEL_ROW_HEIGHT * 0.75
+        return (
+            margin_x <= self.x <= viewport.width - margin_x
+            and margin_y <= self.y <= viewport.height - margin_y
+        )
 
     def overlaps(self, other: "MapLabel") -> bool:
         min_distance = (len(self.text) + len(other.text) + 2) * LABEL_CHARACTER_WIDTH / 2
@@ -67,41 +75,46 @@ class Viewport:
 
 @dataclass(frozen=True)
 class BaseMap:
-    district_paths: list[str]
+    district_paths: dict[str, str]
     # The districts of the selected region.
-    selected_paths: list[str]
+    selected_codes: set[str]
     dong_paths: list[str]
     labels: list[MapLabel]
 
 
 def build_base_map(session: Session, viewport: Viewport, region_code: str) -> BaseMap:
-    boundaries = get_boundary_index()
-    district_paths = build_paths(boundaries.districts, viewport)
-    dong_paths = build_paths(boundaries.dongs, viewport) if viewport.scale <= MAX_DONG_SCALE else {}
-    candidates = [*generate_region_labels(viewport), *generate_complex_labels(session, viewport)]
+    boundaries, directory = get_boundary_index(), get_region_directory()
+    districts = clip_polygons(boundaries.districts, viewport)
+    if viewport.scale <= MAX_DONG_SCALE:
+        dongs = clip_polygons(boundaries.dongs, viewport)
+        labels = build_region_labels(dongs, {dong.id: dong.name for dong in list_dongs()}, viewport)
+    else:
+        dongs = {}
+        names = {region.code: region.name for region in directory.regions}
+        labels = build_region_labels(districts, names, viewport)
     return BaseMap(
-        district_paths=list(district_paths.values()),
-        selected_paths=[
-            path
-            for code, path in district_paths.items()
-            if region_code in get_region_directory().list_enclosing_codes(code)
-        ],
-        dong_paths=list(dong_paths.values()),
-        labels=select_labels(candidates, viewport),
+        district_paths={code: format_polygon(area, viewport) for code, area in districts.items()},
+        selected_codes={
+            code for code in districts if region_code in directory.list_enclosing_codes(code)
+        },
+        dong_paths=[format_polygon(area, viewport) for area in dongs.values()],
+        labels=select_labels([*labels, *generate_complex_labels(session, viewport)], viewport),
     )
 
 
-def build_paths(layer: PolygonLayer, viewport: Viewport) -> dict[str, str]:
-    """Return the SVG path data of each polygon in view, by polygon ID."""
-    view_box = shapely.box(*astuple(viewport.bbox))
+def clip_polygons(layer: PolygonLayer, viewport: Viewport) -> dict[str, BaseGeometry]:
+    """Return the visible part of each polygon in view, by polygon ID."""
+    # The margin keeps the stroke of a clipped edge out of view.
+    bounds = astuple(replace(viewport, width=viewport.width + 4, height=viewport.height + 4).bbox)
     polygon_ids = list(layer.polygon_by_id)
-    return {
-        polygon_ids[index]: format_polygon(layer.tree.geometries[index], viewport)
-        for index in layer.tree.query(view_box)
+    visible_parts = {
+        polygon_ids[index]: shapely.clip_by_rect(layer.tree.geometries[index], *bounds)
+        for index in layer.tree.query(shapely.box(*bounds))
     }
+    return {polygon_id: part for polygon_id, part in visible_parts.items() if not part.is_empty}
 
 
-def format_polygon(polygon: shapely.MultiPolygon, viewport: Viewport) -> str:
+def format_polygon(polygon: BaseGeometry, viewport: Viewport) -> str:
     rings = shapely.get_rings(shapely.get_parts(polygon.simplify(viewport.scale / 2)))
     return "".join(format_ring(shapely.get_coordinates(ring).tolist(), viewport) for ring in rings)
 
@@ -111,17 +124,16 @@ def format_ring(positions: list[list[float]], viewport: Viewport) -> str:
     return f"M{'L'.join(f'{x} {y}' for x, y in points)}Z"
 
 
-def generate_region_labels(viewport: Viewport) -> Iterator[MapLabel]:
-    if viewport.scale <= MAX_DONG_SCALE:
-        for dong in list_dongs():
-            if dong.lat is not None and dong.lng is not None:
-                yield MapLabel("region", dong.name, *viewport.project_position(dong.lng, dong.lat))
-        return
-    for region in get_region_directory().regions:
-        if region.level is RegionLevel.DISTRICT:
-            yield MapLabel(
-                "region", region.name, *viewport.project_position(region.lng, region.lat)
-            )
+def build_region_labels(
+    polygons: dict[str, BaseGeometry], names: dict[str, str], viewport: Viewport
+) -> list[MapLabel]:
+    """Return a label inside each polygon, largest first. Both dictionaries are by polygon ID."""
+    labels = []
+    for polygon_id, polygon in sorted(polygons.items(), key=lambda item: -item[1].area):
+        point = polygon.point_on_surface()
+        x, y = viewport.project_position(point.x, point.y)
+        labels.append(MapLabel("region", names[polygon_id], x, y))
+    return labels
 
 
 def generate_complex_labels(session: Session, viewport: Viewport) -> Iterator[MapLabel]:
@@ -138,10 +150,9 @@ def generate_complex_labels(session: Session, viewport: Viewport) -> Iterator[Ma
 
 
 def select_labels(candidates: Iterable[MapLabel], viewport: Viewport) -> list[MapLabel]:
-    """Keep each candidate in view that overlaps no earlier one."""
+    """Keep each candidate that fits in the view and overlaps no earlier one."""
     selected: list[MapLabel] = []
     for label in candidates:
-        is_in_view = 0 <= label.x <= viewport.width and 0 <= label.y <= viewport.height
-        if is_in_view and not any(label.overlaps(other) for other in selected):
+        if label.fits_in(viewport) and not any(label.overlaps(other) for other in selected):
             selected.append(label)
     return selected

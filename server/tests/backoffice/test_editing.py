@@ -63,6 +63,10 @@ def test_new_project_is_saved_as_a_draft(client, session):
     assert (draft.record_id, draft.base_version, draft.author) == ("P-9", 0, "민지")
 
 
+def test_new_project_needs_no_typed_code(client):
+    assert "id" not in read_field_errors(submit_form(client, client.get("/edit/project")))
+
+
 def test_empty_form_marks_every_required_field(client):
     page = submit_form(client, client.get("/edit/complex"))
 
@@ -197,17 +201,17 @@ def test_section_accepts_a_geojson_feature_collection(client, session):
 
 
 @pytest.mark.parametrize(
-    "text",
+    ("text", "expected_words"),
     [
-        "선",
-        '{"type": "Point", "coordinates": [127, 37.5]}',
-        '{"type": "LineString", "coordinates": [[127, 37.5]]}',
-        '{"type": "LineString", "coordinates": [[37.5, 127], [37.6, 127]]}',
+        ("선", "GeoJSON 선이어야"),
+        ('{"type": "Point", "coordinates": [127, 37.5]}', "이어진 선"),
+        ('{"type": "LineString", "coordinates": [[127, 37.5]]}', "점이 둘 이상"),
+        ('{"type": "LineString", "coordinates": [[37.5, 127], [37.6, 127]]}', "국내 좌표"),
     ],
 )
-def test_section_refuses_what_is_not_a_line_in_korea(client, session, text):
+def test_section_refuses_what_is_not_a_line_in_korea(client, session, text, expected_words):
     publish(session, build_line())
 
     page = submit_form(client, client.get("/edit/line/L-1"), {"sections-0-coordinates": text})
 
-    assert list(read_field_errors(page)) == ["sections-0-coordinates"]
+    assert expected_words in read_field_errors(page)["sections-0-coordinates"]

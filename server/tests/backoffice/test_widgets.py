@@ -15,10 +15,16 @@ def test_base_map_names_the_surrounding_dongs(client):
     assert ">잠실동<" in client.get("/widgets/base-map", params=VIEW).text
 
 
+def test_base_map_names_a_dong_whose_center_is_out_of_view(client):
+    view = VIEW | {"lat": 37.513, "lng": 127.097, "scale": 0.000004}
+
+    assert ">잠실동<" in client.get("/widgets/base-map", params=view).text
+
+
 def test_base_map_marks_the_selected_district(client):
     markup = client.get("/widgets/base-map", params=VIEW | {"region_code": "1171000000"}).text
 
-    assert markup.count('class="selected-land"') == 1
+    assert markup.count('class="land selected"') == 1
 
 
 def test_fetched_csrf_token_is_accepted(client):

@@ -26,7 +26,8 @@ def parse_route(text: str) -> list[tuple[float, float]]:
     """Parse a GeoJSON geometry, feature or collection that holds exactly one line."""
     try:
         parts = shapely.get_parts(shapely.get_parts(shapely.from_geojson(text)))
-    except GEOSException as error:
+    # GEOS quotes the first unexpected byte, so its message about Korean text is not valid UTF-8.
+    except (GEOSException, UnicodeDecodeError) as error:
         raise ValueError("점이 둘 이상인 GeoJSON 선이어야 해요.") from error
     if len(parts) != 1 or not isinstance(parts[0], shapely.LineString):
         raise ValueError("한 구간에는 이어진 선(LineString) 하나만 넣을 수 있어요.")

@@ -1,5 +1,6 @@
 """The complete forms. Saving one creates a draft and opens its preview."""
 
+import secrets
 from datetime import date
 
 from fastapi import APIRouter, HTTPException, Request, Response, status
@@ -62,7 +63,9 @@ def process_form(
 
 @router.get("")
 def show_new_form(request: Request, kind: RecordKind) -> Response:
-    return render_form(request, FORM_CLASS_BY_KIND[kind]())
+    # A notice gives a project no code, while a complex has its official 단지코드.
+    proposed_id = None if kind is RecordKind.COMPLEX else f"{kind.upper()}-{secrets.token_hex(4)}"
+    return render_form(request, FORM_CLASS_BY_KIND[kind](id=proposed_id))
 
 
 @router.post("")

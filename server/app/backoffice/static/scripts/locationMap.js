@@ -3,6 +3,10 @@ import {readPoint, readRoute, writePoint, writeRoute, writeRouteText} from './lo
 import {MapView, METERS_PER_DEGREE} from './mapView.js';
 
 const PRESS_TOLERANCE_PX = 10;
+const MAX_PRESS_TOLERANCE_M = 1000;
+// In degrees of latitude per pixel.
+const DISTRICT_SCALE = 0.0003;
+const NEIGHBORHOOD_SCALE = 0.00005;
 
 function listPoints() {
   return [...document.querySelectorAll('[data-point]')].map(readPoint).filter(Boolean);
@@ -85,16 +89,26 @@ function fitContent(map) {
   map.fitPositions(positions.length > 0 ? positions : JSON.parse(map.element.dataset.bounds));
 }
 
-async function editAtPosition(map, position) {
+/** A press that is too imprecise to locate anything zooms in instead. */
+async function placePoint(map, group, position) {
+  const toleranceM = PRESS_TOLERANCE_PX * map.view.scale * METERS_PER_DEGREE;
+  if (toleranceM > MAX_PRESS_TOLERANCE_M) {
+    map.moveTo(position, DISTRICT_SCALE);
+    return;
+  }
+  const isFirstPoint = listPoints().length === 0 && listRoutes().length === 0;
+  await writePoint(group, position, toleranceM);
+  if (isFirstPoint) {
+    map.moveTo(position, Math.min(map.view.scale, NEIGHBORHOOD_SCALE));
+  }
+}
+
+function editAtPosition(map, position) {
   const group = document.querySelector('[data-editing]');
   if (group?.matches('[data-route]')) {
     writeRoute(group, [...readRoute(group), position]);
   } else if (group) {
-    const isFirstPoint = listPoints().length === 0 && listRoutes().length === 0;
-    await writePoint(group, position, PRESS_TOLERANCE_PX * map.view.scale * METERS_PER_DEGREE);
-    if (isFirstPoint) {
-      fitContent(map);
-    }
+    placePoint(map, group, position);
   }
 }
 

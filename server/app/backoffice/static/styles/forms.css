@@ -216,3 +216,7 @@ form:has([name='row_number']:checked) .when-unselected,
 form:not(:has([name='row_number']:checked)) .when-selected {
   display: none;
 }
+/* A group that holds an error stays visible, so that the editor can correct it. */
+[class^='when-']:has(.field-error) {
+  display: contents !important;
+}

@@ -24,9 +24,8 @@
     fill: light-dark(#efede4, #26282e);
     fill-rule: evenodd;
   }
-  .selected-land {
+  .land.selected {
     fill: light-dark(#dfe5d6, #303a36);
-    fill-rule: evenodd;
   }
   .dong-border {
     fill: none;
