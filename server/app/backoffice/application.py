@@ -14,7 +14,17 @@ from starlette.middleware.sessions import SessionMiddleware
 
 from app.backoffice.dependencies import get_editor_name, verify_csrf_token
 from app.backoffice.error_pages import EXCEPTION_HANDLERS
-from app.backoffice.routes import auth, dashboard, drafts, editing, imports, lists, records, widgets
+from app.backoffice.routes import (
+    auth,
+    dashboard,
+    drafts,
+    editing,
+    imports,
+    lists,
+    records,
+    uploads,
+    widgets,
+)
 from app.backoffice.settings import BackOfficeSettings
 from app.jobs.mail import MailSettings
 from app.jobs.scheduler import create_scheduler
@@ -74,7 +84,7 @@ def create_app(settings: BackOfficeSettings, mail_settings: MailSettings) -> Fas
 
     # The editor is checked first, so the body of an anonymous request is never read.
     editor_router = APIRouter(dependencies=[Depends(get_editor_name), Depends(verify_csrf_token)])
-    for module in (auth, dashboard, lists, records, editing, drafts, imports, widgets):
+    for module in (auth, dashboard, lists, records, editing, drafts, uploads, imports, widgets):
         editor_router.include_router(module.router)
     app.include_router(editor_router)
     return app

@@ -10,7 +10,6 @@ from shapely.geometry.base import BaseGeometry
 from sqlmodel import Session, col, select
 
 from app.complexes.models import ComplexRow
-from app.core.enums import RegionLevel
 from app.core.spatial import BoundingBox, build_point_filter
 from app.regions.boundaries import PolygonLayer, get_boundary_index
 from app.regions.directory import get_region_directory

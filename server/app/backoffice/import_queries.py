@@ -65,6 +65,12 @@ def select_refused_results(
     return select_results(run, RowView.PENDING).where(is_refused)
 
 
+def find_run_id(session: Session, draft: DraftRow) -> int | None:
+    """Return the ID of the latest import that lists `draft`."""
+    statement = select(func.max(col(ImportResultRow.run_id)))
+    return session.exec(statement.where(ImportResultRow.draft_id == draft.id)).one()
+
+
 def count_rows_by_view(session: Session, run: ImportRunRow) -> dict[str, int]:
     statement = (
         select(func.count())

@@ -1,4 +1,4 @@
-"""Templates, and the redirects that carry a confirmation to the next page."""
+"""Responses: pages, downloads, and redirects that carry a notice to the next page."""
 
 from collections.abc import Mapping
 from typing import Any
@@ -63,6 +63,11 @@ def render_form_page(
 ) -> Response:
     status_code = status.HTTP_422_UNPROCESSABLE_CONTENT if form.messages else status.HTTP_200_OK
     return render_page(request, template_name, {"form": form, **context}, status_code)
+
+
+def build_csv_response(content: bytes, file_name: str) -> Response:
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return Response(content, media_type="text/csv", headers=headers)
 
 
 def redirect_to(

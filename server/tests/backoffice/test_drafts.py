@@ -3,7 +3,13 @@ from sqlmodel import select
 
 from app.projects.models import ProjectRow
 from app.publishing.models import DraftRow, RecordVersionRow
-from tests.backoffice.browser import edit_project, read_field_errors, read_text, submit_form
+from tests.backoffice.browser import (
+    edit_project,
+    read_field_errors,
+    read_form,
+    read_text,
+    submit_form,
+)
 from tests.factories import build_project, build_source, build_stage_fields, publish
 
 RECORD_PATH = "/records/project/P-1"
@@ -100,6 +106,17 @@ def test_rebased_draft_keeps_the_edits_of_both_editors(client, session):
 
     project = session.get(ProjectRow, "P-1")
     assert (project.title, project.address) == ("동료의 수정", "내가 고친 주소")
+
+
+def test_rebased_draft_keeps_the_typed_reason(client, session):
+    publish(session, build_project())
+    preview = edit_project(client, {"address": "내가 고친 주소"})
+    publish(session, build_project(title="동료의 수정"))
+    conflict_page = submit_form(client, preview, {"reason": "주소 오타"})
+
+    page = submit_form(client, conflict_page, action=f"{preview.url}/rebase")
+
+    assert read_form(page)["reason"] == "주소 오타"
 
 
 def test_rebased_draft_keeps_a_source_that_the_other_editor_added(client, session):

@@ -177,12 +177,20 @@ def test_address_without_a_region_is_geocoded_in_the_selected_one(client, sessio
     assert (values["address"], values["precision"]) == ("서울 송파구 문정동", "approximate")
 
 
-def test_failed_geocoding_keeps_the_coordinates(client, session):
+def test_failed_geocoding_says_so(client, session):
     publish(session, build_project())
 
     page = edit_project(client, {"command": "geocode", "address": "어딘가"})
 
     assert "지점을 찾지 못했어요" in read_text(page)
+
+
+@pytest.mark.parametrize("address", ["어딘가", "", "예시\x00로 1"])
+def test_failed_geocoding_keeps_the_coordinates(client, session, address):
+    publish(session, build_project())
+
+    page = edit_project(client, {"command": "geocode", "address": address})
+
     assert read_form(page)["lat"] == "37.505"
 
 

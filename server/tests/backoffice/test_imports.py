@@ -30,11 +30,22 @@ def list_published_names(session):
     return session.exec(select(ComplexRow.name).order_by(ComplexRow.id)).all()
 
 
-def test_upload_shows_the_outcomes_and_publishes_nothing(client, session):
-    page = upload_file(client)
+def test_upload_shows_the_outcomes(client):
+    assert "전체 3 게시 전 2 신규 2 오류 1" in read_text(upload_file(client))
 
-    assert "전체 3 게시 전 2 신규 2 오류 1" in read_text(page)
+
+def test_upload_publishes_nothing(client, session):
+    upload_file(client)
+
     assert list_published_names(session) == []
+
+
+def test_file_that_is_uploaded_twice_has_one_draft_per_record(client, session):
+    upload_file(client)
+
+    upload_file(client)
+
+    assert count_rows(session, DraftRow) == 2
 
 
 def test_outcome_tab_lists_only_its_rows(client):
@@ -82,13 +93,21 @@ def test_reverting_deletes_the_uploaded_address_points(client, session):
     assert count_rows(session, AddressPointRow) == 0
 
 
-def test_stale_draft_stops_the_publish_and_is_named(client, session):
+def test_refused_publish_names_the_stale_draft(client, session):
     run_page = upload_file(client)
     publish(session, build_complex(id="A2", name="동료의 단지"))
 
     page = press_run_button(client, run_page, "publish", {"scope": "all"})
 
     assert "3 호수파크 다른 수정이 먼저 게시됐어요" in read_text(page)
+
+
+def test_stale_draft_stops_the_publish_of_the_other_rows(client, session):
+    run_page = upload_file(client)
+    publish(session, build_complex(id="A2", name="동료의 단지"))
+
+    press_run_button(client, run_page, "publish", {"scope": "all"})
+
     assert list_published_names(session) == ["동료의 단지"]
 
 
@@ -121,6 +140,12 @@ def test_official_format_requires_a_source(client):
 
 def test_original_file_can_be_downloaded(client):
     assert client.get(f"{upload_file(client).url}/original").content == COMPLEXES_CSV
+
+
+def test_upload_says_when_its_original_cannot_be_saved(client, settings):
+    settings.upload_directory.rmdir()
+
+    assert "파일은 가져왔지만, 원본을 서버에 보관하지 못했어요." in read_text(upload_file(client))
 
 
 def test_rejected_rows_can_be_downloaded(client):

@@ -3,6 +3,7 @@
 from collections.abc import Callable, Mapping
 from typing import Any
 
+from pydantic import TypeAdapter, ValidationError
 from wtforms import Field, SelectField
 from wtforms.fields.choices import SelectChoice
 from wtforms.form import BaseForm
@@ -10,8 +11,12 @@ from wtforms.widgets import TextInput
 
 from app.backoffice.formatting import UPPER_BOUND_SUFFIX, format_number
 from app.core.enums import DatePrecision
+from app.core.field_types import Text
 from app.core.partial_date import PartialDate, format_date
 from app.imports.table.dates import parse_date, parse_partial_date
+from app.publishing.problems import list_schema_problems
+
+TEXT_ADAPTER: TypeAdapter[str] = TypeAdapter(Text)
 
 
 class ParsedField(Field):
@@ -92,6 +97,14 @@ def parse_actual_date(text: str) -> PartialDate:
     if text.endswith(UPPER_BOUND_SUFFIX):
         return PartialDate(date=value.date, precision=DatePrecision.UPPER_BOUND)
     return value
+
+
+def parse_text(text: str) -> str:
+    """Validate a text that is used before, or without, an input schema."""
+    try:
+        return TEXT_ADAPTER.validate_python(text)
+    except ValidationError as error:
+        raise ValueError(list_schema_problems(error)[0].message) from error
 
 
 def parse_lines(text: str) -> list[str]:

@@ -5,14 +5,14 @@ from sqlmodel import Session
 from app.addresses.geocoder import GeocodeResult, geocode_address
 from app.backoffice.formatting import get_region_labels
 from app.backoffice.forms.base import RecordForm
-from app.backoffice.forms.fields import ChoiceField, ParsedField
+from app.backoffice.forms.fields import ChoiceField, ParsedField, parse_text
 from app.core.enums import Precision
 from app.imports.table.numbers import parse_latitude, parse_longitude
 from app.regions.directory import get_region_directory
 
 
 class SiteForm(RecordForm):
-    address = ParsedField("주소", placeholder="도로명 주소, 지번 또는 읍·면·동")
+    address = ParsedField("주소", parse_text, placeholder="도로명 주소, 지번 또는 읍·면·동")
     region_code = ChoiceField("지역", get_region_labels(), blank_label="선택")
     lat = ParsedField("위도", parse_latitude)
     lng = ParsedField("경도", parse_longitude)

@@ -3,19 +3,19 @@
 from datetime import date, timedelta
 
 from fastapi import APIRouter, HTTPException, Request, Response, status
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session
 
 from app.backoffice.dependencies import DatabaseSession, EditorName, SerialNumber, SubmittedForm
 from app.backoffice.descriptions import describe_record, list_differences
 from app.backoffice.draft_store import calculate_draft_digest, lock_unchanged_draft, rebase_draft
 from app.backoffice.forms.publish import PublishForm
+from app.backoffice.import_queries import find_run_id
 from app.backoffice.navigation import build_draft_url, build_record_path, get_list_url
-from app.backoffice.record_queries import find_record_at
+from app.backoffice.record_queries import find_record_at, get_record_row
 from app.backoffice.rendering import redirect_to, render_form_page
 from app.backoffice.work_queues import find_next_url
 from app.core.clock import Today
 from app.imports.field_values import get_payload_title
-from app.imports.models import ImportResultRow
 from app.publishing.draft_review import review_drafts
 from app.publishing.models import DraftRow
 from app.publishing.problems import RecordProblem
@@ -34,9 +34,6 @@ def render_preview(
     if record is None:
         raise HTTPException(status.HTTP_404_NOT_FOUND)
     base_record = find_record_at(session, draft.record_kind, draft.record_id, draft.base_version)
-    import_run_id = session.exec(
-        select(func.max(col(ImportResultRow.run_id))).where(ImportResultRow.draft_id == draft.id)
-    ).one()
     context = {
         "draft": draft,
         "review": review,
@@ -47,7 +44,7 @@ def render_preview(
         "changes": review.list_changes(),
         "change_date": review.get_change_date(today),
         "updates_start_date": today - UPDATES_PERIOD,
-        "import_run_id": import_run_id,
+        "import_run_id": find_run_id(session, draft),
         "next_url": find_next_url(request, session, draft, today),
     }
     return render_form_page(request, "drafts/preview.html", form, context)
@@ -59,9 +56,10 @@ def redirect_to_changed_draft(request: Request, draft_id: int) -> Response:
     )
 
 
-def prefix_title(draft: DraftRow, notice: str) -> str:
+def prefix_title(session: Session, draft: DraftRow, notice: str) -> str:
     """Name the draft in a notice that appears on the page of another item."""
-    return f"{get_payload_title(draft.payload) if draft.payload else draft.record_id}: {notice}"
+    payload = draft.payload or get_record_row(session, draft.record_kind, draft.record_id).payload
+    return f"{get_payload_title(payload)}: {notice}"
 
 
 @router.get("")
@@ -108,16 +106,20 @@ def publish_draft(
     record_path = build_record_path(draft.record_kind, draft.record_id)
     if return_url is None:
         return redirect_to(request, record_path, notice)
-    return redirect_to(request, return_url, prefix_title(draft, notice), record_path=record_path)
+    return redirect_to(
+        request, return_url, prefix_title(session, draft, notice), record_path=record_path
+    )
 
 
 @router.post("/rebase")
 def rebase_stale_draft(
     request: Request, session: DatabaseSession, form_data: SubmittedForm, draft_id: SerialNumber
 ) -> Response:
-    draft = lock_unchanged_draft(session, draft_id, PublishForm(form_data).draft_digest.data)
+    form = PublishForm(form_data)
+    draft = lock_unchanged_draft(session, draft_id, form.draft_digest.data)
     if draft is None:
         return redirect_to_changed_draft(request, draft_id)
+    draft.reason = form.reason.data
     rebase_draft(session, draft)
     notice = "최신 버전을 기준으로 초안을 고쳤어요. 달라지는 내용을 확인해 주세요."
     return redirect_to(request, build_draft_url(request, draft_id), notice)
@@ -137,4 +139,4 @@ def discard_draft(
     session.delete(draft)
     session.commit()
     return_url = find_next_url(request, session, draft, today) or get_list_url(request) or "/drafts"
-    return redirect_to(request, return_url, prefix_title(draft, "초안을 버렸어요."))
+    return redirect_to(request, return_url, prefix_title(session, draft, "초안을 버렸어요."))

@@ -1,46 +1,34 @@
-"""Uploading a file, reviewing the outcome of each row, and publishing its drafts."""
+"""One import: the outcome of each row, its downloads, and publishing its drafts."""
 
-from pathlib import Path
 from typing import Annotated
 
-import aiofiles
 from fastapi import APIRouter, Depends, HTTPException, Request, Response, status
-from fastapi.concurrency import run_in_threadpool
 from fastapi.datastructures import FormData
 from fastapi.responses import FileResponse
-from sqlmodel import Session
 
 from app.backoffice.dependencies import (
     DatabaseSession,
-    EditorName,
     SerialNumber,
     Settings,
     SubmittedForm,
 )
-from app.backoffice.forms.upload import UploadForm
 from app.backoffice.import_queries import (
     RowView,
     count_rows_by_view,
     select_refused_results,
     select_results,
-    select_runs,
 )
 from app.backoffice.navigation import get_list_url
 from app.backoffice.pagination import fetch_page
-from app.backoffice.rendering import redirect_to, render_form_page, render_page
-from app.backoffice.settings import BackOfficeSettings
+from app.backoffice.rendering import build_csv_response, redirect_to, render_page
+from app.backoffice.routes.uploads import get_original_path
 from app.core.clock import Today
-from app.imports import exports, limits
-from app.imports.errors import ImportFileError
+from app.imports import exports
 from app.imports.models import OUTCOME_LABELS, ImportRunRow, Outcome
-from app.imports.pipeline import discard_import, import_file, publish_import
+from app.imports.pipeline import discard_import, publish_import
 from app.imports.registry import FORMATS
 from app.imports.undo import count_revertible_points
-from app.publishing.problems import RecordProblem
 from app.publishing.publish import PublishError
-
-# The multipart body also holds the other fields of the form.
-MAX_UPLOAD_BYTES = limits.MAX_FILE_BYTES + limits.MEGABYTE
 
 router = APIRouter(prefix="/imports")
 
@@ -55,11 +43,6 @@ def get_requested_run(session: DatabaseSession, run_id: SerialNumber) -> ImportR
 RequestedRun = Annotated[ImportRunRow, Depends(get_requested_run)]
 
 
-def get_original_path(settings: BackOfficeSettings, run: ImportRunRow) -> Path:
-    """The timestamp keeps the name unique when a restored database reuses run IDs."""
-    return settings.upload_directory / f"{run.id}-{run.created_at.timestamp():.0f}"
-
-
 def read_selected_rows(form_data: FormData) -> list[int] | None:
     """Return the checked row numbers, or None for the buttons that apply to the whole file."""
     if form_data.get("scope") == "all":
@@ -69,62 +52,6 @@ def read_selected_rows(form_data: FormData) -> list[int] | None:
 
 def redirect_to_run(request: Request, run: ImportRunRow, notice: str) -> Response:
     return redirect_to(request, get_list_url(request) or f"/imports/{run.id}", notice)
-
-
-def build_csv_response(content: bytes, file_name: str) -> Response:
-    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-    return Response(content, media_type="text/csv", headers=headers)
-
-
-def render_upload_page(
-    request: Request, session: Session, form: UploadForm, page_number: int = 1
-) -> Response:
-    context = {
-        "page": fetch_page(session, select_runs(), page_number),
-        "formats": FORMATS,
-        "outcome_labels": OUTCOME_LABELS,
-        "limits": limits,
-    }
-    return render_form_page(request, "imports/upload.html", form, context)
-
-
-@router.get("")
-def show_upload_page(
-    request: Request, session: DatabaseSession, page: SerialNumber = 1
-) -> Response:
-    return render_upload_page(request, session, UploadForm(), page)
-
-
-@router.post("", max_body_size=MAX_UPLOAD_BYTES)
-async def upload_file(
-    request: Request,
-    session: DatabaseSession,
-    settings: Settings,
-    editor: EditorName,
-    form_data: SubmittedForm,
-    today: Today,
-) -> Response:
-    form = UploadForm(form_data)
-    if import_request := await form.build_request(editor):
-        try:
-            run = await run_in_threadpool(import_file, session, import_request, today)
-        except ImportFileError as error:
-            await run_in_threadpool(session.rollback)
-            form.add_problems([RecordProblem("file", str(error))])
-        else:
-            async with aiofiles.open(get_original_path(settings, run), "wb") as original:
-                await original.write(import_request.content)
-            return redirect_to(request, f"/imports/{run.id}")
-    return await run_in_threadpool(render_upload_page, request, session, form)
-
-
-@router.get("/templates/{format_name}.csv")
-def download_template(format_name: str) -> Response:
-    try:
-        content = exports.build_template_csv(format_name)
-    except ImportFileError as error:
-        raise HTTPException(status.HTTP_404_NOT_FOUND) from error
-    return build_csv_response(content, f"{format_name}.csv")
 
 
 @router.get("/{run_id}")

@@ -1,7 +1,9 @@
 // Draws the page's points and routes on its map, and edits the [data-editing] one on a press.
 import {readPoint, readRoute, writePoint, writeRoute, writeRouteText} from './locationFields.js';
-import {MapView, METERS_PER_DEGREE} from './mapView.js';
+import {MapView, METERS_PER_DEGREE, roundPosition} from './mapView.js';
 
+// Map services copy a point as "latitude, longitude".
+const COORDINATES_PATTERN = /^\s*(?<lat>\d{2}\.\d+)[,\s]+(?<lng>\d{3}\.\d+)\s*$/;
 const PRESS_TOLERANCE_PX = 10;
 const MAX_PRESS_TOLERANCE_M = 1000;
 // In degrees of latitude per pixel.
@@ -112,14 +114,12 @@ function editAtPosition(map, position) {
   }
 }
 
-function connectSiteControls(map) {
-  const group = document.querySelector('[data-point]:has([data-region])');
-  // Map services copy a point as "latitude, longitude".
-  group?.addEventListener('paste', async event => {
-    const match = event.clipboardData.getData('text').match(/^\s*(\d+\.\d+)[,\s]+(\d+\.\d+)\s*$/);
+function acceptPastedCoordinates(map, group) {
+  group.addEventListener('paste', async event => {
+    const match = event.clipboardData.getData('text').match(COORDINATES_PATTERN);
     if (match) {
       event.preventDefault();
-      await writePoint(group, [match[2], match[1]]);
+      await writePoint(group, roundPosition([Number(match.groups.lng), Number(match.groups.lat)]));
       fitContent(map);
     }
   });
@@ -160,7 +160,7 @@ function createLocationMap(element) {
     onViewChange: () => drawOverlay(map),
   });
   document.addEventListener('input', () => drawOverlay(map));
-  connectSiteControls(map);
+  document.querySelectorAll('[data-point]').forEach(group => acceptPastedCoordinates(map, group));
   connectLineControls(map);
   new ResizeObserver(() => {
     if (element.clientWidth > 0) {

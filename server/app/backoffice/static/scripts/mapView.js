@@ -14,6 +14,11 @@ function clampNumber(value, minimum, maximum) {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
+/** Six decimal places resolve about 10 cm. */
+export function roundPosition(position) {
+  return position.map(degrees => Number(degrees.toFixed(6)));
+}
+
 export class MapView {
   /** `onPress` receives a [lng, lat] position. `onViewChange` must redraw the overlay. */
   constructor(element, {onPress, onViewChange}) {
@@ -43,10 +48,10 @@ export class MapView {
   }
 
   unprojectPoint(x, y) {
-    return [
+    return roundPosition([
       this.view.lng + (x - this.view.width / 2) * this.lngScale,
       this.view.lat - (y - this.view.height / 2) * this.view.scale,
-    ].map(degrees => Number(degrees.toFixed(6)));
+    ]);
   }
 
   fitPositions(positions) {

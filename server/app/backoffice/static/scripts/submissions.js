@@ -32,6 +32,10 @@ function guardSubmission(form) {
       form.ariaBusy = null;
     }
   });
+  // The browser's stop button cancels a submit and leaves the page open.
+  window.navigation?.addEventListener('navigateerror', () => {
+    form.ariaBusy = null;
+  });
 }
 
 /** The second click can reach the next page, which has its own button at the same position. */

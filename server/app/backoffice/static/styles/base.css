@@ -68,6 +68,10 @@
 }
 html {
   scroll-padding-block: 24px 120px;
+  /* The action bar is inside that padding, so typing in it would scroll the page. */
+  &:has(.action-bar :focus) {
+    scroll-padding-bottom: 0;
+  }
 }
 body {
   background: var(--page);

@@ -85,6 +85,7 @@ select.chip {
 .field-error {
   color: var(--danger);
   font-weight: 500;
+  outline: 0;
 }
 .checkbox {
   display: flex;

@@ -101,6 +101,7 @@
 <form class="action-bar" method="post" action="{{ build_draft_url(request, draft.id, '/rebase' if is_stale else '') }}" novalidate autocomplete="off">
   {{ ui.render_csrf_input(request) }}{{ form.draft_digest }}
   {% if is_stale %}
+  {{ form.reason(type="hidden") }}
   <p class="secondary">둘 다 고친 항목은 이 초안의 값을 써요. 합친 결과는 게시하기 전에 다시 볼 수 있어요.</p>
   {{ ui.render_skip_link(next_url) }}
   <button class="button primary">{{ ui.render_icon("git-merge") }}최신 버전과 합치기</button>

@@ -13,7 +13,7 @@
     {{ fields.render_field(form.format_name, 6) }}
     {{ fields.render_field(form.file, 6, required=true, data_max_bytes=limits.MAX_FILE_BYTES, data_size_message="파일이 너무 커요. 나누어 올려 주세요.") }}
     <div class="when-source-required">
-      <p class="span-12"><strong>파일의 출처</strong><small>기관 파일에는 고시 주소가 없어서, 내려받은 페이지를 모든 행의 출처로 써요.</small></p>
+      <p class="span-12"><strong>파일의 출처</strong><small>기관 파일에는 고시 주소가 없어서, 내려받은 페이지를 모든 행의 출처로 써요. 발행일에는 파일의 기준일을 적어요.</small></p>
       {{ fields.render_notice_fields(form.source.form) }}
     </div>
   </div>
