@@ -17,7 +17,12 @@ from app.changes.listener import RevisionListener
 from app.changes.router import revision_router
 from app.changes.router import router as changes_router
 from app.complexes.router import router as complexes_router
-from app.core.api_database import POOL_SIZE, create_api_engine, create_listener_engine
+from app.core.api_database import (
+    POOL_SIZE,
+    PlanCacheMode,
+    create_api_engine,
+    create_listener_engine,
+)
 from app.core.errors import describe_errors, handle_validation_error
 from app.core.etag import ETagMiddleware
 from app.core.install_id import parse_install_id
@@ -37,19 +42,22 @@ GZIP_LEVEL = 6
 async def open_resources(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
     """Create a worker's resources, which routes read from `request.state`."""
     configure_logging()
-    engine = create_api_engine()
+    engine = create_api_engine(PlanCacheMode.CUSTOM)
+    search_engine = create_api_engine(PlanCacheMode.GENERIC)
     revision_listener = RevisionListener(create_listener_engine())
     async with asyncio.TaskGroup() as tasks:
         listener_task = tasks.create_task(revision_listener.listen_forever())
         yield {
             "engine": engine,
             "snapshot_engine": engine.execution_options(isolation_level="REPEATABLE READ"),
+            "search_engine": search_engine,
             "pool_semaphore": asyncio.Semaphore(POOL_SIZE),
             "revision_listener": revision_listener,
             "rate_limiter": FixedWindowRateLimiter(MemoryStorage()),
         }
         listener_task.cancel()
     await engine.dispose()
+    await search_engine.dispose()
 
 
 data_router = APIRouter(dependencies=[Depends(parse_install_id)], responses=describe_errors(401))

@@ -48,9 +48,22 @@ class AddressMatch(NamedTuple):
     location: GeocodeResult
 
 
-def search_addresses(session: Session, text: str, query: SearchQuery) -> list[AddressResult]:
-    address_text = move_region_names_first(text)
-    parsed = parse_address(address_text)
+def parse_query_address(query: SearchQuery) -> ParsedAddress:
+    return parse_address(move_region_names_first(query.address_text))
+
+
+def format_street_address(address: ParsedAddress) -> str | None:
+    return (
+        f"{address.street_name} {address.number}"
+        if address.street_name and address.number
+        else None
+    )
+
+
+def search_addresses(
+    session: Session, query: SearchQuery, parsed: ParsedAddress
+) -> list[AddressResult]:
+    """`parsed` is the result of `parse_query_address`."""
     is_complete = parsed.number or (parsed.dong_name and not parsed.remainder)
     parsed_matches = (
         list(islice(match_parsed_address(session, parsed), MAX_ADDRESS_COUNT))
@@ -64,8 +77,9 @@ def search_addresses(session: Session, text: str, query: SearchQuery) -> list[Ad
     if prefix_count == MAX_ADDRESS_COUNT and not query.phrase.text.endswith(("로", "길")):
         # Only a complete road name could outrank these dongs.
         return build_results(parsed_matches + dong_matches)
+    road_matches = match_roads(session, move_region_names_first(query.address_text))
     # Each input is ordered by rank, and the merge is lazy, so unused roads are not located.
-    inputs = (parsed_matches, dong_matches, match_roads(session, address_text))
+    inputs = (parsed_matches, dong_matches, road_matches)
     return build_results(heapq.merge(*inputs, key=lambda match: match.rank))
 
 

@@ -27,6 +27,7 @@ SYLLABLE_BY_KEYSTROKES = {KEYSTROKE_TABLE[code]: chr(code) for code in JAMO_BY_S
 SYLLABLE_KEYSTROKES_PATTERN = re.compile(
     f"[{INITIALS}][{VOWELS}]{{1,2}}(?:[{INITIALS}](?![{VOWELS}])){{0,2}}"
 )
+FIRST_KEYSTROKES_PATTERN = re.compile(f"[{INITIALS}][{VOWELS}]|[^ㄱ-ㅣ]")
 
 LATIN_KEYS = "qwertyuiopasdfghjklzxcvbnm"
 JAMO_KEYS = "ㅂㅈㄷㄱㅅㅛㅕㅑㅐㅔㅁㄴㅇㄹㅎㅗㅓㅏㅣㅋㅌㅊㅍㅠㅜㅡ"
@@ -44,6 +45,11 @@ def convert_to_keystrokes(text: str) -> str:
 def get_first_keystrokes(character: str) -> str:
     """Return the first two keystrokes of `character`, which 래 and 램 share."""
     return convert_to_keystrokes(character)[:2]
+
+
+def list_first_keystrokes(text: str) -> list[str]:
+    """Apply `get_first_keystrokes` to each character, except a consonant that has no vowel yet."""
+    return FIRST_KEYSTROKES_PATTERN.findall(convert_to_keystrokes(text))
 
 
 def convert_to_initials(text: str) -> str:

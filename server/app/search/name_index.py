@@ -1,6 +1,6 @@
-"""Ranks bundled names in memory. `statements.py` applies the same ranks in SQL."""
+"""Ranks bundled names in memory. `conditions.py` applies the same ranks in SQL."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from itertools import pairwise
 from typing import Generic, TypeVar
 
@@ -22,6 +22,9 @@ class NameEntry(Generic[ValueT]):
     def get_key(self, term: Term) -> str:
         return self.initials if term.is_initials else self.keystrokes
 
+    def get_literal(self, term: Term) -> str:
+        return self.initials if term.is_initials else self.name
+
     def has_tokens(self, tokens: list[Term]) -> bool:
         return all(
             token.key in self.get_key(token) or f" {token.key}" in self.context_key
@@ -36,7 +39,7 @@ class NameEntry(Generic[ValueT]):
         if key == phrase.key:
             return MatchRank.EXACT
         is_prefix = key.startswith(phrase.key)
-        if phrase.text in self.name:
+        if phrase.literal in self.get_literal(phrase):
             return MatchRank.PREFIX if is_prefix else MatchRank.SUBSTRING
         return MatchRank.COMPOSING_PREFIX if is_prefix else MatchRank.COMPOSING_SUBSTRING
 
@@ -46,22 +49,46 @@ class NameIndex(Generic[ValueT]):
 
     def __init__(self, entries: Iterable[NameEntry[ValueT]]) -> None:
         self._entries = list(entries)
+        self._indexes_by_start: dict[str, list[int]] = {}
         self._indexes_by_ngram: dict[str, list[int]] = {}
         for index, entry in enumerate(self._entries):
+            for start in {entry.name[0], entry.initials[0]}:
+                self._indexes_by_start.setdefault(start, []).append(index)
             pairs = map("".join, pairwise(entry.initials))
             for ngram in {*entry.initials, *pairs, *map(get_first_keystrokes, entry.name)}:
                 self._indexes_by_ngram.setdefault(ngram, []).append(index)
 
-    def find_matches(self, query: SearchQuery) -> list[tuple[MatchRank, ValueT]]:
-        """Return the values whose name has a token and whose context has the others, best first."""
-        ranked_indexes = {
-            (self._entries[index].calculate_rank(query.phrase, tokens), index)
+    def find_matches(self, query: SearchQuery) -> Iterator[tuple[MatchRank, ValueT]]:
+        """Yield the values whose name has a token and whose context has the others, best first.
+
+        A caller that stops within the prefix matches avoids the search for the others.
+        """
+        prefix_indexes = self._find_prefix_indexes(query.phrase)
+        yield from self._rank_entries(prefix_indexes, query)
+        all_indexes = {
+            index
             for tokens in query.token_lists
             for token in tokens
             for index in self._find_name_indexes(token)
             if len(tokens) == 1 or self._entries[index].has_tokens(tokens)
         }
-        return [(rank, self._entries[index].value) for rank, index in sorted(ranked_indexes)]
+        yield from self._rank_entries(all_indexes - prefix_indexes, query)
+
+    def _rank_entries(
+        self, indexes: set[int], query: SearchQuery
+    ) -> Iterator[tuple[MatchRank, ValueT]]:
+        tokens = [token for tokens in query.token_lists for token in tokens]
+        ranked_indexes = [
+            (self._entries[index].calculate_rank(query.phrase, tokens), index) for index in indexes
+        ]
+        return ((rank, self._entries[index].value) for rank, index in sorted(ranked_indexes))
+
+    def _find_prefix_indexes(self, phrase: Term) -> set[int]:
+        return {
+            index
+            for index in self._indexes_by_start.get(phrase.literal[0], [])
+            if self._entries[index].get_literal(phrase).startswith(phrase.literal)
+        }
 
     def _find_name_indexes(self, token: Term) -> list[int]:
         has_pair = len(token.initials) > 1

@@ -10,8 +10,7 @@ from app.search.normalization import APARTMENT_SUFFIX, split_tokens
 
 INITIALS_PATTERN = re.compile(r"[^가-힣ㅏ-ㅣ]*[ㄱ-ㅎ][^가-힣ㅏ-ㅣ]*")
 TRAILING_JAMO_PATTERN = re.compile(r"[ㄱ-ㅣ]+$")
-MIN_SPLIT_TOKEN_LENGTH = 2
-MAX_SPLIT_COUNT = 6
+NUMBER_WITH_UNIT_PATTERN = re.compile(r"\d+[가-힣ㄱ-ㅎ]{0,2}")
 
 
 class MatchRank(IntEnum):
@@ -39,9 +38,18 @@ class Term:
         return INITIALS_PATTERN.fullmatch(self.text) is not None
 
     @cached_property
+    def is_number(self) -> bool:
+        return NUMBER_WITH_UNIT_PATTERN.fullmatch(self.text) is not None
+
+    @cached_property
     def key(self) -> str:
         """Compare this with a name's initials if `is_initials`, else with its keystrokes."""
         return convert_to_keystrokes(self.text)
+
+    @cached_property
+    def literal(self) -> str:
+        """Compare this with a name's initials if `is_initials`, else with the name itself."""
+        return self.key if self.is_initials else self.text
 
     @cached_property
     def initials(self) -> str:
@@ -55,6 +63,10 @@ class SearchQuery:
     phrase: Term
     # A name matches when all the tokens of any one list do.
     token_lists: list[list[Term]]
+    # The text to read as an address. Empty if the tokens are not the words that were typed.
+    address_text: str = ""
+    # If true, a record's name must start like `phrase` and have its other syllables in order.
+    is_abbreviation: bool = False
 
 
 def parse_query(text: str) -> SearchQuery | None:
@@ -65,16 +77,4 @@ def parse_query(text: str) -> SearchQuery | None:
     stems = [word.removesuffix(APARTMENT_SUFFIX) for word in words]
     tokens = [Term(stem) for stem in dict.fromkeys(stems) if stem]
     phrase = Term("".join(words).removesuffix(APARTMENT_SUFFIX) or APARTMENT_SUFFIX)
-    return SearchQuery(phrase, [tokens or [phrase]])
-
-
-def split_joined_tokens(query: SearchQuery) -> SearchQuery | None:
-    """Read the phrase as two tokens typed without a space (송파래미안), if it is long enough."""
-    text = query.phrase.text
-    split_indexes = range(MIN_SPLIT_TOKEN_LENGTH, len(text) - MIN_SPLIT_TOKEN_LENGTH + 1)
-    token_lists = [
-        [Term(text[:index]), Term(text[index:])]
-        for index in split_indexes[:MAX_SPLIT_COUNT]
-        if text[index - 1].isalpha() or text[index].isalpha()
-    ]
-    return SearchQuery(query.phrase, token_lists) if token_lists else None
+    return SearchQuery(phrase, [tokens or [phrase]], text)

@@ -23,7 +23,7 @@ SOURCE_PATHS = [
     *(BUNDLED_DATA_DIRECTORY / name for name in BundledFile),
 ]
 # The comment of this index holds the hash of the SOURCE_PATHS with which it was last rebuilt.
-INDEX_NAME = "search_entry_ngrams"
+INDEX_NAME = "search_entry_size"
 
 
 def hash_sources() -> str:

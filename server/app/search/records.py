@@ -1,25 +1,48 @@
-"""Searches projects and complexes through their search entries."""
+"""Searches projects and complexes with one statement, which reads one snapshot and returns JSON."""
 
+from functools import lru_cache
+from typing import NamedTuple
+
+from sqlalchemy import TextClause, text
 from sqlmodel import Session
 
-from app.complexes.queries import build_complex
-from app.complexes.schemas import Complex
-from app.projects.schemas import Project
+from app.addresses.parser import ParsedAddress
+from app.search.addresses import format_street_address
+from app.search.conditions import QueryShape, parameterize_query
 from app.search.query import SearchQuery
-from app.search.schemas import ProjectResult
-from app.search.statements import parameterize_query, select_complexes, select_projects
+from app.search.statements import select_best_matches
+
+PROJECT_RESULT_SQL = """'{"project":' || summary_json || ',"match":' || result_json || '}'"""
+BEST_FIRST = "best.rank, best.size_order DESC, best.record_id"
 
 
-def search_projects(session: Session, query: SearchQuery) -> list[ProjectResult]:
+class RecordResults(NamedTuple):
+    """Each field holds comma-separated JSON objects, and is empty if nothing matches."""
+
+    projects: str
+    complexes: str
+
+
+def search_records(session: Session, query: SearchQuery, address: ParsedAddress) -> RecordResults:
+    """Find the records that match `query`, and the complexes at `address`."""
     shape, parameters = parameterize_query(query)
-    rows = session.connection().execute(select_projects(shape), parameters).all()
-    return [
-        ProjectResult(project=Project.model_validate_json(summary_json), matched_name=matched_name)
-        for summary_json, matched_name in rows
-    ]
+    if street_address := format_street_address(address):
+        parameters["street_address"] = street_address
+        parameters["district_codes"] = list(address.district_codes)
+    statement = select_records(shape, has_address="street_address" in parameters)
+    return RecordResults(*session.connection().execute(statement, parameters).one())
 
 
-def search_complexes(session: Session, query: SearchQuery) -> list[Complex]:
-    shape, parameters = parameterize_query(query)
-    rows = session.connection().execute(select_complexes(shape), parameters).all()
-    return [build_complex(row) for row in rows]
+@lru_cache
+def select_records(shape: QueryShape, *, has_address: bool) -> TextClause:
+    project_matches = select_best_matches(shape, is_complex=False)
+    complex_matches = select_best_matches(shape, is_complex=True, has_address=has_address)
+    return text(f"""
+SELECT (
+    SELECT coalesce(string_agg({PROJECT_RESULT_SQL}, ',' ORDER BY {BEST_FIRST}), '')
+    FROM ({project_matches}) AS best
+    JOIN search_entry USING (id) JOIN project ON project.id = project_id
+), (
+    SELECT coalesce(string_agg(result_json, ',' ORDER BY {BEST_FIRST}), '')
+    FROM ({complex_matches}) AS best JOIN search_entry USING (id)
+)""")

@@ -57,5 +57,9 @@ def get_dong_name_index() -> NameIndex[Dong]:
 
 
 def search_regions(query: SearchQuery) -> list[Region]:
-    matches = get_region_name_index().find_matches(query)
-    return list({region.code: region for _, region in matches}.values())[:MAX_REGION_COUNT]
+    region_by_code = {}
+    for _, region in get_region_name_index().find_matches(query):
+        region_by_code[region.code] = region
+        if len(region_by_code) == MAX_REGION_COUNT:
+            break
+    return list(region_by_code.values())

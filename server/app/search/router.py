@@ -2,16 +2,17 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Query, Response
+from fastapi import APIRouter, FastAPI, Query
 from pydantic import BeforeValidator
 
-from app.core.api_database import ApiSession
+from app.core.api_database import SearchSession
 from app.core.field_types import normalize_text
+from app.core.raw_json import RawJsonResponse
 from app.regions.boundaries import get_boundary_index
 from app.regions.bundled_files import preload_bundled_files
 from app.search.regions import get_dong_name_index, get_region_name_index
 from app.search.schemas import SearchResults
-from app.search.service import search_all_groups
+from app.search.service import fetch_results_json
 
 MAX_QUERY_LENGTH = 60
 
@@ -36,11 +37,9 @@ async def build_bundled_indexes(app: FastAPI) -> AsyncIterator[None]:
 router = APIRouter(tags=["search"], lifespan=build_bundled_indexes)
 
 
-@router.get("/search")
-async def get_search_results(
-    session: ApiSession, q: SearchText, response: Response
-) -> SearchResults:
+@router.get("/search", response_model=SearchResults)
+async def get_search_results(session: SearchSession, q: SearchText) -> RawJsonResponse:
     """Search addresses, regions, projects and complexes. A line is found as its project."""
+    content = await session.run_sync(lambda _: fetch_results_json(session.sync_session, q))
     # The URL holds the search text, which the phone's HTTP cache would otherwise keep.
-    response.headers["Cache-Control"] = "no-store"
-    return await session.run_sync(lambda _: search_all_groups(session.sync_session, q))
+    return RawJsonResponse(content, headers={"Cache-Control": "no-store"})

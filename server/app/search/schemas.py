@@ -19,21 +19,33 @@ class AddressResult(ApiModel):
     radius_m: int | None
 
 
-class ProjectResult(ApiModel):
-    project: Project
-    matched_name: str | None = Field(
+class ProjectMatch(ApiModel):
+    name: str | None = Field(
         description="The station, interchange or alias that matched. Null when the title matched."
     )
+    region_label: str = Field(
+        description="The district of the matched station or interchange, if it has a location."
+        " Otherwise the project's region, which for a line is its first district.",
+        examples=["서울 송파구"],
+    )
+    other_district_count: int = Field(
+        description="The number of other districts in which a line has a location."
+        " 0 for a site, and when `regionLabel` is that of a station or interchange."
+    )
+
+
+class ProjectResult(ApiModel):
+    project: Project
+    match: ProjectMatch
 
 
 class SearchResults(ApiModel):
     """Each group is ordered from the best match."""
 
-    addresses: list[AddressResult] = Field(default_factory=list)
-    regions: list[Region] = Field(default_factory=list)
-    projects: list[ProjectResult] = Field(default_factory=list)
-    complexes: list[Complex] = Field(default_factory=list)
-
-    @property
-    def is_empty(self) -> bool:
-        return not (self.addresses or self.regions or self.projects or self.complexes)
+    addresses: list[AddressResult]
+    regions: list[Region]
+    projects: list[ProjectResult]
+    complexes: list[Complex]
+    is_similar: bool = Field(
+        description="True if nothing matched the text, and the results are those of a similar one."
+    )

@@ -1,38 +1,42 @@
 """Runs one search over addresses, regions, projects and complexes."""
 
+from collections.abc import Iterable
+
+from pydantic_core import to_json
 from sqlmodel import Session
 
-from app.search.addresses import search_addresses
-from app.search.hangul import convert_from_english_layout
-from app.search.query import SearchQuery, parse_query, split_joined_tokens
-from app.search.records import search_complexes, search_projects
+from app.core.raw_json import join_json_object
+from app.search.addresses import parse_query_address, search_addresses
+from app.search.interpretations import generate_equivalent_queries, generate_similar_queries
+from app.search.query import SearchQuery
+from app.search.records import search_records
 from app.search.regions import search_regions
-from app.search.schemas import SearchResults
+
+EMPTY_GROUPS = dict.fromkeys(["addresses", "regions", "projects", "complexes"], "[]")
 
 
-def search_all_groups(session: Session, text: str) -> SearchResults:
-    """Search for `text` and, when nothing matches, for its keys on the Korean layout."""
-    results = search_as_typed(session, text)
-    korean_text = convert_from_english_layout(text)
-    if results.is_empty and korean_text != text:
-        return search_as_typed(session, korean_text)
-    return results
+def fetch_results_json(session: Session, text: str) -> str:
+    """Serialize the `SearchResults` of `text`."""
+    if groups := find_first_groups(session, generate_equivalent_queries(text)):
+        return join_json_object(groups | {"isSimilar": "false"})
+    if groups := find_first_groups(session, generate_similar_queries(text)):
+        return join_json_object(groups | {"isSimilar": "true"})
+    return join_json_object(EMPTY_GROUPS | {"isSimilar": "false"})
 
 
-def search_as_typed(session: Session, text: str) -> SearchResults:
-    query = parse_query(text)
-    if query is None:
-        return SearchResults()
-    results = search_names(session, query)
-    results.addresses = search_addresses(session, text, query)
-    if results.is_empty and (split_query := split_joined_tokens(query)):
-        return search_names(session, split_query)
-    return results
+def find_first_groups(session: Session, queries: Iterable[SearchQuery]) -> dict[str, str] | None:
+    """Return the groups of the first of `queries` that matches anything."""
+    all_groups = (search_all_groups(session, query) for query in queries)
+    return next((groups for groups in all_groups if groups != EMPTY_GROUPS), None)
 
 
-def search_names(session: Session, query: SearchQuery) -> SearchResults:
-    return SearchResults(
-        regions=search_regions(query),
-        projects=search_projects(session, query),
-        complexes=search_complexes(session, query),
-    )
+def search_all_groups(session: Session, query: SearchQuery) -> dict[str, str]:
+    """Return each group of `SearchResults` as a JSON array."""
+    address = parse_query_address(query)
+    records = search_records(session, query, address)
+    return {
+        "addresses": to_json(search_addresses(session, query, address)).decode(),
+        "regions": to_json(search_regions(query)).decode(),
+        "projects": f"[{records.projects}]",
+        "complexes": f"[{records.complexes}]",
+    }

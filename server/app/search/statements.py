@@ -1,142 +1,92 @@
-"""The SQL that filters and ranks search entries.
+"""The SQL that selects the best search entries of the projects or of the complexes.
 
-Building a statement takes longer than running it, so statements hold no query text and are cached
-by the shape of the query.
+Exact and prefix matches come from indexes that are already in result order. Every match is ranked
+only when those, and the substring matches among the largest records, are too few.
 """
 
-from functools import lru_cache
-from typing import NamedTuple
-
-from sqlalchemy import BindParameter, ColumnElement, Executable, String, Subquery, bindparam
-from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import Mapped
-from sqlmodel import and_, case, col, func, or_, select
-
-from app.complexes.models import ComplexRow
-from app.complexes.queries import COMPLEX_COLUMNS
-from app.projects.models import ProjectRow
-from app.search.hangul import convert_to_initials, convert_to_keystrokes
-from app.search.models import SearchEntryRow
-from app.search.ngrams import hash_character, hash_initial_pairs
-from app.search.normalization import APARTMENT_SUFFIX
-from app.search.query import MatchRank, SearchQuery, Term
+from app.search.conditions import (
+    QueryShape,
+    TermPlaceholder,
+    build_equality_filter,
+    build_match_filter,
+    build_rank,
+)
+from app.search.query import MatchRank
 
 MAX_RECORD_COUNT = 20
+# These entries provide MAX_RECORD_COUNT matches for a word that is in over 4% of the names.
+LARGEST_ENTRY_COUNT = 500
+MATCH_COLUMNS = "id, record_id, size_order"
+LARGEST_FIRST = "size_order DESC, record_id, id"
+
+SELECT_AT_ADDRESS_SQL = f"""
+SELECT {MATCH_COLUMNS}, {MatchRank.EXACT} FROM search_entry
+WHERE street_address = :street_address AND (
+    cardinality(CAST(:district_codes AS text[])) = 0
+    OR (SELECT region_code FROM complex WHERE id = complex_id) = ANY(:district_codes)
+)"""
 
 
-class TermPlaceholder(NamedTuple):
-    parameter_name: str
-    is_initials: bool
-
-    @property
-    def key(self) -> BindParameter[str]:
-        return bindparam(self.parameter_name, type_=String)
-
-    @property
-    def key_column(self) -> Mapped[str]:
-        return col(SearchEntryRow.name_initials if self.is_initials else SearchEntryRow.name_key)
-
-
-class QueryShape(NamedTuple):
-    phrase: TermPlaceholder
-    token_lists: tuple[tuple[TermPlaceholder, ...], ...]
-
-
-def parameterize_query(query: SearchQuery) -> tuple[QueryShape, dict[str, object]]:
-    """Separate `query` into its shape and the parameter values of that shape's statements."""
-    parameters: dict[str, object] = {"phrase_text": query.phrase.text}
-
-    def bind_term(term: Term) -> TermPlaceholder:
-        parameter_name = f"key_{len(parameters)}"
-        parameters[parameter_name] = term.key
-        return TermPlaceholder(parameter_name, term.is_initials)
-
-    for index, tokens in enumerate(query.token_lists):
-        ngrams = hash_initial_pairs(token.initials for token in tokens)
-        # Tokens of a single syllable or character have no pairs. The first must be in the name.
-        parameters[f"ngrams_{index}"] = sorted(ngrams) or [hash_character(tokens[0].text[0])]
-    token_lists = tuple(tuple(map(bind_term, tokens)) for tokens in query.token_lists)
-    return QueryShape(bind_term(query.phrase), token_lists), parameters
+def select_best_matches(shape: QueryShape, *, is_complex: bool, has_address: bool = False) -> str:
+    """Select the MATCH_COLUMNS and `rank` of the best entry of each of the best records."""
+    group_filter = "is_complex" if is_complex else "NOT is_complex"
+    sources = [
+        "TABLE literal_match",
+        select_exact_matches(shape.phrase, group_filter),
+        f"{select_all_matches(shape, group_filter)} AND {build_shortage_filter('literal_match')}",
+        *([SELECT_AT_ADDRESS_SQL] if has_address else []),
+    ]
+    return f"""
+WITH literal_match AS ({select_literal_matches(shape, group_filter)})
+SELECT * FROM (
+    SELECT DISTINCT ON (record_id) * FROM ({" UNION ALL ".join(sources)}) AS entry_match
+    ORDER BY record_id, rank, id
+) AS record_match
+ORDER BY rank, {LARGEST_FIRST} LIMIT {MAX_RECORD_COUNT}"""
 
 
-@lru_cache
-def select_projects(shape: QueryShape) -> Executable:
-    matches = select_best_matches(col(SearchEntryRow.project_id), shape)
-    return (
-        select(ProjectRow.summary_json, matches.c.matched_name)
-        .join_from(matches, ProjectRow, matches.c.record_id == ProjectRow.id)
-        .order_by(*list_sort_columns(matches))
+def build_shortage_filter(table: str) -> str:
+    """PostgreSQL evaluates this condition once, and skips the scan that it guards if it fails."""
+    return f"(SELECT count(DISTINCT record_id) FROM {table}) < {MAX_RECORD_COUNT}"
+
+
+def select_exact_matches(phrase: TermPlaceholder, group_filter: str) -> str:
+    has_same_initials = build_equality_filter(TermPlaceholder("initials", is_initials=True))
+    return f"""
+SELECT {MATCH_COLUMNS}, {MatchRank.EXACT} FROM search_entry
+WHERE {group_filter} AND {has_same_initials} AND {build_equality_filter(phrase)}"""
+
+
+def select_literal_matches(shape: QueryShape, group_filter: str) -> str:
+    """Select the largest prefix matches and, if they are too few, substring matches."""
+    column = shape.phrase.literal_column
+    prefix_matches = select_largest_records(
+        MatchRank.PREFIX,
+        "search_entry",
+        f"{group_filter} AND left({column}, 1) = left(:literal, 1)"
+        f" AND strpos({column}, :literal) = 1",
     )
-
-
-@lru_cache
-def select_complexes(shape: QueryShape) -> Executable:
-    matches = select_best_matches(col(SearchEntryRow.complex_id), shape)
-    statement: Executable = (
-        select(*COMPLEX_COLUMNS)
-        .join_from(matches, ComplexRow, matches.c.record_id == ComplexRow.id)
-        .order_by(*list_sort_columns(matches))
+    if shape.is_single_character:
+        # One character does not match the APARTMENT_SUFFIX of a name, which only n-grams exclude.
+        return prefix_matches
+    largest_entries = f"""(
+    SELECT * FROM search_entry WHERE {group_filter} AND {build_shortage_filter("prefix_match")}
+    ORDER BY {LARGEST_FIRST} LIMIT {LARGEST_ENTRY_COUNT}
+) AS largest_entry"""
+    substring_matches = select_largest_records(
+        MatchRank.SUBSTRING, largest_entries, f"strpos({column}, :literal) > 1"
     )
-    return statement
+    return f"""
+WITH prefix_match AS ({prefix_matches}) TABLE prefix_match UNION ALL ({substring_matches})"""
 
 
-def select_best_matches(record_id: Mapped[str | None], shape: QueryShape) -> Subquery:
-    """Select the best entry of each of the MAX_RECORD_COUNT best records."""
-    rank = build_rank(shape).label("rank")
-    matched_name = col(SearchEntryRow.matched_name)
-    entries = (
-        select(record_id.label("record_id"), rank, SearchEntryRow.size_order, matched_name)
-        .where(record_id.is_not(None), build_match_filter(shape))
-        .ext(distinct_on(record_id))
-        .order_by(record_id, rank, matched_name.nulls_first())
-        .subquery()
-    )
-    return entries.select().order_by(*list_sort_columns(entries)).limit(MAX_RECORD_COUNT).subquery()
+def select_largest_records(rank: MatchRank, table: str, condition: str) -> str:
+    return f"""
+SELECT DISTINCT ON (size_order, record_id) {MATCH_COLUMNS}, {rank} AS rank FROM {table}
+WHERE {condition} ORDER BY {LARGEST_FIRST} LIMIT {MAX_RECORD_COUNT}"""
 
 
-def list_sort_columns(matches: Subquery) -> list[ColumnElement[int | str]]:
-    return [matches.c.rank, matches.c.size_order.desc(), matches.c.record_id]
-
-
-def build_match_filter(shape: QueryShape) -> ColumnElement[bool]:
-    ngrams = col(SearchEntryRow.ngrams)
-    return or_(
-        *(
-            and_(ngrams.contains(bindparam(f"ngrams_{index}")), *map(build_token_filter, tokens))
-            for index, tokens in enumerate(shape.token_lists)
-        )
-    )
-
-
-def build_token_filter(token: TermPlaceholder) -> ColumnElement[bool]:
-    """Require `token` in the name or at the start of a context word."""
-    starts_context_word = func.strpos(SearchEntryRow.context_key, " " + token.key) > 0
-    return or_(build_name_filter(token), starts_context_word)
-
-
-def build_name_filter(term: TermPlaceholder) -> ColumnElement[bool]:
-    return func.strpos(term.key_column, term.key) > 0
-
-
-def build_equality_filter(term: TermPlaceholder) -> ColumnElement[bool]:
-    convert = convert_to_initials if term.is_initials else convert_to_keystrokes
-    return col(term.key_column).in_([term.key, term.key + convert(APARTMENT_SUFFIX)])
-
-
-def build_rank(shape: QueryShape) -> ColumnElement[int]:
-    phrase = shape.phrase
-    phrase_position = func.strpos(SearchEntryRow.normalized_name, bindparam("phrase_text"))
-    tokens = [token for tokens in shape.token_lists for token in tokens]
-    conditions = {
-        MatchRank.EXACT: build_equality_filter(phrase),
-        MatchRank.PREFIX: phrase_position == 1,
-        MatchRank.SUBSTRING: phrase_position > 1,
-        MatchRank.COMPOSING_PREFIX: func.strpos(phrase.key_column, phrase.key) == 1,
-        MatchRank.COMPOSING_SUBSTRING: build_name_filter(phrase),
-        MatchRank.NAME_IS_TOKEN: or_(*map(build_equality_filter, tokens)),
-        MatchRank.NAME_HAS_TOKEN: or_(*map(build_name_filter, tokens)),
-    }
-    return case(
-        *((condition, rank.value) for rank, condition in conditions.items()),
-        else_=MatchRank.CONTEXT_ONLY.value,
-    )
+def select_all_matches(shape: QueryShape, group_filter: str) -> str:
+    return f"""
+SELECT {MATCH_COLUMNS}, {build_rank(shape)} FROM search_entry
+WHERE {group_filter} AND ({build_match_filter(shape)})"""

@@ -666,8 +666,17 @@ def upgrade() -> None:
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("project_id", sa.String(), nullable=True),
         sa.Column("complex_id", sa.String(), nullable=True),
+        sa.Column(
+            "record_id",
+            sa.String(collation="C"),
+            sa.Computed("coalesce(project_id, complex_id)", persisted=True),
+        ),
+        sa.Column(
+            "is_complex", sa.Boolean(), sa.Computed("complex_id IS NOT NULL", persisted=True)
+        ),
         sa.Column("size_order", sa.Integer(), nullable=False),
-        sa.Column("matched_name", sa.String(), nullable=True),
+        sa.Column("result_json", sa.String(), nullable=False),
+        sa.Column("street_address", sa.String(), nullable=True),
         sa.Column("normalized_name", sa.String(), nullable=False),
         sa.Column("name_key", sa.String(), nullable=False),
         sa.Column("name_initials", sa.String(), nullable=False),
@@ -686,11 +695,28 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_search_entry_project_id"), "search_entry", ["project_id"], unique=False
     )
-    op.create_index(
-        "search_entry_ngrams",
-        "search_entry",
-        ["ngrams"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
-    )
+    op.create_index(op.f("ix_search_entry_name_initials"), "search_entry", ["name_initials"])
+    op.create_index(op.f("ix_search_entry_street_address"), "search_entry", ["street_address"])
+    for name, expressions in [
+        ("search_entry_size", []),
+        ("search_entry_first_character", [sa.text('"left"(normalized_name, 1)')]),
+        ("search_entry_first_initial", [sa.text('"left"(name_initials, 1)')]),
+    ]:
+        op.create_index(
+            name,
+            "search_entry",
+            ["is_complex", *expressions, sa.text("size_order DESC"), "record_id", "id"],
+            postgresql_include=["normalized_name", "name_initials"],
+        )
+    for name, condition in [
+        ("search_entry_complex_ngrams", "is_complex"),
+        ("search_entry_project_ngrams", "NOT is_complex"),
+    ]:
+        op.create_index(
+            name,
+            "search_entry",
+            ["ngrams"],
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+            postgresql_where=sa.text(condition),
+        )

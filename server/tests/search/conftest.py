@@ -1,12 +1,13 @@
 import pytest
 
-from app.search.service import search_all_groups
+from app.search.schemas import SearchResults
+from app.search.service import fetch_results_json
 from tests.factories import build_complex, publish
 
 
 @pytest.fixture
 def search(session):
-    return lambda text: search_all_groups(session, text)
+    return lambda text: SearchResults.model_validate_json(fetch_results_json(session, text))
 
 
 @pytest.fixture

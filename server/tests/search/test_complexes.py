@@ -36,6 +36,11 @@ def list_names(results):
         pytest.param("솔빛래미안", "foaldks", id="English layout"),
         pytest.param("솔빛1-2단지", "솔빛12단지", id="hyphen omitted"),
         pytest.param("솔빛", "잠실 솔빛", id="dong name"),
+        pytest.param("솔빛", "잠실3동 솔빛", id="administrative dong name"),
+        pytest.param("솔빛 S-클래스", "솔빛에스클래스", id="Latin letter in Hangul"),
+        pytest.param("솔빛 THE PARK", "솔빛 더 파크", id="Latin words in Hangul"),
+        pytest.param("솔빛1,2,3차", "솔빛 2차", id="number from a list"),
+        pytest.param("솔빛12단지", "솔빛1 2단지", id="space inside a number"),
         pytest.param("솔빛", "송파솔빛", id="district name without a space"),
     ],
 )
@@ -135,3 +140,23 @@ def test_single_consonant_matches_only_the_start_of_a_name(publish_complexes, se
     publish_complexes("솔빛타운", "가온숲")
 
     assert list_names(search("ㅅ")) == ["솔빛타운"]
+
+
+def test_number_does_not_match_the_end_of_a_longer_number(publish_complexes, search):
+    publish_complexes("솔빛마을13단지", "솔빛마을3단지")
+
+    assert list_names(search("솔빛 3단지")) == ["솔빛마을3단지"]
+
+
+@pytest.mark.parametrize("text", ["예시로 99", "송파구예시로99", "서울 송파구 예시로 99 (잠실동)"])
+def test_finds_complex_by_its_address(session, search, text):
+    publish(session, build_complex(name="솔빛타운", address="서울특별시 송파구 예시로 99"))
+
+    assert list_names(search(text)) == ["솔빛타운"]
+
+
+@pytest.mark.parametrize("text", ["예시로", "예시로 9", "예시로 99-1", "강남구 예시로 99"])
+def test_another_address_does_not_find_the_complex(session, search, text):
+    publish(session, build_complex(name="솔빛타운", address="서울특별시 송파구 예시로 99"))
+
+    assert list_names(search(text)) == []

@@ -4,6 +4,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from benchmarks.statements import record_statements
 from tests.factories import build_complex, build_project, publish
 
 
@@ -14,14 +15,20 @@ def test_returns_all_four_groups_with_their_districts(client, session):
 
     assert results["addresses"][0]["regionLabel"] == "서울 송파구"
     assert results["regions"][0]["label"] == "서울 송파구"
-    assert results["projects"][0]["project"]["regionLabel"] == "서울 송파구"
+    assert results["projects"][0]["match"]["regionLabel"] == "서울 송파구"
     assert results["complexes"][0]["regionLabel"] == "서울 송파구"
 
 
 def test_punctuation_alone_returns_empty_groups(client):
     response = client.get("/search", params={"q": "?!"})
 
-    assert response.json() == {"addresses": [], "regions": [], "projects": [], "complexes": []}
+    assert response.json() == {
+        "addresses": [],
+        "regions": [],
+        "projects": [],
+        "complexes": [],
+        "isSimilar": False,
+    }
 
 
 @pytest.mark.parametrize("text", ["", "   ", "가" * 61, "가\x00"])
@@ -46,3 +53,10 @@ def test_no_text_causes_a_server_error(client, text):
 
 def test_forbids_caching_the_response(client):
     assert client.get("/search", params={"q": "송파"}).headers["Cache-Control"] == "no-store"
+
+
+def test_reads_projects_and_complexes_in_one_statement(client):
+    with record_statements() as statements:
+        client.get("/search", params={"q": "송파"})
+
+    assert sum("search_entry" in statement for statement in statements) == 1

@@ -7,6 +7,9 @@ export const search = {
   group: {addresses: 'Addresses', regions: 'Regions', projects: 'Projects', complexes: 'Complexes'},
   showMore: 'Show {{count}} more',
   households: '{{value}} households',
+  districts_one: '{{label}} and {{count}} other district',
+  districts: '{{label}} and {{count}} other districts',
+  similarResults: 'No exact match. These results are similar.',
   province: 'Province',
   introTitle: 'Which neighbourhood?',
   introHint:

@@ -7,6 +7,8 @@ export const search = {
   group: {addresses: '주소', regions: '지역', projects: '사업', complexes: '아파트'},
   showMore: '{{count}}개 더 보기',
   households: '{{value}}세대',
+  districts: '{{label}} 외 {{count}}곳',
+  similarResults: '일치하는 결과가 없어 비슷한 결과를 보여 드려요',
   province: '시·도',
   introTitle: '어느 동네가 궁금하세요?',
   introHint: '아파트, 주소, 노선, 역을 찾아보세요.\n초성(ㄹㅁㅇ)만 입력해도 돼요.',

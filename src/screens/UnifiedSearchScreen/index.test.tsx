@@ -6,7 +6,7 @@ import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react
 
 import {UnifiedSearchScreen} from '.';
 
-const NO_RESULTS = {addresses: [], regions: [], projects: [], complexes: []};
+const NO_RESULTS = {addresses: [], regions: [], projects: [], complexes: [], isSimilar: false};
 const ADDRESS = {
   label: '예시로 99',
   regionCode: '1171000000',
@@ -67,14 +67,27 @@ it('drops a response that arrives after a newer one', async () => {
   expect(screen.queryByText('나루마을 아파트')).toBeNull();
 });
 
-it('shows the subtype of a line instead of a region', async () => {
+it.each([
+  [0, '서울 강남구'],
+  [1, '서울 강남구 and 1 other district'],
+  [5, '서울 강남구 and 5 other districts'],
+])('shows the district of a line with %i others', async (otherDistrictCount, expected) => {
   const project = buildProject({type: 'transport', subtype: 'rail', lineId: 'L-1'});
-  const results = {...NO_RESULTS, projects: [{project, matchedName: null}]};
+  const match = {name: null, regionLabel: '서울 강남구', otherDistrictCount};
+  const results = {...NO_RESULTS, projects: [{project, match}]};
   renderSearch({server: createFakeServer({'/search': results})});
 
   enterText('한빛');
 
-  expect(await screen.findByText('Rail')).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('says when the results are those of a similar text', async () => {
+  renderSearch({server: createFakeServer({'/search': {...RESULTS, isSimilar: true}})});
+
+  enterText('나루역');
+
+  expect(await screen.findByText('No exact match. These results are similar.')).toBeOnTheScreen();
 });
 
 it('refuses more than 60 characters', () => {

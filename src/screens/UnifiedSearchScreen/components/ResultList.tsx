@@ -1,10 +1,12 @@
 import Building2 from 'lucide-react-native/icons/building-2';
+import Info from 'lucide-react-native/icons/info';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
+import {Banner} from '@/components/Banner';
 import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {ProjectRow} from '@/components/ProjectRow';
@@ -35,6 +37,7 @@ export function ResultList({results, searchText, isChoosingHome}: ResultListProp
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingBottom}}>
+      {results.isSimilar && <Banner icon={Info} message={t('search.similarResults')} />}
       <ResultGroup title={t('search.group.addresses')}>
         {results.addresses.map(address => (
           <ListRow
@@ -61,18 +64,21 @@ export function ResultList({results, searchText, isChoosingHome}: ResultListProp
         ))}
       </ResultGroup>
       <ResultGroup title={t('search.group.projects')}>
-        {results.projects.map(({project, matchedName}) => (
+        {results.projects.map(({project, match}) => (
           <ProjectRow
             key={project.id}
             project={project}
             title={
               <HighlightedText
-                text={joinLabels(formatProjectTitle(t, project), matchedName)}
+                text={joinLabels(formatProjectTitle(t, project), match.name)}
                 pattern={pattern}
               />
             }
-            // A line crosses many regions, and `regionLabel` names only one.
-            detail={project.lineId ? t(`project.subtype.${project.subtype}`) : project.regionLabel}
+            detail={
+              match.otherDistrictCount > 0
+                ? t('search.districts', {label: match.regionLabel, count: match.otherDistrictCount})
+                : match.regionLabel
+            }
             onPress={() => actions.selectProject(project)}
           />
         ))}

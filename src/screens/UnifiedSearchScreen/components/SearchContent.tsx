@@ -18,7 +18,8 @@ export function SearchContent(props: {searchText: string; isChoosingHome: boolea
         const results = props.isChoosingHome
           ? {...allResults, regions: [], projects: []}
           : allResults;
-        return Object.values(results).some(group => group.length > 0) ? (
+        const {addresses, regions, projects, complexes} = results;
+        return [addresses, regions, projects, complexes].some(group => group.length > 0) ? (
           <ResultList key={props.searchText} results={results} {...props} />
         ) : (
           <StateMessage
