@@ -19,7 +19,7 @@ from app.publishing.inputs import FactsInput, ProjectInput
 AREA = "구역면적(㎡)"
 HOUSEHOLDS = "사업시행세대수총계"
 COMPLETION_TARGET = "사업예정기간(사업완료)"
-PROPOSAL_DATE = "정비예정구역고시일자"
+PROPOSAL_COLUMNS = ("정비예정구역고시일자", "예비평가일자", "정비계획승인일자")
 TRANSFER_DATE = "이전고시일자"
 STEP_COLUMNS = {
     renewal.DIAGNOSIS: "안전진단일자",
@@ -31,14 +31,7 @@ STEP_COLUMNS = {
     renewal.CONSTRUCTION: "착공일자",
     renewal.COMPLETION: "준공일자",
 }
-NEWS_COLUMNS = (
-    PROPOSAL_DATE,
-    "예비평가일자",
-    "정비계획승인일자",
-    "정비구역지정일자(변경지정)",
-    "일반분양일자",
-    TRANSFER_DATE,
-)
+NEWS_COLUMNS = (*PROPOSAL_COLUMNS, "정비구역지정일자(변경지정)", "일반분양일자", TRANSFER_DATE)
 GENERIC_NAME_PATTERN = re.compile(r"\d|[A-Z]구역|주공")
 # Neighboring zones have a few consecutive lot numbers, but never this many.
 MIN_SERIES_LENGTH = 10
@@ -77,7 +70,9 @@ class GyeonggiRenewalAdapter(Adapter):
         )
 
         stage = renewal.get_stage(current_step)
-        proposed_at = renewal.read_past_date(row, PROPOSAL_DATE, source.published_at)
+        proposed_at = min(
+            renewal.read_past_dates(row, PROPOSAL_COLUMNS, source.published_at), default=None
+        )
         periods = renewal.read_stage_periods(row, STEP_COLUMNS, source.published_at)
         stage_dates = renewal.get_stage_dates(steps, periods, proposed_at)
         # Ownership is transferred after completion, so its notice bounds a missing 준공일자.

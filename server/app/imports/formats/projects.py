@@ -1,5 +1,6 @@
 """The product's own format for projects of every subtype."""
 
+import html
 from collections.abc import Sequence
 
 from app.core.enums import Grade, Precision, SizeMetric, StageName, Subtype
@@ -61,12 +62,13 @@ class ProjectsAdapter(Adapter):
         subtype = row.require_value("세부유형", parse_subtype)
         stage = row.require_value("현재단계", parse_stage)
         title_fields = split_title(row.require_text("사업명"))
+        source_title = html.unescape(row.require_text("출처제목"))
         source = SourceInput(
-            title=row.require_text("출처제목"),
+            title=source_title,
             issuer=row.require_text("출처기관"),
             published_at=row.require_value("출처일자", parse_date),
             url=row.require_value("출처URL", parse_web_url),
-            is_dataset=is_dataset_title(row.get_text("출처제목"), title_fields["title"]),
+            is_dataset=is_dataset_title(source_title, title_fields["title"]),
         )
         if source.published_at > today:
             raise row.build_rejection("출처일자", "아직 오지 않은 날짜예요.")

@@ -104,9 +104,12 @@ def read_past_date(row: Row, column: str, source_date: date) -> date | None:
     return None
 
 
+def read_past_dates(row: Row, columns: Iterable[str], source_date: date) -> list[date]:
+    return [value for column in columns if (value := read_past_date(row, column, source_date))]
+
+
 def read_latest_date(row: Row, columns: Iterable[str], source_date: date) -> date | None:
-    dates = (read_past_date(row, column, source_date) for column in columns)
-    return max(filter(None, dates), default=None)
+    return max(read_past_dates(row, columns, source_date), default=None)
 
 
 def read_procedure(
@@ -123,6 +126,10 @@ def read_procedure(
     dates = read_step_dates(context, record_id, row, columns)
 
     names = list_step_names(kind, current_step, dates)
+    if current_step == COMMITTEE and row.cells.get(columns[DESIGNATION]) == "":
+        # A committee can be approved first, so a designation without a date is still ahead.
+        names.remove(DESIGNATION)
+        names.insert(names.index(COMMITTEE) + 1, DESIGNATION)
     # The stated stage overrides the date of a step that would begin a later stage.
     usable_dates = {
         name: value
@@ -215,7 +222,7 @@ def get_stage_dates(
     periods: Mapping[StageName, PartialDate],
     proposed_at: date | None = None,
 ) -> dict[StageName, PartialDate]:
-    """Return the dates on which stages began. `proposed_at` is that of 정비예정구역 고시."""
+    """Return the dates on which stages began. `proposed_at` is that of the first plan."""
     step_dates = {step.name: step.started_at for step in steps if step.started_at}
     candidates = dict(periods) | {
         stage: PartialDate(date=step_dates[name])

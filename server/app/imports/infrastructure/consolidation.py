@@ -1,6 +1,7 @@
 """Builds one project from all reports of a facility, which are ordered oldest first."""
 
 from collections.abc import Sequence
+from datetime import date
 
 from app.core.enums import DatePrecision, Precision, StageName
 from app.core.partial_date import PartialDate
@@ -13,7 +14,6 @@ from app.regions.directory import get_region_directory
 def build_project(record_id: str, reports: Sequence[Report]) -> ProjectInput:
     ranked_reports = rank_reports(reports)
     description, schedule = ranked_reports[-1].description, ranked_reports[-1].schedule
-    review_dates = [report.source.published_at for report in reports if report.investment_review]
     return ProjectInput(
         id=record_id,
         title=description.title,
@@ -25,10 +25,16 @@ def build_project(record_id: str, reports: Sequence[Report]) -> ProjectInput:
         current_stage=schedule.stage,
         actual_dates=build_actual_dates(schedule.stage, reports),
         target_dates=schedule.target_dates,
-        other_news_at=max(review_dates, default=None),
+        other_news_at=max(filter(None, map(get_news_date, reports)), default=None),
         sources=list_sources(reports),
         **select_site(reports).model_dump(),
     )
+
+
+def get_news_date(report: Report) -> date | None:
+    if report.investment_review:
+        return report.source.published_at
+    return report.schedule.trade_started_at
 
 
 def find_review_note(reports: Sequence[Report]) -> str | None:

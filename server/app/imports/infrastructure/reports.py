@@ -1,5 +1,7 @@
 """What one file states about one facility. Imports store every report of a facility as JSON."""
 
+from datetime import date
+
 from pydantic import BaseModel
 
 from app.core.enums import Precision, StageName, Subtype, WorkKind
@@ -35,6 +37,8 @@ class Description(BaseModel):
 class Schedule(BaseModel):
     stage: StageName
     construction_start: PartialDate | None = None
+    # The start of a trade contract, which is news but not the start of construction.
+    trade_started_at: date | None = None
     target_dates: dict[StageName, PartialDate] = {}
 
 

@@ -108,9 +108,16 @@ def build_schedule(contracts: Sequence[Contract], source_date: date) -> Schedule
     if start and start.earliest_date > source_date:
         target_dates[StageName.CONSTRUCTION] = start
         return Schedule(stage=StageName.CONFIRMED, target_dates=target_dates)
-    if start is None or not main_contracts:
-        latest_start = min(start.date, source_date) if start else source_date
-        start = PartialDate(date=latest_start, precision=DatePrecision.UPPER_BOUND)
+    if start and main_contracts:
+        return Schedule(
+            stage=StageName.CONSTRUCTION, construction_start=start, target_dates=target_dates
+        )
+    trade_started_at = min(start.date, source_date) if start else None
     return Schedule(
-        stage=StageName.CONSTRUCTION, construction_start=start, target_dates=target_dates
+        stage=StageName.CONSTRUCTION,
+        construction_start=PartialDate(
+            date=trade_started_at or source_date, precision=DatePrecision.UPPER_BOUND
+        ),
+        trade_started_at=trade_started_at,
+        target_dates=target_dates,
     )

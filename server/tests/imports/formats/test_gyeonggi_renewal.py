@@ -147,3 +147,15 @@ def test_a_second_zone_on_a_lot_is_published_if_the_file_lists_both(session):
     import_zones(session, ZONE, ZONE | {"정비구역명": "솔빛아파트"})
 
     assert len(session.exec(select(ProjectRow.id)).all()) == 2
+
+
+def test_an_undated_designation_follows_a_current_committee(session):
+    import_zones(session, ZONE | {"사업단계": "추진위원회", "정비구역지정일자(최초지정)": ""})
+
+    assert list_steps(session)[1:3] == [("추진위원회 승인", None), ("정비구역 지정", None)]
+
+
+def test_planning_begins_with_a_plan_that_precedes_the_proposal_notice(session):
+    import_zones(session, ZONE | {"정비계획승인일자": "20120301"})
+
+    assert format_dates(get_only_record(session).actual_dates) == {"planned": "2012-03-01 day"}

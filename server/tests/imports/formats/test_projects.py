@@ -100,3 +100,9 @@ def test_a_source_that_lists_many_projects_is_a_dataset(session):
     project = import_project(session, {"출처제목": "공공건축 사업 현황"})
 
     assert project.sources[0].is_dataset
+
+
+def test_an_html_entity_in_a_source_title_is_decoded(session):
+    project = import_project(session, {"출처제목": "나루&middot;솔빛 고시"})
+
+    assert project.sources[0].title == "나루·솔빛 고시"

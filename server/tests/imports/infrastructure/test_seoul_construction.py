@@ -177,3 +177,9 @@ def test_the_cost_is_not_stored(session):
     import_contracts(session, CONTRACT_ROW)
 
     assert "987.65" not in session.exec(select(RecordRow)).one().model_dump_json()
+
+
+def test_the_start_of_a_trade_contract_is_the_last_news_without_a_main_contract(session):
+    import_contracts(session, CONTRACT_ROW | {"프로젝트 명": "나루도서관 신축 전기공사"})
+
+    assert str(get_only_record(session).other_news_at) == "2025-03-10"
