@@ -147,7 +147,8 @@ def select_closest_points() -> Select[int, AddressPointRow]:
         .lateral()
     )
     point = aliased(AddressPointRow, closest_points)
-    return select(lookup.address_index, point).join_from(lookups, point, true())
+    statement = select(lookup.address_index, point).join_from(lookups, point, true())
+    return statement.order_by(point.district_code)
 
 
 def locate_address(

@@ -12,7 +12,7 @@ from typing import Any, ClassVar
 from sqlmodel import Session
 
 from app.core.enums import RecordKind
-from app.imports.errors import MissingSourceError
+from app.imports.errors import ImportFileError, MissingSourceError
 from app.imports.table.dates import parse_date
 from app.imports.table.headers import Column
 from app.imports.table.reader import read_table
@@ -43,7 +43,10 @@ class ImportContext:
         dates = (row.get_value(column, parse_date) for row in self.rows)
         past_dates = [value for value in dates if value and value <= self.today]
         if self.rows and not past_dates:
-            raise MissingSourceError
+            raise ImportFileError(
+                f"{column} 열에서 지난 날짜를 읽지 못해 파일의 기준일을 알 수 없어요. "
+                "2026-03-05처럼 적거나 출처를 넣어 주세요."
+            )
         return max(past_dates, default=self.today)
 
     def get_published_project(self, record_id: str) -> ProjectInput | None:

@@ -34,6 +34,7 @@ FIELD_LABELS = {
     "procedure_steps": "절차",
     "mode": "노선 종류",
     "sections": "구간",
+    "coordinates": "구간 좌표",
     "nodes": "역·나들목",
     "households": "세대수",
     "floor_area_ratio": "용적률",

@@ -9,6 +9,12 @@ REQUIRED_MESSAGE = "꼭 필요한 항목이에요."
 # By Pydantic error type. A placeholder names an entry of the error's context.
 SCHEMA_MESSAGES = {
     "missing": REQUIRED_MESSAGE,
+    "string_too_short": REQUIRED_MESSAGE,
+    "extra_forbidden": "이 형식에 없는 항목이에요.",
+    "enum": "{expected} 중 하나여야 해요.",
+    "date_from_datetime_parsing": "날짜를 2026-03-05처럼 적어 주세요.",
+    "greater_than_equal": "{ge} 이상이어야 해요.",
+    "less_than_equal": "{le} 이하여야 해요.",
     "string_too_long": "{max_length}자까지 쓸 수 있어요.",
     "too_short": "{min_length}개 이상 필요해요.",
     "too_long": "{max_length}개까지 넣을 수 있어요.",

@@ -1,7 +1,12 @@
 import pytest
 
 from app.addresses.errors import OutsideRegionError
-from app.addresses.geocoder import GeocodeResult, geocode_address, resolve_district_code
+from app.addresses.geocoder import (
+    GeocodeResult,
+    geocode_address,
+    geocode_addresses,
+    resolve_district_code,
+)
 from tests.addresses.factories import store_points
 from tests.factories import SONGPA_CODE
 
@@ -21,6 +26,15 @@ def test_similar_lot_is_not_an_exact_match(session, lot):
     store_points(session, ("화성시 남양읍 가온리 12-3", 37.2, 126.82))
 
     assert geocode_address(session, f"화성시 남양읍 {lot}").precision == "approximate"
+
+
+def test_each_address_of_a_batch_gets_its_own_point(session):
+    store_points(session, ("송파구 예시로 1", 37.51, 127.08), ("송파구 예시로 2", 37.512, 127.08))
+    addresses = ["송파구 예시로 2", "송파구", "송파구 예시로 1"]
+
+    results = geocode_addresses(session, addresses)
+
+    assert [results[address].lat for address in addresses] == [37.512, None, 37.51]
 
 
 def test_mountain_lot_is_distinguished_from_the_plain_lot(session):

@@ -1,9 +1,12 @@
 import pytest
 
+from app.changes.models import DatasetRevisionRow
 from app.imports.errors import MissingSourceError
+from app.imports.models import ImportRunRow
 from app.imports.pipeline import discard_import, publish_import
 from app.publishing.models import DraftRow, RecordRow
-from tests.factories import TODAY
+from app.publishing.publish import PublishError
+from tests.factories import TODAY, build_line, publish
 from tests.imports.files import (
     PROJECT_ROW,
     build_csv,
@@ -114,3 +117,22 @@ def test_an_optional_column_that_the_header_lacks_is_reported(session):
     content = build_csv(PROJECT_ROW).replace("완료목표".encode(), "준공예정".encode())
 
     assert import_content(session, "projects", content).absent_columns == ["완료목표"]
+
+
+def test_a_publishing_import_of_several_batches_is_one_revision(session, monkeypatch):
+    monkeypatch.setattr("app.core.bulk.BATCH_SIZE", 1)
+
+    run = import_content(session, "projects", build_csv(PROJECT_ROW, SECOND_ROW))
+
+    assert run.outcome_counts["created"] == 2
+    assert (count_rows(session, RecordRow), count_rows(session, DatasetRevisionRow)) == (2, 1)
+
+
+def test_a_publishing_import_saves_nothing_if_a_later_batch_is_refused(session, monkeypatch):
+    monkeypatch.setattr("app.core.bulk.BATCH_SIZE", 1)
+    publish(session, build_line(id="P-2"))
+
+    with pytest.raises(PublishError):
+        import_rows(session, "projects", PROJECT_ROW, SECOND_ROW)
+
+    assert (count_rows(session, RecordRow), count_rows(session, ImportRunRow)) == (1, 0)

@@ -8,11 +8,11 @@ from typing import NamedTuple
 from app.addresses.errors import AddressError
 from app.addresses.geocoder import resolve_district_code
 from app.core.enums import Subtype
+from app.imports.formats.location_cells import LocationColumns, read_coordinates
 from app.imports.infrastructure.cells import Period, classify_row, parse_period
 from app.imports.infrastructure.classification import Facility, is_generic_name, list_aliases
 from app.imports.infrastructure.titles import ParsedTitle
 from app.imports.table.headers import normalize_label
-from app.imports.table.numbers import parse_latitude, parse_longitude
 from app.imports.table.rows import Row
 from app.regions.directory import get_region_directory
 
@@ -83,11 +83,11 @@ def read_address(row: Row) -> str:
 
 
 def read_point(row: Row, address: str) -> Point | None:
-    lat, lng = row.get_value(LAT, parse_latitude), row.get_value(LNG, parse_longitude)
-    if not lat or not lng:
+    coordinates = read_coordinates(row, LocationColumns(ADDRESS, LAT, LNG))
+    if coordinates is None:
         return None
     try:
-        return Point(lat, lng, resolve_district_code(address, lat, lng))
+        return Point(*coordinates, resolve_district_code(address, *coordinates))
     except AddressError:
         row.add_warning(LAT, "좌표가 주소의 지역을 벗어나 쓰지 않았어요.")
         return None

@@ -2,6 +2,7 @@
 
 import pytest
 
+from app.imports.errors import ImportFileError
 from tests.factories import build_source
 from tests.imports.files import COMPLEX_ROW, correct_only_record, get_only_record, import_rows
 
@@ -116,6 +117,11 @@ def test_a_register_row_with_only_unreadable_ratios_is_rejected(session):
     [result] = import_rows(session, "building-register", row)
 
     assert (result.outcome, result.column_name) == ("rejected", "용적률(%)")
+
+
+def test_a_register_without_a_readable_date_is_refused_with_the_name_of_the_column(session):
+    with pytest.raises(ImportFileError, match="생성일자"):
+        import_rows(session, "building-register", REGISTER_ROW | {"생성일자": "04/02/2026"})
 
 
 def test_a_complex_that_only_an_older_file_lists_is_held_for_review(session):

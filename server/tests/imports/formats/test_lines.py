@@ -92,3 +92,17 @@ def test_a_stated_source_kind_overrides_the_title(session):
     import_features(session, build_feature(sources=[DATASET_SOURCE | {"isDataset": False}]))
 
     assert not get_only_record(session).sources[0].is_dataset
+
+
+def test_swapped_coordinates_are_rejected_with_the_valid_range(session):
+    geometry = {"type": "MultiLineString", "coordinates": [[[37.5, 127.05], [37.5, 127.11]]]}
+
+    [result] = import_features(session, build_feature() | {"geometry": geometry})
+
+    assert result.reason == "구간 좌표 ‘37.5’: 124.5 이상이어야 해요."
+
+
+def test_an_unknown_mode_is_rejected_with_the_valid_values(session):
+    [result] = import_features(session, build_feature(mode="ferry"))
+
+    assert result.reason == "properties.mode ‘ferry’: 'rail' or 'road' 중 하나여야 해요."
