@@ -4,16 +4,16 @@ from collections.abc import Callable, Collection, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
 
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete
 
-from app.core.bulk import defer_garbage_collection, split_into_batches
+from app.core.bulk import defer_garbage_collection, match_any, split_into_batches
 from app.imports.adapter import Adapter, ImportContext
 from app.imports.conversion import convert_rows
 from app.imports.editions import find_missing_titles
 from app.imports.errors import ImportFileError, MissingSourceError
 from app.imports.formats.address_points import save_address_points
 from app.imports.models import ImportRunRow
-from app.imports.queries import count_outcomes, match_run_drafts
+from app.imports.queries import count_outcomes, list_run_draft_ids
 from app.imports.registry import get_format
 from app.imports.results import RowResult, save_results
 from app.imports.stored_records import generate_drafts
@@ -89,11 +89,10 @@ def publish_import(
     """Publish the drafts of `row_numbers`, or by default all that are not held for review."""
     acquire_publish_lock(session)
     delete_undo_log(session, run_id)
-    statement = select(DraftRow.id).where(match_run_drafts(session, run_id, row_numbers))
+    drafts = generate_drafts(session, list_run_draft_ids(session, run_id, row_numbers))
     if row_numbers is None:
-        statement = statement.where(col(DraftRow.review_note).is_(None))
-    draft_ids = session.exec(statement.order_by(col(DraftRow.id))).all()
-    return publish_drafts(session, generate_drafts(session, draft_ids), today)
+        drafts = (draft for draft in drafts if draft.review_note is None)
+    return publish_drafts(session, drafts, today)
 
 
 def discard_import(
@@ -104,7 +103,8 @@ def discard_import(
     Discarding all of an import that was never published also reverts its other changes.
     """
     acquire_publish_lock(session)
-    statement = delete(DraftRow).where(match_run_drafts(session, run_id, row_numbers))
+    draft_ids = list_run_draft_ids(session, run_id, row_numbers)
+    statement = delete(DraftRow).where(match_any(DraftRow.id, draft_ids))
     record_ids = session.scalars(statement.returning(col(DraftRow.record_id))).all()
     delete_record_keys(session, run_id, record_ids)
     if row_numbers is None:

@@ -2,7 +2,6 @@
 
 from collections.abc import Collection, Sequence
 
-from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, func, or_, select
 
 from app.core.bulk import match_any
@@ -38,15 +37,17 @@ def list_problem_results(session: Session, run_id: int) -> Sequence[ImportResult
     return session.exec(statement).all()
 
 
-def match_run_drafts(
+def list_run_draft_ids(
     session: Session, run_id: int, row_numbers: Collection[int] | None
-) -> ColumnElement[bool]:
-    """Match the unpublished drafts of an import, or only those of `row_numbers`."""
-    draft_ids = select(ImportResultRow.draft_id).where(ImportResultRow.run_id == run_id)
+) -> list[int]:
+    """Return the IDs of the unpublished drafts of an import, or only those of `row_numbers`.
+
+    As a subquery, this becomes a quadratic nested loop while the table statistics are stale.
+    """
+    statement = select(ImportResultRow.draft_id).where(ImportResultRow.run_id == run_id)
     if row_numbers is not None:
-        draft_ids = draft_ids.where(match_any(ImportResultRow.row_number, row_numbers))
-    # Right after an import, stale statistics would make a subquery a quadratic nested loop.
-    return match_any(DraftRow.id, filter(None, session.exec(draft_ids)))
+        statement = statement.where(match_any(ImportResultRow.row_number, row_numbers))
+    return sorted(filter(None, session.exec(statement)))
 
 
 def count_outcomes(session: Session, run_id: int) -> dict[str, int]:

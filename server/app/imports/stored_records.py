@@ -57,7 +57,7 @@ def insert_drafts(session: Session, drafts: Sequence[DraftRow]) -> None:
     copy_rows(session, DraftRow, [draft.model_dump(exclude={"created_at"}) for draft in drafts])
 
 
-def generate_drafts(session: Session, draft_ids: Iterable[int | None]) -> Iterator[DraftRow]:
+def generate_drafts(session: Session, draft_ids: Iterable[int]) -> Iterator[DraftRow]:
     for batch in split_into_batches(draft_ids):
         statement = select(DraftRow).where(match_any(DraftRow.id, batch))
         yield from session.exec(statement.order_by(col(DraftRow.id)))
