@@ -20,7 +20,7 @@ from app.imports.stored_records import generate_drafts
 from app.imports.table.rows import Row
 from app.imports.undo import apply_undo_log, delete_record_keys, delete_undo_log
 from app.publishing.inputs import SourceInput
-from app.publishing.models import DraftRow
+from app.publishing.models import Draft, DraftRow
 from app.publishing.publish import PublishResult, acquire_publish_lock, publish_drafts
 
 # Receives the results and their total count, and yields the results, like `Progress.track`.
@@ -131,7 +131,7 @@ def process_rows(
 
 def generate_ready_drafts(
     session: Session, run: ImportRunRow, results: Iterable[RowResult]
-) -> Iterator[DraftRow]:
+) -> Iterator[Draft]:
     """Save the report and the held drafts, and yield the other drafts without saving them."""
     for batch in split_into_batches(results):
         ready_drafts = []

@@ -21,9 +21,8 @@ from app.imports.merging import MergeResult, merge_statement
 from app.imports.models import Outcome
 from app.imports.statements import ImportState, build_statement, get_known_date, is_order_unknown
 from app.imports.table.rows import Row
-from app.publishing.drafts import build_draft
 from app.publishing.inputs import RecordInput, StagedInput
-from app.publishing.models import DraftRow
+from app.publishing.models import Draft, DraftRow, ImportedDraft
 from app.publishing.records import PublishedRecord
 from app.publishing.validation import find_record_problems
 
@@ -43,7 +42,7 @@ class Decision:
     outcome: Outcome
     reason: str | None = None
     # A new draft, or the pending one if it stays. Any other pending draft is obsolete.
-    draft: DraftRow | None = None
+    draft: Draft | None = None
     # The new `import_state` of a published record whose payload does not change.
     import_state: Payload | None = None
     is_outdated: bool = False
@@ -96,10 +95,12 @@ def reconcile_record(
         superseded_hashes=published_state.list_superseded_hashes(adapter.namespace, statement),
     )
     regression_note = STAGE_REGRESSION_NOTE if is_stage_regression(record, published) else None
-    draft = build_draft(
-        record,
-        version,
-        author,
+    draft = ImportedDraft(
+        record_kind=record.record_kind,
+        record_id=record.id,
+        payload=record.model_dump(mode="json"),
+        base_version=version,
+        author=author,
         reason=regression_note,
         review_note=review_note or regression_note,
         import_state=new_state.model_dump(mode="json"),
@@ -165,7 +166,7 @@ def is_stage_regression(record: RecordInput, published: PublishedRecord | None) 
 
 
 def compare_draft(
-    draft: DraftRow, published: PublishedRecord | None, pending: DraftRow | None
+    draft: Draft, published: PublishedRecord | None, pending: DraftRow | None
 ) -> Decision:
     if pending and (pending.payload, pending.import_state) == (draft.payload, draft.import_state):
         if pending.review_note:

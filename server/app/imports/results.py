@@ -12,7 +12,7 @@ from app.imports.errors import RowError, RowSkippedError
 from app.imports.models import ImportResultRow, Outcome
 from app.imports.stored_records import insert_drafts
 from app.imports.table.rows import Row
-from app.publishing.models import DraftRow
+from app.publishing.models import Draft, ImportedDraft
 
 
 @dataclass(slots=True)
@@ -23,7 +23,7 @@ class RowResult:
     title: str | None = None
     column_name: str | None = None
     reason: str | None = None
-    draft: DraftRow | None = None
+    draft: Draft | None = None
 
     @classmethod
     def from_error(cls, row: Row, error: RowError, record_id: str | None = None) -> Self:
@@ -32,8 +32,8 @@ class RowResult:
 
 
 def save_results(session: Session, run_id: int, results: Sequence[RowResult]) -> None:
-    drafts = [result.draft for result in results if result.draft]
-    insert_drafts(session, [draft for draft in drafts if draft.id is None])
+    drafts = [result.draft for result in results if isinstance(result.draft, ImportedDraft)]
+    insert_drafts(session, drafts)
     result_rows = [
         {
             "run_id": run_id,

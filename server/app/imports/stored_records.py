@@ -7,7 +7,7 @@ from sqlmodel import Session, col, delete, func, select, update
 
 from app.core.bulk import copy_rows, match_any, split_into_batches
 from app.imports.models import ImportStateChangeRow
-from app.publishing.models import DraftRow, RecordRow
+from app.publishing.models import DraftRow, ImportedDraft, RecordRow
 
 
 def load_pending_drafts(
@@ -46,15 +46,15 @@ def save_import_states(session: Session, changes: Sequence[ImportStateChangeRow]
         session.exec(update(RecordRow), params=parameters)
 
 
-def insert_drafts(session: Session, drafts: Sequence[DraftRow]) -> None:
-    """Insert `drafts` with COPY and set their IDs, without adding them to `session`."""
+def insert_drafts(session: Session, drafts: Sequence[ImportedDraft]) -> None:
+    """Insert `drafts` with COPY and set their IDs."""
     if not drafts:
         return
     next_id = func.nextval(func.pg_get_serial_sequence(DraftRow.__tablename__, "id"))
     draft_ids = session.exec(select(next_id).select_from(func.generate_series(1, len(drafts))))
     for draft, draft_id in zip(drafts, draft_ids, strict=True):
         draft.id = draft_id
-    copy_rows(session, DraftRow, [draft.model_dump(exclude={"created_at"}) for draft in drafts])
+    copy_rows(session, DraftRow, [vars(draft) for draft in drafts])
 
 
 def generate_drafts(session: Session, draft_ids: Iterable[int]) -> Iterator[DraftRow]:

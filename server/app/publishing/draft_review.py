@@ -13,7 +13,7 @@ from app.core.enums import RecordKind
 from app.publishing.activity import find_last_news_date, get_latest_source_date
 from app.publishing.change_detection import Change, detect_changes, list_new_sources
 from app.publishing.inputs import INPUT_CLASS_BY_KIND, ComplexInput, RecordInput, StagedInput
-from app.publishing.models import DraftRow
+from app.publishing.models import Draft
 from app.publishing.problems import RecordProblem, list_schema_problems
 from app.publishing.records import PublishedRecord, RecordKey, load_records_of_every_kind
 from app.publishing.validation import find_record_problems
@@ -24,7 +24,7 @@ CONFLICTING_KINDS = {RecordKind.PROJECT: RecordKind.LINE, RecordKind.LINE: Recor
 
 @dataclass(frozen=True)
 class DraftReview:
-    draft: DraftRow
+    draft: Draft
     published: PublishedRecord | None
     old_record: RecordInput | None
     # None for a withdrawal, and for a payload that fails its input schema.
@@ -75,13 +75,13 @@ class DraftReview:
         return get_latest_source_date(new) if is_imported else today
 
 
-def review_drafts(session: Session, drafts: Sequence[DraftRow], today: date) -> list[DraftReview]:
+def review_drafts(session: Session, drafts: Sequence[Draft], today: date) -> list[DraftReview]:
     published_records = load_records_of_every_kind(session, [draft.record_id for draft in drafts])
     return [review_draft(draft, published_records, today) for draft in drafts]
 
 
 def review_draft(
-    draft: DraftRow, published_records: Mapping[RecordKey, PublishedRecord], today: date
+    draft: Draft, published_records: Mapping[RecordKey, PublishedRecord], today: date
 ) -> DraftReview:
     input_class = INPUT_CLASS_BY_KIND[draft.record_kind]
     published = published_records.get((draft.record_kind, draft.record_id))
@@ -99,7 +99,7 @@ def review_draft(
 
 
 def find_conflicts(
-    draft: DraftRow, published_records: Mapping[RecordKey, PublishedRecord]
+    draft: Draft, published_records: Mapping[RecordKey, PublishedRecord]
 ) -> Iterator[RecordProblem]:
     published = published_records.get((draft.record_kind, draft.record_id))
     current_version = published.version if published else 0
@@ -112,7 +112,7 @@ def find_conflicts(
 
 
 def find_transition_problems(
-    draft: DraftRow, old_record: RecordInput | None, new_record: RecordInput
+    draft: Draft, old_record: RecordInput | None, new_record: RecordInput
 ) -> Iterator[RecordProblem]:
     if new_record.id != draft.record_id:
         yield RecordProblem("id", f"코드는 바꿀 수 없어요: {draft.record_id} → {new_record.id}")

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import date
-from typing import Any
 
 from sqlmodel import Session
 
@@ -13,15 +12,7 @@ from app.publishing.publish import PublishResult, publish_drafts
 from app.publishing.records import load_records_of_every_kind
 
 
-def build_draft(
-    record: RecordInput,
-    base_version: int,
-    author: str,
-    *,
-    reason: str | None = None,
-    review_note: str | None = None,
-    import_state: dict[str, Any] | None = None,
-) -> DraftRow:
+def build_draft(record: RecordInput, base_version: int, author: str) -> DraftRow:
     """Return an unsaved draft. `base_version` is 0 for a record that was never published."""
     return DraftRow(
         record_kind=record.record_kind,
@@ -29,9 +20,6 @@ def build_draft(
         payload=record.model_dump(mode="json"),
         base_version=base_version,
         author=author,
-        reason=reason,
-        review_note=review_note,
-        import_state=import_state,
     )
 
 

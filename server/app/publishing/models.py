@@ -1,5 +1,6 @@
 """Each `payload` is the JSON form of the record's input schema."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 
@@ -28,6 +29,24 @@ class DraftRow(SQLModel, table=True):
     # Set by an import, and copied to `RecordRow.import_state` on publish.
     import_state: dict[str, Any] | None = define_json_field(nullable=True)
     created_at: datetime = define_creation_time_field()
+
+
+@dataclass
+class ImportedDraft:
+    """The values of a DraftRow. Building that ORM object would take a seventh of an import."""
+
+    record_kind: RecordKind
+    record_id: str
+    payload: dict[str, Any]
+    base_version: int
+    author: str
+    reason: str | None
+    review_note: str | None
+    import_state: dict[str, Any]
+    id: int | None = None
+
+
+Draft = DraftRow | ImportedDraft
 
 
 class RecordRow(SQLModel, table=True):

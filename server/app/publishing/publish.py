@@ -10,7 +10,7 @@ from sqlmodel import Session, delete, func, select
 from app.changes.models import REVISION_CHANNEL, DatasetRevisionRow
 from app.core.bulk import defer_garbage_collection, match_any, split_into_batches
 from app.publishing.draft_review import review_drafts
-from app.publishing.models import DraftRow
+from app.publishing.models import Draft, DraftRow
 from app.publishing.problems import RecordProblem
 from app.publishing.region_counts import rebuild_region_counts
 from app.publishing.table_writer import write_published_rows, write_record_rows
@@ -39,7 +39,7 @@ class PublishError(Exception):
         self.problems = problems
 
 
-def publish_drafts(session: Session, drafts: Iterable[DraftRow], today: date) -> PublishResult:
+def publish_drafts(session: Session, drafts: Iterable[Draft], today: date) -> PublishResult:
     """Publish all of `drafts` and commit `session`, or roll it back and raise PublishError.
 
     A draft can be unsaved. A saved draft is deleted once it is published.
@@ -54,7 +54,7 @@ def publish_drafts(session: Session, drafts: Iterable[DraftRow], today: date) ->
 
 
 @defer_garbage_collection()
-def write_drafts(session: Session, drafts: Iterable[DraftRow], today: date) -> PublishResult:
+def write_drafts(session: Session, drafts: Iterable[Draft], today: date) -> PublishResult:
     acquire_publish_lock(session)
     problems: dict[str, list[RecordProblem]] = {}
     draft_counts: Counter[str] = Counter()
@@ -94,7 +94,7 @@ def acquire_publish_lock(session: Session) -> None:
 
 
 def find_duplicate_drafts(
-    drafts: Iterable[DraftRow], draft_counts: Counter[str]
+    drafts: Iterable[Draft], draft_counts: Counter[str]
 ) -> dict[str, list[RecordProblem]]:
     return {
         record_id: [RecordProblem("id", f"같은 코드의 초안이 {draft_count}개예요: {record_id}")]

@@ -100,8 +100,10 @@ def test_edit_without_a_new_source_takes_the_publish_date(session):
 def test_reimport_of_an_old_file_takes_the_date_of_that_file(session):
     publish(session, build_dataset_project("2026-03-25"))
     project = build_dataset_project("2026-03-25", lat=37.51)
+    draft = build_draft(project, 1, "import")
+    draft.import_state = {}
 
-    publish_drafts(session, [build_draft(project, 1, "import", import_state={})], TODAY)
+    publish_drafts(session, [draft], TODAY)
 
     assert get_change_event(session, "location").at == date(2026, 3, 25)
 

@@ -44,7 +44,8 @@ def test_edit_replaces_the_published_row(session):
 
 def test_each_version_has_an_audit_entry(session):
     publish(session, build_project())
-    draft = build_draft(build_project(title="새 이름"), 1, "민지", reason="오타")
+    draft = build_draft(build_project(title="새 이름"), 1, "민지")
+    draft.reason = "오타"
 
     publish_drafts(session, [draft], TODAY)
 
@@ -63,7 +64,8 @@ def test_unchanged_payload_writes_nothing(session):
 
 def test_unchanged_payload_still_stores_its_import_state(session):
     publish(session, build_project())
-    draft = build_draft(build_project(), 1, "import", import_state={"edition": 2})
+    draft = build_draft(build_project(), 1, "import")
+    draft.import_state = {"edition": 2}
 
     publish_drafts(session, [draft], TODAY)
 
@@ -72,7 +74,8 @@ def test_unchanged_payload_still_stores_its_import_state(session):
 
 
 def test_editor_draft_keeps_the_import_state(session):
-    draft = build_draft(build_project(), 0, "import", import_state={"edition": 1})
+    draft = build_draft(build_project(), 0, "import")
+    draft.import_state = {"edition": 1}
     publish_drafts(session, [draft], TODAY)
 
     publish(session, build_project(title="새 이름"))
@@ -131,8 +134,10 @@ def test_moving_a_stage_back_without_a_reason_is_refused(session):
 
 def test_stage_moves_back_with_a_reason(session):
     publish(session, build_project(**build_stage_fields("confirmed")))
+    draft = build_draft(build_project(), 1, "editor")
+    draft.reason = "고시 철회"
 
-    publish_drafts(session, [build_draft(build_project(), 1, "editor", reason="고시 철회")], TODAY)
+    publish_drafts(session, [draft], TODAY)
 
     assert session.exec(select(ProjectRow.current_stage)).one() == "planned"
 
