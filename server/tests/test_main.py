@@ -1,7 +1,7 @@
 """Behavior that every route of the public API shares."""
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from benchmarks.statements import record_statements
 from tests.api_helpers import build_unlocated_project, fetch_json
@@ -110,7 +110,7 @@ def test_publish_changes_the_etag_of_only_its_cell(client, publish, bbox, expect
     assert response.status_code == expected_status
 
 
-def test_publish_between_the_statements_of_a_request_is_invisible_to_it(client, publish):
+def test_publish_between_the_statements_of_a_request_is_invisible_to_it(client, publish, request):
     def publish_title(title):
         publish(
             build_complex(),
@@ -120,10 +120,13 @@ def test_publish_between_the_statements_of_a_request_is_invisible_to_it(client, 
 
     publish_title("이전 이름")
 
-    @event.listens_for(client.app_state["engine"].sync_engine, "after_cursor_execute", named=True)
-    def publish_after_distance_query(statement, **_):
+    def publish_after_distance_query(connection, cursor, statement, *_):
         if "distance_m" in statement:
             publish_title("새 이름")
+
+    listener = (Engine, "after_cursor_execute", publish_after_distance_query)
+    event.listen(*listener)
+    request.addfinalizer(lambda: event.remove(*listener))
 
     body = fetch_json(client, "/complexes/A00000001/projects")
 

@@ -5,12 +5,12 @@ from typing import Any
 
 from sqlalchemy import JSON, ColumnElement, Text, bindparam, cast, func, tuple_
 from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.changes.models import ChangeEventRow, DatasetRevisionRow
 from app.changes.schemas import ChangeEvent
+from app.core.api_database import Database
 from app.core.enums import ChangeKind
 from app.core.pagination import ROW_LIMIT, AnyRow, fetch_page_json
 from app.projects.models import ProjectRegionRow, ProjectRow
@@ -73,7 +73,7 @@ def parse_change_cursor(cursor: str) -> tuple[date, int]:
 
 
 async def fetch_feed_page_json(
-    engine: AsyncEngine, item_json: ColumnElement[str], since: date, cursor: str | None
+    database: Database, item_json: ColumnElement[str], since: date, cursor: str | None
 ) -> str:
     """Return a page with one `item_json` per change. It can use the event and its project."""
     statement = (
@@ -86,5 +86,5 @@ async def fetch_feed_page_json(
         sort_key = tuple_(col(ChangeEventRow.at), col(ChangeEventRow.id))
         statement = statement.where(sort_key < parse_change_cursor(cursor))
     return await fetch_page_json(
-        engine, statement.limit(ROW_LIMIT), {}, attrgetter("item_json"), format_change_cursor
+        database, statement.limit(ROW_LIMIT), {}, attrgetter("item_json"), format_change_cursor
     )

@@ -14,7 +14,7 @@ from app.changes.queries import (
     fetch_feed_page_json,
 )
 from app.changes.schemas import DatasetRevision
-from app.core.api_database import ApiEngine, ApiSession
+from app.core.api_database import ApiDatabase, ApiSession
 from app.core.clock import Today
 from app.core.parameters import CURSOR_DESCRIPTION
 from app.core.raw_json import RawJsonResponse
@@ -43,19 +43,19 @@ ChangeCursor = Annotated[
 
 @router.get("/changes", response_model=Page[ProjectChange])
 async def list_changes(
-    engine: ApiEngine, first_date: FirstDate, cursor: ChangeCursor = None
+    database: ApiDatabase, first_date: FirstDate, cursor: ChangeCursor = None
 ) -> RawJsonResponse:
     """List recent changes of every kind except `source`, newest first."""
-    page_json = await fetch_feed_page_json(engine, PROJECT_CHANGE_JSON, first_date, cursor)
+    page_json = await fetch_feed_page_json(database, PROJECT_CHANGE_JSON, first_date, cursor)
     return RawJsonResponse(page_json)
 
 
 @router.get("/changes/ids", response_model=Page[str])
 async def list_change_ids(
-    engine: ApiEngine, first_date: FirstDate, cursor: ChangeCursor = None
+    database: ApiDatabase, first_date: FirstDate, cursor: ChangeCursor = None
 ) -> RawJsonResponse:
     """List only the IDs of `/changes`, which tell a client whether it has unseen changes."""
-    return RawJsonResponse(await fetch_feed_page_json(engine, CHANGE_ID_JSON, first_date, cursor))
+    return RawJsonResponse(await fetch_feed_page_json(database, CHANGE_ID_JSON, first_date, cursor))
 
 
 @revision_router.get("/health")

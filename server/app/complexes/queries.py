@@ -4,12 +4,12 @@ from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import bindparam
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.complexes.models import ComplexRow
 from app.complexes.schemas import Complex, ComplexMarker
+from app.core.api_database import Database
 from app.core.pagination import AnyRow, AnySelect, fetch_page_json, paginate_by_id
 from app.core.parameters import BboxListParameters
 from app.core.spatial import BBOX, build_point_filter
@@ -34,9 +34,11 @@ def select_marker_page(*, has_bbox: bool) -> AnySelect:
     return paginate_by_id(statement)
 
 
-async def fetch_complex_page_json(engine: AsyncEngine, parameters: BboxListParameters) -> str:
+async def fetch_complex_page_json(database: Database, parameters: BboxListParameters) -> str:
     statement = select_marker_page(has_bbox=parameters.bbox is not None)
-    return await fetch_page_json(engine, statement, parameters.get_bind_values(), serialize_marker)
+    return await fetch_page_json(
+        database, statement, parameters.get_bind_values(), serialize_marker
+    )
 
 
 def build_complex(row: AnyRow) -> Complex:

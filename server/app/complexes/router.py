@@ -8,7 +8,7 @@ from app.complexes.queries import (
     find_complex,
 )
 from app.complexes.schemas import Complex, ComplexMarker, ComplexProjects
-from app.core.api_database import ApiEngine, ApiSession
+from app.core.api_database import ApiDatabase, ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors
 from app.core.field_types import RecordId
 from app.core.parameters import BboxListParameters
@@ -20,9 +20,9 @@ router = APIRouter(tags=["complexes"])
 
 @router.get("/complexes", response_model=Page[ComplexMarker])
 async def list_complexes(
-    engine: ApiEngine, parameters: Annotated[BboxListParameters, Query()]
+    database: ApiDatabase, parameters: Annotated[BboxListParameters, Query()]
 ) -> RawJsonResponse:
-    return RawJsonResponse(await fetch_complex_page_json(engine, parameters))
+    return RawJsonResponse(await fetch_complex_page_json(database, parameters))
 
 
 @router.get("/complexes/{id}", responses=describe_errors(404))

@@ -6,7 +6,8 @@ from operator import attrgetter
 from typing import Any
 
 from sqlalchemy import Integer, Row, Select, String, bindparam, or_
-from sqlalchemy.ext.asyncio import AsyncEngine
+
+from app.core.api_database import Database
 
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
@@ -23,17 +24,15 @@ def paginate_by_id(statement: AnySelect) -> AnySelect:
 
 
 async def fetch_page_json(
-    engine: AsyncEngine,
+    database: Database,
     statement: AnySelect,
     bind_values: dict[str, Any],
     serialize_item: Callable[[AnyRow], str],
     format_cursor: Callable[[AnyRow], str] = attrgetter("id"),
 ) -> str:
     """Serialize the rows of `statement`, which is ordered and limited to ROW_LIMIT, as a `Page`."""
-    async with engine.connect() as connection:
-        # The extra row indicates whether a next page exists.
-        result = await connection.execute(statement, bind_values | {"row_limit": PAGE_SIZE + 1})
-    rows = result.all()
+    # The extra row indicates whether a next page exists.
+    rows = await database.fetch_rows(statement, bind_values | {"row_limit": PAGE_SIZE + 1})
     page_rows = rows[:PAGE_SIZE]
     next_cursor = format_cursor(page_rows[-1]) if len(rows) > PAGE_SIZE else None
     items = ",".join(map(serialize_item, page_rows))

@@ -3,10 +3,10 @@ from functools import cache
 from operator import attrgetter
 
 from sqlalchemy import func
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from app.core.api_database import Database
 from app.core.pagination import AnySelect, fetch_page_json, paginate_by_id
 from app.core.parameters import BboxListParameters
 from app.core.spatial import BBOX, build_envelope
@@ -24,10 +24,10 @@ def select_line_page(*, has_bbox: bool) -> AnySelect:
     return paginate_by_id(statement)
 
 
-async def fetch_line_page_json(engine: AsyncEngine, parameters: BboxListParameters) -> str:
+async def fetch_line_page_json(database: Database, parameters: BboxListParameters) -> str:
     statement = select_line_page(has_bbox=parameters.bbox is not None)
     return await fetch_page_json(
-        engine, statement, parameters.get_bind_values(), attrgetter("summary_json")
+        database, statement, parameters.get_bind_values(), attrgetter("summary_json")
     )
 
 

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from app.core.api_database import ApiEngine, ApiSession
+from app.core.api_database import ApiDatabase, ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors
 from app.core.field_types import RecordId
 from app.core.parameters import BboxListParameters
@@ -16,10 +16,10 @@ router = APIRouter(tags=["lines"])
 
 @router.get("/lines", response_model=Page[Line])
 async def list_lines(
-    engine: ApiEngine, parameters: Annotated[BboxListParameters, Query()]
+    database: ApiDatabase, parameters: Annotated[BboxListParameters, Query()]
 ) -> RawJsonResponse:
     """List the lines that are not cancelled. `bbox` matches a line whose route crosses it."""
-    return RawJsonResponse(await fetch_line_page_json(engine, parameters))
+    return RawJsonResponse(await fetch_line_page_json(database, parameters))
 
 
 @router.get("/lines/{id}", responses=describe_errors(404))

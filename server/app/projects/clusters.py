@@ -4,9 +4,9 @@ from functools import cache
 
 from pydantic_core import to_json
 from sqlalchemy import bindparam, func
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col, select
 
+from app.core.api_database import Database
 from app.core.enums import Precision, ProjectType
 from app.core.pagination import ROW_LIMIT, AnyRow, AnySelect, fetch_page_json
 from app.lines.models import LineRow
@@ -46,9 +46,9 @@ def select_cluster_page(parameter_names: tuple[str, ...]) -> AnySelect:
     return statement.group_by(cell).order_by(cell).limit(ROW_LIMIT)
 
 
-async def fetch_cluster_page_json(engine: AsyncEngine, parameters: ClusterListParameters) -> str:
+async def fetch_cluster_page_json(database: Database, parameters: ClusterListParameters) -> str:
     statement = select_cluster_page(list_given_names(parameters))
     bind_values = dict(parameters) | {"cursor": int(parameters.cursor or 0)}
     return await fetch_page_json(
-        engine, statement, bind_values, serialize_cluster, lambda row: str(row.cluster_cell)
+        database, statement, bind_values, serialize_cluster, lambda row: str(row.cluster_cell)
     )

@@ -4,12 +4,12 @@ from operator import attrgetter
 from typing import Any
 
 from sqlalchemy import ColumnElement, bindparam, union_all
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlalchemy.orm import Mapped
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.changes.queries import list_project_changes
+from app.core.api_database import Database
 from app.core.enums import Precision, RegionLevel
 from app.core.pagination import AnySelect, fetch_page_json, paginate_by_id
 from app.core.spatial import BBOX, build_point_filter
@@ -81,10 +81,10 @@ def select_project_page(parameter_names: tuple[str, ...]) -> AnySelect:
     return paginate_by_id(statement)
 
 
-async def fetch_project_page_json(engine: AsyncEngine, parameters: ProjectListParameters) -> str:
+async def fetch_project_page_json(database: Database, parameters: ProjectListParameters) -> str:
     statement = select_project_page(list_given_names(parameters))
     return await fetch_page_json(
-        engine, statement, parameters.get_bind_values(), attrgetter("summary_json")
+        database, statement, parameters.get_bind_values(), attrgetter("summary_json")
     )
 
 

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from app.core.api_database import ApiEngine, ApiSession
+from app.core.api_database import ApiDatabase, ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors
 from app.core.field_types import RecordId
 from app.core.raw_json import RawJsonResponse
@@ -17,14 +17,14 @@ router = APIRouter(tags=["projects"])
 
 @router.get("/projects", response_model=Page[Project])
 async def list_projects(
-    engine: ApiEngine, parameters: Annotated[ProjectListParameters, Query()]
+    database: ApiDatabase, parameters: Annotated[ProjectListParameters, Query()]
 ) -> RawJsonResponse:
     """List the projects that are not cancelled, the projects of lines included.
 
     `bbox` matches a project with any location inside it, and the unknown-location projects of the
     cities and districts whose bounding box intersects it.
     """
-    return RawJsonResponse(await fetch_project_page_json(engine, parameters))
+    return RawJsonResponse(await fetch_project_page_json(database, parameters))
 
 
 @router.get("/projects/{id}", responses=describe_errors(404))
@@ -37,7 +37,7 @@ async def get_project(session: ApiSession, id: RecordId) -> ProjectDetail:
 
 @router.get("/clusters", response_model=Page[Cluster])
 async def list_clusters(
-    engine: ApiEngine, parameters: Annotated[ClusterListParameters, Query()]
+    database: ApiDatabase, parameters: Annotated[ClusterListParameters, Query()]
 ) -> RawJsonResponse:
     """Count the projects that have a pin: no line, cancelled or unknown-location project."""
-    return RawJsonResponse(await fetch_cluster_page_json(engine, parameters))
+    return RawJsonResponse(await fetch_cluster_page_json(database, parameters))

@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, FastAPI, Query
 from pydantic import BeforeValidator
 
-from app.core.api_database import SearchSession
+from app.core.api_database import ApiDatabase
 from app.core.field_types import normalize_text
 from app.core.raw_json import RawJsonResponse
 from app.regions.boundaries import get_boundary_index
@@ -38,8 +38,9 @@ router = APIRouter(tags=["search"], lifespan=build_bundled_indexes)
 
 
 @router.get("/search", response_model=SearchResults)
-async def get_search_results(session: SearchSession, q: SearchText) -> RawJsonResponse:
+async def get_search_results(database: ApiDatabase, q: SearchText) -> RawJsonResponse:
     """Search addresses, regions, projects and complexes. A line is found as its project."""
-    content = await session.run_sync(lambda _: fetch_results_json(session.sync_session, q))
+    async with database.open_search_session() as session:
+        content = await session.run_sync(lambda _: fetch_results_json(session.sync_session, q))
     # The URL holds the search text, which the phone's HTTP cache would otherwise keep.
     return RawJsonResponse(content, headers={"Cache-Control": "no-store"})

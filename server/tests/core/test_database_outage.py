@@ -27,7 +27,7 @@ def proxy(engine, monkeypatch):
         host, port = info.host, info.port
     proxy = TcpProxy(lambda: connect_to_postgres(host, port))
     proxy_url = engine.url.set(host=HOST, port=proxy.port)
-    monkeypatch.setattr("app.core.api_database.get_database_url", lambda: proxy_url)
+    monkeypatch.setattr("app.core.api_engines.get_database_url", lambda: proxy_url)
     proxy.start()
     yield proxy
     proxy.stop()
@@ -59,7 +59,7 @@ def test_first_request_after_an_outage_succeeds(client, proxy, path):
 
 @pytest.mark.parametrize("path", ["/health", "/projects"])
 def test_unresponsive_database_gets_a_503(client, proxy, monkeypatch, path):
-    monkeypatch.setattr("app.core.api_database.DATABASE_TIMEOUT_S", 0.1)
+    monkeypatch.setattr("app.core.api_engines.DATABASE_TIMEOUT_S", 0.1)
     monkeypatch.setattr("app.core.reconnect.RETRY_WINDOW_S", 0)
     proxy.is_forwarding = False
 
