@@ -1,17 +1,20 @@
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from app.core.enums import Grade, LifecycleStatus, LineMode, NodeKind, Precision, StageName
 from app.core.schemas import ApiModel
 from app.projects.schemas import ProjectDetail
+
+# The app loads every line at launch. Five decimals are about 1 m, and digits compress poorly.
+Degrees = Annotated[float, AfterValidator(lambda value: round(value, 5))]
 
 
 class LineGeometry(ApiModel):
     """GeoJSON with one part per section, in section order. A position is [lng, lat]."""
 
     type: Literal["MultiLineString"] = "MultiLineString"
-    coordinates: list[list[list[float]]]
+    coordinates: list[list[list[Degrees]]]
 
 
 class LineSection(ApiModel):
@@ -24,8 +27,8 @@ class LineSection(ApiModel):
 class LineNode(ApiModel):
     name: str
     kind: NodeKind
-    lat: float | None
-    lng: float | None
+    lat: Degrees | None
+    lng: Degrees | None
     precision: Precision
     section_index: int = Field(description="Index of the node's section in `sections`.")
 

@@ -2,29 +2,25 @@
 
 from functools import cache
 
-from pydantic_core import to_json
 from sqlalchemy import bindparam, func
 from sqlmodel import col, select
 
 from app.core.api_database import Database
-from app.core.enums import Precision, ProjectType
+from app.core.enums import ProjectType
 from app.core.pagination import ROW_LIMIT, AnyRow, AnySelect, fetch_page_json
+from app.core.raw_json import join_json_object
 from app.lines.models import LineRow
 from app.projects.models import IS_NOT_CANCELLED, ProjectRow
 from app.projects.parameters import ClusterListParameters
 from app.projects.queries import build_filter_conditions, list_given_names
 
-CENTROID_DECIMAL_COUNT = 5
+COUNTS_TEMPLATE = join_json_object(dict.fromkeys(ProjectType, "%d"))
+# Four decimals are about 10 m, which is under a pixel at the zoom levels that show clusters.
+CLUSTER_TEMPLATE = join_json_object({"lat": "%.4f", "lng": "%.4f", "counts": COUNTS_TEMPLATE})
 
 
 def serialize_cluster(row: AnyRow) -> str:
-    _, lat, lng, *counts = row
-    cluster = {
-        "lat": round(lat, CENTROID_DECIMAL_COUNT),
-        "lng": round(lng, CENTROID_DECIMAL_COUNT),
-        "counts": dict(zip(ProjectType, counts, strict=True)),
-    }
-    return to_json(cluster).decode()
+    return CLUSTER_TEMPLATE % row[1:]
 
 
 @cache
@@ -39,8 +35,8 @@ def select_cluster_page(parameter_names: tuple[str, ...]) -> AnySelect:
     statement: AnySelect = select(*columns).where(
         IS_NOT_CANCELLED,
         *build_filter_conditions(parameter_names),
+        # An unknown location has no cell, so this condition excludes it too.
         cell > bindparam("cursor"),
-        ProjectRow.precision != Precision.UNKNOWN,
         col(ProjectRow.id).not_in(select(LineRow.id)),
     )
     return statement.group_by(cell).order_by(cell).limit(ROW_LIMIT)

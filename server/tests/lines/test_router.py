@@ -42,3 +42,14 @@ def test_site_project_is_not_a_line(client, publish):
     publish(build_project())
 
     assert client.get("/lines/P-1").status_code == 404
+
+
+def test_coordinates_are_rounded_to_five_decimals(client, publish):
+    section = dict(
+        build_line().sections[0], coordinates=[(127.0512341, 37.5000069), (127.11, 37.5)]
+    )
+    publish(build_line(sections=[section]))
+
+    (line,) = fetch_json(client, "/lines")["items"]
+
+    assert line["geometry"]["coordinates"][0][0] == [127.05123, 37.50001]
