@@ -21,6 +21,7 @@ MAX_COMPLEX_SCALE = 0.00008
 MAX_COMPLEX_COUNT = 200
 LABEL_CHARACTER_WIDTH = 12
 LABEL_ROW_HEIGHT = 34
+MAINLAND_BOUNDS = [[126, 34.3], [129.6, 38.4]]
 
 
 class MapLabel(NamedTuple):
@@ -79,6 +80,12 @@ class BaseMap:
     selected_codes: set[str]
     dong_paths: list[str]
     labels: list[MapLabel]
+
+
+def get_map_bounds(region_code: str | None) -> list[list[float]]:
+    """Return the region's corners as [lng, lat], or the mainland's if there is no such region."""
+    region = get_region_directory().get_region(region_code or "")
+    return [[region.west, region.south], [region.east, region.north]] if region else MAINLAND_BOUNDS
 
 
 def build_base_map(session: Session, viewport: Viewport, region_code: str) -> BaseMap:

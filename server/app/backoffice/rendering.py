@@ -10,6 +10,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from lucide.jinja import lucide
 
 from app.backoffice import formatting, navigation
+from app.backoffice.boundary_map import get_map_bounds
 from app.backoffice.dependencies import get_csrf_token
 from app.backoffice.forms.base import ProblemForm
 from app.core import labels
@@ -36,6 +37,7 @@ environment.globals.update(
     format_next_target=formatting.format_next_target,
     get_csrf_token=get_csrf_token,
     get_list_url=navigation.get_list_url,
+    get_map_bounds=get_map_bounds,
     get_payload_title=get_payload_title,
     get_region_directory=get_region_directory,
     get_region_labels=formatting.get_region_labels,

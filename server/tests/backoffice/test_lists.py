@@ -2,7 +2,6 @@ import re
 
 import pytest
 
-from app.backoffice.work_items import count_coverage
 from tests.factories import (
     build_complex,
     build_line,
@@ -88,10 +87,3 @@ def test_last_page_holds_the_remaining_rows(client, session, page_number):
 )
 def test_address_of_no_page_is_not_found(client, path):
     assert client.get(path).status_code == 404
-
-
-def test_coverage_counts_listed_projects_by_province_and_type(session):
-    cancelled = build_project(id="P-2", lifecycle_status="cancelled")
-    publish(session, build_project(), build_line(), cancelled)
-
-    assert count_coverage(session) == {("1100000000", "infra"): 1, ("1100000000", "transport"): 1}

@@ -33,6 +33,12 @@ def test_fetched_csrf_token_is_accepted(client):
     assert client.post("/sign-out", data={"csrf_token": token}).url.path == "/sign-in"
 
 
+def test_map_bounds_surround_the_selected_region(client):
+    [[west, south], [east, north]] = client.get("/widgets/map-bounds?region_code=1171000000").json()
+
+    assert [round(value, 1) for value in (west, south, east, north)] == [127.1, 37.5, 127.2, 37.5]
+
+
 def test_pressed_point_resolves_to_its_district(client):
     assert client.get("/widgets/district-code?lat=37.5&lng=127.04").text == "1168000000"
 

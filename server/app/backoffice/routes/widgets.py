@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import PlainTextResponse
 
-from app.backoffice.boundary_map import Viewport, build_base_map
+from app.backoffice.boundary_map import Viewport, build_base_map, get_map_bounds
 from app.backoffice.dependencies import DatabaseSession, get_csrf_token
 from app.backoffice.forms.staged import FactsForm
 from app.backoffice.rendering import templates
@@ -39,6 +39,11 @@ def render_base_map(
 ) -> Response:
     base_map = build_base_map(session, Viewport(lat, lng, scale, width, height), region_code)
     return templates.TemplateResponse(request, "base_map.html", {"base_map": base_map})
+
+
+@router.get("/map-bounds")
+def show_map_bounds(region_code: str) -> list[list[float]]:
+    return get_map_bounds(region_code)
 
 
 @router.get("/district-code", response_class=PlainTextResponse)

@@ -18,6 +18,14 @@
 {% endblock %}
 
 {% block content %}
+{# When mail itself fails, no alert arrives and this is the only sign. #}
+{% set failed_labels = job_runs|selectattr("error")|map(attribute="label")|list %}
+{% if failed_labels %}
+{% call ui.render_callout("circle-alert", is_danger=true) %}
+<strong>예약 작업이 실패했어요: {{ failed_labels|join(", ") }}</strong>
+<p>서버 관리자에게 <a class="link" href="#jobs">오류 내용</a>을 알려 주세요.</p>
+{% endcall %}
+{% endif %}
 <div class="grid">
   {{ render_count_card("/drafts", "file-pen-line", "게시 전 초안", summary.draft_count, "검토 필요 " ~ summary.held_draft_count|number ~ "건") }}
   {% for item, icon, caption in [
@@ -73,7 +81,7 @@
         </tbody>
       </table>
     </section>
-    <section class="card">
+    <section class="card" id="jobs">
       <header><h2>예약 작업</h2></header>
       {% for run in job_runs %}
       <div class="list-row">

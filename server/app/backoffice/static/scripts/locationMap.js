@@ -125,6 +125,15 @@ function acceptPastedCoordinates(map, group) {
   });
 }
 
+function showSelectedRegion(map, select) {
+  select.addEventListener('change', async () => {
+    const bounds = await fetchWidget('map-bounds', {region_code: select.value});
+    if (bounds) {
+      map.fitPositions(JSON.parse(bounds));
+    }
+  });
+}
+
 function connectLineControls(map) {
   const removeButton = document.querySelector('[data-remove-position]');
   removeButton?.addEventListener('click', () => {
@@ -161,6 +170,7 @@ function createLocationMap(element) {
   });
   document.addEventListener('input', () => drawOverlay(map));
   document.querySelectorAll('[data-point]').forEach(group => acceptPastedCoordinates(map, group));
+  document.querySelectorAll('[data-region]').forEach(select => showSelectedRegion(map, select));
   connectLineControls(map);
   new ResizeObserver(() => {
     if (element.clientWidth > 0) {

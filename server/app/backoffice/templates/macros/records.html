@@ -50,9 +50,7 @@
 
 {# The map draws every [data-point] and [data-route] of the page. Without any, it shows the region. #}
 {% macro render_map(subtype, region_code) %}
-{% set region = get_region_directory().get_region(region_code) %}
-{% set bounds = [[region.west, region.south], [region.east, region.north]] if region else [[126, 34.3], [129.6, 38.4]] %}
-<div class="map {{ TYPE_BY_SUBTYPE.get(subtype, '') }}" data-map data-bounds="{{ bounds }}">
+<div class="map {{ TYPE_BY_SUBTYPE.get(subtype, '') }}" data-map data-bounds="{{ get_map_bounds(region_code) }}">
   <svg role="img" aria-label="위치 지도"><g data-layers><g data-base-layer></g><g data-overlay-layer></g></g></svg>
   <div class="map-buttons">
     <button type="button" class="icon-button" data-zoom="0.5" aria-label="확대">{{ ui.render_icon("plus") }}</button>
