@@ -50,6 +50,8 @@ export interface ClusterMarker extends MarkerBase {
 export interface ComplexMarker extends MarkerBase {
   kind: 'complex';
   label: string;
+  /** The site is so wide that its label can move aside for another symbol at any zoom. */
+  isLarge?: boolean;
 }
 
 /** A station or interchange. A press on it reports the line whose ID is `lineId`. */

@@ -11,6 +11,7 @@ import {createOffsetSymbols} from './offsetSymbols';
 
 /** A complex shares its point with its own renewal project, so it can move aside when zoomed in. */
 const COMPLEX_OFFSETS = [-18, 18, 36, -56];
+const LARGE_COMPLEX_OFFSETS = [24, -24];
 
 export const getMarkerSymbol = memoizeByIdentity((marker: MapMarker): MapSymbol => {
   const key = `${marker.kind}-${marker.id}`;
@@ -21,6 +22,13 @@ export const getMarkerSymbol = memoizeByIdentity((marker: MapMarker): MapSymbol 
     box: getMarkerBox(marker),
     content: {kind: 'marker', marker},
   };
+});
+
+/** Returns the positions that a complex can take at any zoom, best first. */
+export const getComplexSymbols = memoizeByIdentity((marker: MapMarker): MapSymbol[] => {
+  const symbol = getMarkerSymbol(marker);
+  const isLarge = marker.kind === 'complex' && marker.isLarge;
+  return isLarge ? [symbol, ...createOffsetSymbols(symbol, LARGE_COMPLEX_OFFSETS)] : [symbol];
 });
 
 export const getOffsetComplexSymbols = memoizeByIdentity((marker: MapMarker) =>

@@ -148,6 +148,18 @@ it('leaves room between complexes at zoom 14', () => {
   expect(listPlacedGroups({markers})).toEqual(['complex-100', 'complex-180']);
 });
 
+it.each([
+  {isLarge: true, isShown: true},
+  {isLarge: false, isShown: false},
+])(
+  'moves a complex aside for a caption at zoom 14 if it is large: $isLarge',
+  ({isLarge, isShown}) => {
+    const markers = [createPin('a', 195, 320), {...createComplexLabel('b', 195, 332), isLarge}];
+
+    expect(listPlacedGroups({markers}).includes('complex-b')).toBe(isShown);
+  },
+);
+
 it('shows a complex beside the pin at its own point from zoom 16', () => {
   const markers = [createPin('a', 195, 320), createComplexLabel('a', 195, 320)];
 

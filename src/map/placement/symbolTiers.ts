@@ -8,7 +8,12 @@ import {isLabelVisible} from '../tiles/labelZooms';
 import type {TileLabel, TileLabelKind} from '../tiles/types';
 import type {MapCircle, MapMarker} from '../types';
 import {createLineLabelSymbols, getBaseLabelSymbols, getRingLabelSymbols} from './labelSymbols';
-import {getCaptionSymbols, getMarkerSymbol, getOffsetComplexSymbols} from './markerSymbols';
+import {
+  getCaptionSymbols,
+  getComplexSymbols,
+  getMarkerSymbol,
+  getOffsetComplexSymbols,
+} from './markerSymbols';
 
 /** From this zoom every complex that fits is shown. Below it they leave room for the base map. */
 const DENSE_COMPLEX_ZOOM = 15.5;
@@ -82,7 +87,7 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
 }
 
 function createComplexTiers(complexes: MapMarker[], zoom: number): SymbolTier[] {
-  const symbols = complexes.map(getMarkerSymbol);
+  const symbols = complexes.flatMap(getComplexSymbols);
   if (zoom < DENSE_COMPLEX_ZOOM) {
     return [{symbols, avoids: 'symbols', spacing: 2, peerSpacing: SPARSE_COMPLEX_SPACING}];
   }

@@ -4,13 +4,16 @@ import type {Bounds, ComplexMarker as ComplexRecord} from '@/domain/types';
 import {memoizeByIdentity} from '@/map/memoizeByIdentity';
 import type {ComplexMarker} from '@/map/types';
 
+const MIN_LARGE_HOUSEHOLD_COUNT = 2000;
+
 const getComplexMarker = memoizeByIdentity(
-  ({id, name, lat, lng}: ComplexRecord): ComplexMarker => ({
+  ({id, name, lat, lng, households}: ComplexRecord): ComplexMarker => ({
     kind: 'complex',
     id,
     coordinate: {lat, lng},
     label: shortenComplexName(name),
     accessibilityLabel: name,
+    isLarge: (households ?? 0) >= MIN_LARGE_HOUSEHOLD_COUNT,
   }),
 );
 
