@@ -40,7 +40,9 @@ export function DetailScreen<Data>({
   const project = query.data === undefined ? undefined : getProject(query.data);
   return (
     <Screen>
-      <ScreenHeader title={project && isScrolledPast ? formatProjectTitle(t, project) : undefined}>
+      <ScreenHeader
+        title={project && isScrolledPast ? formatProjectTitle(t, project) : undefined}
+        hasDivider={isScrolledPast}>
         {project && (
           <>
             <ShareButton

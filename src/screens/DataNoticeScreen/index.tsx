@@ -20,7 +20,7 @@ export function DataNoticeScreen(): ReactNode {
   const paddingBottom = useBottomPadding();
   return (
     <Screen>
-      <ScreenHeader title={t('notice.title')} />
+      <ScreenHeader title={t('notice.title')} hasDivider />
       <ScrollView contentContainerStyle={{paddingBottom}}>
         <Statement icon={TriangleAlert} topic="uncertainty" />
         <Statement icon={FileText} topic="facts" />
