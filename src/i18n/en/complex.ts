@@ -15,7 +15,7 @@ export const complex = {
       'The building coverage ratio is how much of the land the buildings cover, seen from above. A lower number means more open ground between them.',
     measuredArea: 'Covered by buildings',
   },
-  missingRatio: 'The official records give no value for this complex.',
+  missingRatio: 'No value is listed for this complex yet.',
   nearbyProjects: '{{count}} projects nearby',
   nearbyProjects_one: '{{count}} project nearby',
   radiusCaption: 'within 3 km · straight line',

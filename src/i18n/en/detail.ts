@@ -38,7 +38,8 @@ export const detail = {
   location: {
     title: 'Location',
     approximateNote: 'The exact site is not known, so the map shows an area.',
-    unknownNote: 'The source states no location, so this project is not on the map.',
+    unknownNote:
+      'The site could not be located from the source, so this project is not on the map.',
     openRegion: 'Projects in {{region}}',
   },
   procedure: {

@@ -97,7 +97,8 @@ export const project = {
   emptyList: 'No projects are listed',
   unknownLocation: {
     title: 'Location unknown',
-    explanation: 'Their sources state no location, so they have no pin and no distance.',
+    explanation:
+      'They could not be located from their sources, so they have no pin and no distance.',
     excluded: '{{count}} projects with an unknown location are left out',
     excluded_one: '{{count}} project with an unknown location is left out',
   },

@@ -15,7 +15,7 @@ export const complex = {
       '위에서 내려다봤을 때 건물이 땅을 얼마나 덮는지 나타내요. 숫자가 작을수록 건물 사이의 빈 땅이 넓어요.',
     measuredArea: '건물이 덮은 넓이',
   },
-  missingRatio: '이 단지의 값은 공식 자료에 나와 있지 않아요.',
+  missingRatio: '이 단지의 값은 아직 등록되지 않았어요.',
   nearbyProjects: '주변 개발사업 {{count}}',
   radiusCaption: '반경 3 km · 직선거리',
   location: '위치',

@@ -37,7 +37,7 @@ export const detail = {
   location: {
     title: '위치',
     approximateNote: '정확한 자리가 확인되지 않아 범위로 표시했어요.',
-    unknownNote: '출처에 위치가 나와 있지 않아 지도에 표시하지 않아요.',
+    unknownNote: '출처만으로는 위치를 확인할 수 없어 지도에 표시하지 않아요.',
     openRegion: '{{region}}의 사업 보기',
   },
   procedure: {

@@ -78,7 +78,7 @@ export const project = {
   emptyList: '등록된 사업이 없어요',
   unknownLocation: {
     title: '위치 미확인 사업',
-    explanation: '출처에 위치가 나와 있지 않아 지도에 표시하거나 거리를 잴 수 없어요.',
+    explanation: '출처만으로는 위치를 확인할 수 없어 지도와 거리 목록에 나오지 않아요.',
     excluded: '위치를 알 수 없는 사업 {{count}}건은 빠져 있어요',
   },
 };
