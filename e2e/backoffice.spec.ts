@@ -1,4 +1,4 @@
-import {expect, test} from '@playwright/test';
+import {expect, type Page, test} from '@playwright/test';
 
 import {TEST_EDITOR} from '../dev/backoffice/settings';
 import {createEnvironment, formatLocalUrl} from '../dev/runner/environment';
@@ -16,17 +16,45 @@ function buildProjectsFile(projectId: string, title: string) {
   return {name: '사업 목록.csv', mimeType: 'text/csv', buffer: Buffer.from(rows.join('\n'))};
 }
 
+async function signIn(page: Page) {
+  await page.goto(formatLocalUrl(ports.backOffice));
+  await page.getByLabel('이름').fill(TEST_EDITOR.name);
+  await page.getByLabel('비밀번호').fill(TEST_EDITOR.password);
+  await page.getByRole('button', {name: '로그인'}).click();
+  await page.getByRole('heading', {name: '할 일'}).waitFor();
+}
+
+test.beforeEach(({page}) => signIn(page));
+
+test('selecting a region moves the location map to it', async ({page}) => {
+  await page.getByRole('link', {name: '새 사업'}).click();
+
+  await page.getByLabel('지역').selectOption({label: '서울 송파구'});
+
+  await expect(page.getByRole('img', {name: '위치 지도'})).toContainText('잠실동');
+});
+
+test('a form keeps its values when the editor has to sign in again', async ({context, page}) => {
+  const saveButton = page.getByRole('button', {name: '저장하고 미리보기'});
+  await page.getByRole('link', {name: '새 사업'}).click();
+  await page.getByLabel('사업명').fill('별뜰공원 조성');
+  // The map's response renews the session cookie, so it must arrive first.
+  await expect(page.getByRole('img', {name: '위치 지도'})).not.toBeEmpty();
+  await context.clearCookies();
+
+  await saveButton.click();
+  await page.getByRole('dialog').getByRole('button', {name: '닫기'}).click();
+  await signIn(await context.newPage());
+  await saveButton.click();
+
+  await expect(page.getByRole('alert')).toContainText('고칠 곳이');
+  await expect(page.getByLabel('사업명')).toHaveValue('별뜰공원 조성');
+});
+
 test('a stage change of an uploaded project reaches Updates', async ({page}) => {
   const projectId = `e2e-${Date.now()}`;
   const title = '별뜰도서관 건립';
   const today = new Date().toLocaleDateString('ko-KR', {timeZone: 'Asia/Seoul'});
-
-  await test.step('sign in', async () => {
-    await page.goto(formatLocalUrl(ports.backOffice));
-    await page.getByLabel('이름').fill(TEST_EDITOR.name);
-    await page.getByLabel('비밀번호').fill(TEST_EDITOR.password);
-    await page.getByRole('button', {name: '로그인'}).click();
-  });
 
   await test.step('upload a file', async () => {
     await page.getByRole('link', {name: '파일 가져오기'}).click();

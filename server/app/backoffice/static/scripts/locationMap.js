@@ -1,4 +1,5 @@
 // Draws the page's points and routes on its map, and edits the [data-editing] one on a press.
+import {fetchWidget} from './fetchWidget.js';
 import {readPoint, readRoute, writePoint, writeRoute, writeRouteText} from './locationFields.js';
 import {MapView, METERS_PER_DEGREE, roundPosition} from './mapView.js';
 
