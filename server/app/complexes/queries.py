@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.complexes.models import ComplexRow
 from app.complexes.schemas import Complex, ComplexMarker
 from app.core.api_database import Database
-from app.core.pagination import AnyRow, AnySelect, fetch_page_json, paginate_by_id
+from app.core.pagination import AnySelect, fetch_page_json, paginate_by_id
 from app.core.parameters import BboxListParameters
 from app.core.spatial import BBOX, build_point_filter
 from app.regions.directory import get_region_directory
@@ -41,11 +41,8 @@ async def fetch_complex_page_json(database: Database, parameters: BboxListParame
     )
 
 
-def build_complex(row: AnyRow) -> Complex:
-    """`row` has the COMPLEX_COLUMNS."""
-    return Complex(**row._asdict(), region_label=get_region_directory().get_label(row.region_code))
-
-
 async def find_complex(session: AsyncSession, complex_id: str) -> Complex | None:
     row = (await session.exec(SELECT_COMPLEX, params={"id": complex_id})).one_or_none()
-    return build_complex(row) if row else None
+    if row is None:
+        return None
+    return Complex(**row._asdict(), region_label=get_region_directory().get_label(row.region_code))

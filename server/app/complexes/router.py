@@ -3,10 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from app.complexes.nearby import fetch_nearby_projects_json
-from app.complexes.queries import (
-    fetch_complex_page_json,
-    find_complex,
-)
+from app.complexes.queries import fetch_complex_page_json, find_complex
 from app.complexes.schemas import Complex, ComplexMarker, ComplexProjects
 from app.core.api_database import ApiDatabase, ApiSession
 from app.core.errors import RecordNotFoundError, describe_errors

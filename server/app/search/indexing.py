@@ -1,6 +1,6 @@
 """Writes the search entries of published records."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from typing import Any
 
 from sqlmodel import Session, col, delete, func, or_, select
@@ -14,9 +14,7 @@ from app.search.addresses import format_street_address
 from app.search.hangul import convert_to_initials, convert_to_keystrokes
 from app.search.models import SearchEntryRow
 from app.search.ngrams import hash_name_ngrams, hash_word_ngrams
-from app.search.normalization import (
-    build_context_key,
-)
+from app.search.normalization import build_context_key
 from app.search.record_names import IndexedName, list_complex_names, list_project_names
 from app.search.spellings import list_spellings
 
@@ -81,5 +79,10 @@ def build_name_rows(names: list[IndexedName]) -> Iterator[dict[str, Any]]:
                 "name_key": convert_to_keystrokes(spelling),
                 "name_initials": convert_to_initials(spelling),
                 "context_key": context_key,
-                "ngrams": list(hash_name_ngrams(spelling) | context_ngrams),
+                "ngrams": format_array(hash_name_ngrams(spelling) | context_ngrams),
             }
+
+
+def format_array(values: Iterable[int]) -> str:
+    """Return a PostgreSQL array literal. psycopg takes several times as long to dump a list."""
+    return "{" + ",".join(map(str, values)) + "}"

@@ -1,10 +1,10 @@
 """Ranks bundled names in memory. `conditions.py` applies the same ranks in SQL."""
 
 from collections.abc import Iterable, Iterator
-from itertools import pairwise
 from typing import Generic, TypeVar
 
-from app.search.hangul import convert_to_initials, convert_to_keystrokes, get_first_keystrokes
+from app.search.hangul import convert_to_initials, convert_to_keystrokes
+from app.search.ngrams import hash_name_ngrams, hash_token_ngrams
 from app.search.normalization import normalize_name
 from app.search.query import MatchRank, SearchQuery, Term
 
@@ -50,12 +50,11 @@ class NameIndex(Generic[ValueT]):
     def __init__(self, entries: Iterable[NameEntry[ValueT]]) -> None:
         self._entries = list(entries)
         self._indexes_by_start: dict[str, list[int]] = {}
-        self._indexes_by_ngram: dict[str, list[int]] = {}
+        self._indexes_by_ngram: dict[int, list[int]] = {}
         for index, entry in enumerate(self._entries):
             for start in {entry.name[0], entry.initials[0]}:
                 self._indexes_by_start.setdefault(start, []).append(index)
-            pairs = map("".join, pairwise(entry.initials))
-            for ngram in {*entry.initials, *pairs, *map(get_first_keystrokes, entry.name)}:
+            for ngram in hash_name_ngrams(entry.name):
                 self._indexes_by_ngram.setdefault(ngram, []).append(index)
 
     def find_matches(self, query: SearchQuery) -> Iterator[tuple[MatchRank, ValueT]]:
@@ -91,7 +90,5 @@ class NameIndex(Generic[ValueT]):
         }
 
     def _find_name_indexes(self, token: Term) -> list[int]:
-        has_pair = len(token.initials) > 1
-        ngram = token.initials[:2] if has_pair else get_first_keystrokes(token.text[0])
-        candidates = self._indexes_by_ngram.get(ngram, [])
+        candidates = self._indexes_by_ngram.get(hash_token_ngrams([token])[0], [])
         return [index for index in candidates if token.key in self._entries[index].get_key(token)]

@@ -1,4 +1,4 @@
-"""Hashed fragments of names. A GIN index on them narrows the entries that a query must test.
+"""Hashed fragments of names. An index on them narrows the entries that a query must test.
 
 Typing the rest of a syllable changes none of these fragments, so half-typed text has them too.
 """
@@ -27,6 +27,7 @@ def hash_pairs(parts: Iterable[str]) -> set[int]:
     return {hash_ngram(first + second) for first, second in pairwise(parts)}
 
 
+@lru_cache(maxsize=8192)
 def hash_character(character: str) -> int:
     return hash_ngram(get_first_keystrokes(character))
 

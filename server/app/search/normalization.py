@@ -30,4 +30,4 @@ def build_search_key(text: str) -> str:
 
 def build_context_key(words: Iterable[str]) -> str:
     """Put a space before each normalized word, so that a substring test finds word prefixes."""
-    return "".join(f" {convert_to_keystrokes(word)}" for word in words)
+    return convert_to_keystrokes(" ".join(["", *words]))

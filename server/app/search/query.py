@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from enum import IntEnum, auto
 from functools import cached_property
 
-from app.search.hangul import convert_to_initials, convert_to_keystrokes
+from app.search.hangul import convert_to_keystrokes
 from app.search.normalization import APARTMENT_SUFFIX, split_tokens
 
 INITIALS_PATTERN = re.compile(r"[^가-힣ㅏ-ㅣ]*[ㄱ-ㅎ][^가-힣ㅏ-ㅣ]*")
-TRAILING_JAMO_PATTERN = re.compile(r"[ㄱ-ㅣ]+$")
 NUMBER_WITH_UNIT_PATTERN = re.compile(r"\d+[가-힣ㄱ-ㅎ]{0,2}")
 
 
@@ -50,12 +49,6 @@ class Term:
     def literal(self) -> str:
         """Compare this with a name's initials if `is_initials`, else with the name itself."""
         return self.key if self.is_initials else self.text
-
-    @cached_property
-    def initials(self) -> str:
-        # A trailing consonant can be the final of the previous syllable instead of an initial.
-        text = self.text if self.is_initials else TRAILING_JAMO_PATTERN.sub("", self.text)
-        return convert_to_initials(text)
 
 
 @dataclass(frozen=True)

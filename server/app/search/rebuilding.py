@@ -6,6 +6,8 @@ from pathlib import Path
 from sqlalchemy import text
 from sqlmodel import Session, col, not_, select
 
+from app.addresses import parser
+from app.complexes import schemas as complex_schemas
 from app.core import labels
 from app.core.bulk import BATCH_SIZE, split_into_batches
 from app.publishing.inputs import INPUT_CLASS_BY_KIND
@@ -18,6 +20,8 @@ from app.search.indexing import update_search_entries
 # The code and data from which entries are derived.
 SOURCE_PATHS = [
     *sorted(Path(__file__).parent.glob("*.py")),
+    Path(parser.__file__),
+    Path(complex_schemas.__file__),
     Path(labels.__file__),
     Path(former_names.__file__),
     *(BUNDLED_DATA_DIRECTORY / name for name in BundledFile),
