@@ -59,7 +59,7 @@ def convert_to_initials(text: str) -> str:
 
 def convert_from_english_layout(text: str) -> str:
     """Return what the same keys type on the Korean layout: foaldks is 래미안."""
-    return compose_keystrokes(text.translate(ENGLISH_LAYOUT_TABLE))
+    return compose_keystrokes(text.translate(ENGLISH_LAYOUT_TABLE).translate(COMPOUND_TABLE))
 
 
 def compose_keystrokes(keystrokes: str) -> str:

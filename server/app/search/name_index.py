@@ -38,9 +38,10 @@ class NameEntry(Generic[ValueT]):
             return MatchRank.NAME_IS_TOKEN if is_token else MatchRank.NAME_HAS_TOKEN
         if key == phrase.key:
             return MatchRank.EXACT
+        literal_index = self.get_literal(phrase).find(phrase.literal)
+        if literal_index >= 0:
+            return MatchRank.PREFIX if literal_index == 0 else MatchRank.SUBSTRING
         is_prefix = key.startswith(phrase.key)
-        if phrase.literal in self.get_literal(phrase):
-            return MatchRank.PREFIX if is_prefix else MatchRank.SUBSTRING
         return MatchRank.COMPOSING_PREFIX if is_prefix else MatchRank.COMPOSING_SUBSTRING
 
 

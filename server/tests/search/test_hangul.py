@@ -16,6 +16,7 @@ def test_splits_compound_vowels_and_finals_into_keystrokes():
         ("Rnadprmfls", "꿈에그린"),
         ("dhfflavlrfh 99", "올림픽로 99"),
         ("fad", "ㄹㅁㅇ"),
+        ("dㅙ", "왜"),
     ],
 )
 def test_converts_text_typed_on_the_english_layout(text, expected):
