@@ -40,15 +40,19 @@ SECURITY_HEADERS = {
     ),
     "Referrer-Policy": "same-origin",
     "X-Content-Type-Options": "nosniff",
-    "Cache-Control": "private, no-cache",
 }
+# Without it, every page would revalidate about 19 assets before it is drawn.
+STATIC_CACHE_CONTROL = "private, max-age=300"
+PAGE_CACHE_CONTROL = "private, no-cache"
 
 
-async def add_security_headers(
+async def add_response_headers(
     request: Request, call_next: Callable[[Request], Awaitable[Response]]
 ) -> Response:
     response = await call_next(request)
     response.headers.update(SECURITY_HEADERS)
+    is_static = request.url.path.startswith("/static/")
+    response.headers["Cache-Control"] = STATIC_CACHE_CONTROL if is_static else PAGE_CACHE_CONTROL
     return response
 
 
@@ -78,7 +82,7 @@ def create_app(settings: BackOfficeSettings, mail_settings: MailSettings) -> Fas
         exception_handlers=EXCEPTION_HANDLERS,
         max_body_size=MAX_FORM_BYTES,
     )
-    app.middleware("http")(add_security_headers)
+    app.middleware("http")(add_response_headers)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     app.include_router(auth.sign_in_router, dependencies=[Depends(verify_csrf_token)])
 

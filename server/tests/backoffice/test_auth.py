@@ -39,6 +39,14 @@ def test_assets_are_served_before_sign_in(anonymous_client):
     assert response.status_code == 200
 
 
+@pytest.mark.parametrize(
+    ("path", "expected_header"),
+    [("/", "private, no-cache"), ("/static/logo.svg", "private, max-age=300")],
+)
+def test_only_assets_are_cached(client, path, expected_header):
+    assert client.get(path).headers["cache-control"] == expected_header
+
+
 def test_sign_in_returns_to_the_requested_page(anonymous_client):
     page = sign_in(anonymous_client, path="/drafts?is_held=true")
 

@@ -78,6 +78,14 @@ def test_publishing_records_the_editor_and_the_reason(client, session):
     assert (entry.author, entry.reason) == ("민지", "오타")
 
 
+def test_publishing_an_unchanged_draft_says_that_nothing_changed(client, session):
+    publish(session, build_project())
+
+    page = submit_form(client, edit_project(client, {}))
+
+    assert "달라진 내용이 없어서" in read_text(page)
+
+
 def test_moving_a_stage_back_asks_for_a_reason(client, session):
     publish(session, build_project(**build_stage_fields("confirmed")))
 

@@ -19,7 +19,7 @@ from app.imports.field_values import get_payload_title
 from app.publishing.draft_review import review_drafts
 from app.publishing.models import DraftRow
 from app.publishing.problems import RecordProblem
-from app.publishing.publish import PublishError, publish_drafts
+from app.publishing.publish import PublishError, PublishResult, publish_drafts
 
 UPDATES_PERIOD = timedelta(days=30)
 
@@ -54,6 +54,12 @@ def redirect_to_changed_draft(request: Request, draft_id: int) -> Response:
     return redirect_to(
         request, build_draft_url(request, draft_id), "그사이 초안이 바뀌었어요. 다시 확인해 주세요."
     )
+
+
+def describe_result(draft: DraftRow, result: PublishResult) -> str:
+    if result.record_count == 0:
+        return "달라진 내용이 없어서 초안만 정리했어요."
+    return "게시했어요. 앱에 바로 반영돼요." if draft.payload else "게시를 철회했어요."
 
 
 def prefix_title(session: Session, draft: DraftRow, notice: str) -> str:
@@ -98,11 +104,11 @@ def publish_draft(
     return_url = find_next_url(request, session, draft, today) or get_list_url(request)
     draft.author, draft.reason = editor, form.reason.data
     try:
-        publish_drafts(session, [draft], today)
+        result = publish_drafts(session, [draft], today)
     except PublishError as error:
         form.add_problems(error.problems[draft.record_id])
         return render_preview(request, session, draft, form, today)
-    notice = "게시했어요. 앱에 바로 반영돼요." if draft.payload else "게시를 철회했어요."
+    notice = describe_result(draft, result)
     record_path = build_record_path(draft.record_kind, draft.record_id)
     if return_url is None:
         return redirect_to(request, record_path, notice)

@@ -65,6 +65,11 @@ function selectAllRows(checkbox) {
   });
 }
 
+/** Unlike a link, a reload sends a submitted form again. */
+function reloadOnClick(button) {
+  button.addEventListener('click', () => location.reload());
+}
+
 /** Refuses an oversized file before it is uploaded. */
 function limitFileSize(input) {
   input.addEventListener('change', () => {
@@ -83,5 +88,6 @@ document.querySelectorAll('[data-subtype]').forEach(showProposedGrade);
 document.querySelectorAll('[data-enter-command]').forEach(runCommandOnEnter);
 document.querySelectorAll('[data-exclusive]').forEach(keepExclusive);
 document.querySelectorAll('[data-select-all]').forEach(selectAllRows);
+document.querySelectorAll('[data-reload]').forEach(reloadOnClick);
 document.querySelectorAll('[data-max-bytes]').forEach(limitFileSize);
 document.querySelector('[aria-invalid], .field-error[tabindex]')?.focus();
