@@ -8,7 +8,7 @@ from pydantic import ValidationError
 from app.core.bulk import split_into_batches
 from app.imports.adapter import Adapter, ImportedRecord
 from app.imports.duplicates import DuplicateFinder
-from app.imports.errors import RowError
+from app.imports.errors import RowError, RowRejectedError
 from app.imports.field_values import get_field_label
 from app.imports.models import ImportStateChangeRow, Outcome
 from app.imports.reconciliation import reconcile_record
@@ -17,7 +17,11 @@ from app.imports.results import RowResult
 from app.imports.stored_records import delete_drafts, load_pending_drafts, save_import_states
 from app.imports.table.rows import Row, build_schema_rejection
 from app.publishing.inputs import ComplexInput, ProjectInput
-from app.publishing.records import load_published_records
+from app.publishing.records import (
+    CONFLICTING_ID_MESSAGE,
+    find_conflicting_ids,
+    load_published_records,
+)
 
 
 def convert_rows(adapter: Adapter, author: str) -> Iterator[RowResult]:
@@ -38,12 +42,15 @@ def convert_batch(
     session = adapter.context.session
     published_records = load_published_records(session, adapter.record_kind, rows_by_id)
     pending_drafts = load_pending_drafts(session, adapter.namespace, rows_by_id)
+    conflicting_ids = find_conflicting_ids(session, adapter.record_kind, rows_by_id)
     obsolete_drafts = []
     state_changes = []
 
     for record_id, rows in rows_by_id.items():
         first_row, pending = rows[0], pending_drafts.get(record_id)
         try:
+            if record_id in conflicting_ids:
+                raise RowRejectedError(None, CONFLICTING_ID_MESSAGE.format(record_id))
             imported = build_record(adapter, record_id, rows)
             published = published_records.get(record_id)
             if adapter.id_prefix and not published:

@@ -9,17 +9,19 @@ from typing import Any
 from pydantic import ValidationError
 from sqlmodel import Session
 
-from app.core.enums import RecordKind
 from app.publishing.activity import find_last_news_date, get_latest_source_date
 from app.publishing.change_detection import Change, detect_changes, list_new_sources
 from app.publishing.inputs import INPUT_CLASS_BY_KIND, ComplexInput, RecordInput, StagedInput
 from app.publishing.models import Draft
 from app.publishing.problems import RecordProblem, list_schema_problems
-from app.publishing.records import PublishedRecord, RecordKey, load_records_of_every_kind
+from app.publishing.records import (
+    CONFLICTING_ID_MESSAGE,
+    CONFLICTING_KINDS,
+    PublishedRecord,
+    RecordKey,
+    load_records_of_every_kind,
+)
 from app.publishing.validation import find_record_problems
-
-# A line and a site project both own a row of the project table, so they share one ID space.
-CONFLICTING_KINDS = {RecordKind.PROJECT: RecordKind.LINE, RecordKind.LINE: RecordKind.PROJECT}
 
 
 @dataclass(frozen=True)
@@ -108,7 +110,7 @@ def find_conflicts(
             "base_version", f"다른 수정이 먼저 게시됐어요 (현재 버전 {current_version})."
         )
     if (CONFLICTING_KINDS.get(draft.record_kind), draft.record_id) in published_records:
-        yield RecordProblem("id", f"다른 사업이나 노선이 쓰는 코드예요: {draft.record_id}")
+        yield RecordProblem("id", CONFLICTING_ID_MESSAGE.format(draft.record_id))
 
 
 def find_transition_problems(

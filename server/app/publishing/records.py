@@ -12,6 +12,10 @@ from app.publishing.models import RecordRow
 
 RecordKey = tuple[RecordKind, str]
 
+# A line and a site project both own a row of the project table, so they share one ID space.
+CONFLICTING_KINDS = {RecordKind.PROJECT: RecordKind.LINE, RecordKind.LINE: RecordKind.PROJECT}
+CONFLICTING_ID_MESSAGE = "다른 사업이나 노선이 쓰는 코드예요: {}"
+
 
 class PublishedRecord(NamedTuple):
     version: int
@@ -44,3 +48,9 @@ def load_records_of_every_kind(
         for kind in RecordKind
         for record_id, record in load_published_records(session, kind, record_ids).items()
     }
+
+
+def find_conflicting_ids(session: Session, kind: RecordKind, record_ids: Iterable[str]) -> set[str]:
+    """Return those of `record_ids` that a record of `kind` cannot have."""
+    other_kind = CONFLICTING_KINDS.get(kind)
+    return set(load_published_records(session, other_kind, record_ids)) if other_kind else set()

@@ -3,9 +3,8 @@ import pytest
 from app.changes.models import DatasetRevisionRow
 from app.imports.errors import MissingSourceError
 from app.imports.models import ImportRunRow
-from app.imports.pipeline import discard_import, publish_import
+from app.imports.pipeline import ImportRequest, discard_import, import_file, publish_import
 from app.publishing.models import DraftRow, RecordRow
-from app.publishing.publish import PublishError
 from tests.factories import TODAY, build_line, publish
 from tests.imports.files import (
     PROJECT_ROW,
@@ -128,11 +127,27 @@ def test_a_publishing_import_of_several_batches_is_one_revision(session, monkeyp
     assert (count_rows(session, RecordRow), count_rows(session, DatasetRevisionRow)) == (2, 1)
 
 
-def test_a_publishing_import_saves_nothing_if_a_later_batch_is_refused(session, monkeypatch):
-    monkeypatch.setattr("app.core.bulk.BATCH_SIZE", 1)
+def test_the_code_of_a_line_rejects_only_its_own_row(session):
     publish(session, build_line(id="P-2"))
 
-    with pytest.raises(PublishError):
-        import_rows(session, "projects", PROJECT_ROW, SECOND_ROW)
+    results = import_rows(session, "projects", PROJECT_ROW, SECOND_ROW)
 
-    assert (count_rows(session, RecordRow), count_rows(session, ImportRunRow)) == (1, 0)
+    assert [result.outcome for result in results] == ["created", "rejected"]
+    assert results[1].reason == "다른 사업이나 노선이 쓰는 코드예요: P-2"
+
+
+def test_a_publishing_import_saves_nothing_if_interrupted_after_a_batch(session, monkeypatch):
+    monkeypatch.setattr("app.core.bulk.BATCH_SIZE", 1)
+    request = ImportRequest(
+        "projects", "projects.csv", build_csv(PROJECT_ROW, SECOND_ROW), "editor"
+    )
+
+    def interrupt_after_first_row(results, _row_count):
+        yield next(iter(results))
+        assert count_rows(session, RecordRow) == 1
+        raise InterruptedError
+
+    with pytest.raises(InterruptedError):
+        import_file(session, request, TODAY, publish=True, track_progress=interrupt_after_first_row)
+
+    assert (count_rows(session, RecordRow), count_rows(session, ImportRunRow)) == (0, 0)
