@@ -1,6 +1,6 @@
 export const mapView = {
   attribution: {
-    streets: '© OpenStreetMap contributors',
+    streets: '© OpenMapTiles © OpenStreetMap',
     boundary: 'Schematic district map',
   },
 };

@@ -21,7 +21,7 @@ const LINE_SAMPLE_SPACING = 8;
 const LINE_SAMPLE_SIZE = 4;
 /** A symbol can reach the viewport from this many points outside it. */
 const SYMBOL_REACH = 48;
-const ATTRIBUTION_SIZE = {width: 150, height: 18};
+const ATTRIBUTION_SIZE = {width: 175, height: 18};
 
 /**
  * Returns the symbols to draw, in descending priority. Within a tier, the symbols whose keys are
