@@ -1,5 +1,6 @@
 """The product's own format for rail and road lines: GeoJSON with one feature per line."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Annotated, Any, Literal
@@ -23,6 +24,7 @@ from app.publishing.inputs import FactsInput, LineInput, NodeInput, SectionInput
 
 ACTUAL_COLUMNS = {stage: f"actualDates.{stage}" for stage in StageName}
 TARGET_COLUMNS = {stage: f"targetDates.{stage}" for stage in StageName}
+JSON_POSITION_PATTERN = re.compile(r"at line (?P<line>\d+)")
 
 Position = Annotated[list[float], Field(min_length=2, max_length=3)]
 CellValue = str | int | float | None
@@ -84,10 +86,13 @@ class LinesAdapter(Adapter):
         try:
             features = FeatureCollection.model_validate_json(decode_text(content)).features
         except ValidationError as error:
-            detail = error.errors()[0]["msg"]
-            raise ImportFileError(
-                f"GeoJSON FeatureCollection으로 읽을 수 없어요: {detail}"
-            ) from error
+            position = JSON_POSITION_PATTERN.search(error.errors()[0]["msg"])
+            cause = (
+                f"{position['line']}번째 줄의 JSON 문법이 맞지 않아요."
+                if position
+                else "features 목록이 있는 FeatureCollection이어야 해요."
+            )
+            raise ImportFileError(f"GeoJSON으로 읽을 수 없어요. {cause}") from error
         validate_row_count(len(features))
         return [read_feature(number, value) for number, value in enumerate(features, start=1)]
 

@@ -66,9 +66,13 @@ def test_an_invalid_feature_rejects_only_its_row(session, properties, column):
     ]
 
 
-def test_a_file_that_is_not_geojson_is_refused(session):
-    with pytest.raises(ImportFileError, match="GeoJSON"):
-        import_content(session, "lines", b"code,name")
+@pytest.mark.parametrize(
+    ("content", "expected_cause"),
+    [(b'{"features": [\n,]}', "2번째 줄"), (b'{"type": "Feature"}', "FeatureCollection")],
+)
+def test_a_file_that_is_not_geojson_is_refused(session, content, expected_cause):
+    with pytest.raises(ImportFileError, match=expected_cause):
+        import_content(session, "lines", content)
 
 
 def test_a_reimport_updates_the_precision_of_a_line(session):
