@@ -19,6 +19,13 @@ def normalize_text(value: str) -> str:
     return text
 
 
+def validate_visible_text(value: str) -> str:
+    """Raises ValueError if `value` has only spaces and invisible characters, such as U+200B."""
+    if not any(character.isprintable() for character in value.replace(" ", "")):
+        raise ValueError(f"text must contain a visible character, got {value!r}")
+    return value
+
+
 def normalize_web_url(value: str) -> str:
     """Return `value` in canonical form. Raises ValueError unless its scheme is http or https."""
     return str(HttpUrl(value))
@@ -28,6 +35,7 @@ Text = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=200),
     AfterValidator(normalize_text),
+    AfterValidator(validate_visible_text),
 ]
 WebUrl = Annotated[str, AfterValidator(normalize_web_url)]
 RecordId = Annotated[str, StringConstraints(pattern=RECORD_ID_PATTERN)]

@@ -1,4 +1,5 @@
 import pytest
+from pydantic import ValidationError
 
 from app.publishing.validation import find_record_problems
 from tests.factories import TODAY, build_complex, build_line, build_project, build_source
@@ -8,6 +9,11 @@ SEOUL_CODE = "1100000000"
 
 def list_problem_fields(record):
     return [problem.field for problem in find_record_problems(record, TODAY)]
+
+
+def test_title_of_invisible_characters_is_refused():
+    with pytest.raises(ValidationError, match="visible character"):
+        build_project(title="\u200b \u200b")
 
 
 def test_unknown_region_code_is_a_problem():
