@@ -78,6 +78,8 @@ class ImportFormat:
     label: ClassVar[str]
     columns: ClassVar[Sequence[Column]]
     requires_source: ClassVar[bool] = False
+    # True for a format whose files have a date only if they are given a source.
+    has_optional_source: ClassVar[bool] = False
     # False for a format that cannot be filled in as a CSV file.
     has_template: ClassVar[bool] = True
 

@@ -4,7 +4,7 @@ from app.addresses.models import AddressPointRow
 from app.complexes.models import ComplexRow
 from app.publishing.models import DraftRow
 from tests.backoffice.browser import read_field_errors, read_form, read_text, submit_form
-from tests.factories import build_complex, publish
+from tests.factories import TODAY, build_complex, publish
 from tests.imports.files import POINT_ROW, build_csv, count_rows
 
 COMPLEXES_CSV = """단지코드,단지명,주소,위도,경도
@@ -14,10 +14,11 @@ A3,바다마을,서울 송파구 예시로 3,35.10,129.0
 """.encode("cp949")
 
 
-def upload_file(client, content=COMPLEXES_CSV, format_name="complexes"):
+def upload_file(client, content=COMPLEXES_CSV, format_name="complexes", source=None):
     values = {
         "csrf_token": read_form(client.get("/imports"))["csrf_token"],
         "format_name": format_name,
+        **(source or {}),
     }
     return client.post("/imports", data=values, files={"file": ("단지.csv", content)})
 
@@ -136,6 +137,22 @@ def test_official_format_requires_a_source(client):
         "source-published_at",
         "source-url",
     ]
+
+
+def test_complexes_file_with_a_source_replaces_older_values(client, session):
+    source = {
+        "source-title": "공동주택 현황",
+        "source-issuer": "예시 기관",
+        "source-published_at": TODAY.isoformat(),
+        "source-url": "https://example.org",
+    }
+    press_run_button(client, upload_file(client), "publish", {"scope": "all"})
+    new_edition = COMPLEXES_CSV.decode("cp949").replace("호수파크", "호수숲").encode()
+
+    run_page = upload_file(client, new_edition, source=source)
+    press_run_button(client, run_page, "publish", {"scope": "all"})
+
+    assert list_published_names(session) == ["나루마을", "호수숲"]
 
 
 def test_original_file_can_be_downloaded(client):

@@ -8,6 +8,7 @@ from wtforms.fields.choices import SelectChoice
 from app.backoffice.forms.base import ProblemForm
 from app.backoffice.forms.fields import ChoiceField
 from app.backoffice.forms.staged import NoticeForm
+from app.imports.adapter import ImportFormat
 from app.imports.pipeline import ImportRequest
 from app.imports.registry import FORMATS
 from app.publishing.inputs import SourceInput
@@ -17,7 +18,12 @@ from app.publishing.problems import RecordProblem, list_schema_problems
 def list_format_choices() -> list[SelectChoice]:
     return [
         SelectChoice(
-            name, import_format.label, {"data-requires-source": import_format.requires_source}
+            name,
+            import_format.label,
+            {
+                "data-requires-source": import_format.requires_source,
+                "data-optional-source": import_format.has_optional_source,
+            },
         )
         for name, import_format in FORMATS.items()
     ]
@@ -32,7 +38,7 @@ class UploadForm(ProblemForm):
         """Return the request, or None after filling `messages`."""
         self.add_parse_problems()
         import_format = FORMATS.get(self.format_name.data)
-        source = self.build_source() if import_format and import_format.requires_source else None
+        source = self.build_source(import_format) if import_format else None
         upload = self.file.data
         if not isinstance(upload, UploadFile) or not upload.filename:
             self.messages[self.file.name] = "가져올 파일을 골라 주세요."
@@ -44,7 +50,10 @@ class UploadForm(ProblemForm):
         content = await upload.read()
         return ImportRequest(self.format_name.data, upload.filename, content, author, source)
 
-    def build_source(self) -> SourceInput | None:
+    def build_source(self, import_format: type[ImportFormat]) -> SourceInput | None:
+        is_provided = import_format.has_optional_source and any(self.source.data.values())
+        if not (import_format.requires_source or is_provided):
+            return None
         try:
             return SourceInput.model_validate(self.source.data)
         except ValidationError as error:

@@ -18,6 +18,7 @@ class ComplexesAdapter(Adapter):
     name = "complexes"
     label = "아파트 단지 목록"
     record_kind = RecordKind.COMPLEX
+    has_optional_source = True
     columns = (
         *(Column(name, is_required=True) for name in ("단지코드", "단지명", "주소")),
         *map(Column, ("위도", "경도", "세대수", "용적률", "건폐율", "사용승인일")),

@@ -213,6 +213,9 @@ select.chip {
 .site-fields:has([value='unknown']:checked) .when-located,
 .site-fields:not(:has([value='approximate']:checked)) .when-approximate,
 .upload-form:not(:has([data-requires-source]:checked)) .when-source-required,
+.upload-form:not(:has([data-optional-source]:checked)) .when-source-optional,
+.upload-form:not(:has([data-requires-source]:checked, [data-optional-source]:checked))
+  .when-source-accepted,
 form:has([name='row_number']:checked) .when-unselected,
 form:not(:has([name='row_number']:checked)) .when-selected {
   display: none;

@@ -14,6 +14,11 @@
     {{ fields.render_field(form.file, 6, required=true, data_max_bytes=limits.MAX_FILE_BYTES, data_size_message="파일이 너무 커요. 나누어 올려 주세요.") }}
     <div class="when-source-required">
       <p class="span-12"><strong>파일의 출처</strong><small>기관 파일에는 고시 주소가 없어서, 내려받은 페이지를 모든 행의 출처로 써요. 발행일에는 파일의 기준일을 적어요.</small></p>
+    </div>
+    <div class="when-source-optional">
+      <p class="span-12"><strong>파일의 출처 (선택)</strong><small>발행일에 파일의 기준일을 적으면 더 새로운 값만 반영해요. 모두 비워 두면 게시된 값을 바꾸는 행은 검토 필요로 남아요.</small></p>
+    </div>
+    <div class="when-source-accepted">
       {{ fields.render_notice_fields(form.source.form) }}
     </div>
   </div>
