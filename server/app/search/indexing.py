@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Iterator, Sequence
 from typing import Any
 
+from sqlalchemy import text
 from sqlmodel import Session, col, delete, func, or_, select
 
 from app.addresses.parser import parse_address
@@ -12,7 +13,7 @@ from app.projects.models import ProjectRegionRow, ProjectRow
 from app.publishing.inputs import ComplexInput, LineInput, ProjectInput, RecordInput
 from app.search.addresses import format_street_address
 from app.search.hangul import convert_to_initials, convert_to_keystrokes
-from app.search.models import SearchEntryRow
+from app.search.models import COMPLEX_NGRAM_INDEX, PROJECT_NGRAM_INDEX, SearchEntryRow
 from app.search.ngrams import hash_name_ngrams, hash_word_ngrams
 from app.search.normalization import build_context_key
 from app.search.record_names import IndexedName, list_complex_names, list_project_names
@@ -38,6 +39,9 @@ def update_search_entries(session: Session, records: Sequence[RecordInput]) -> N
     )
     copy_rows(session, SearchEntryRow, list(build_complex_rows(complexes)))
     copy_rows(session, SearchEntryRow, list(build_project_rows(session, projects)))
+    # A GIN index collects new entries in a pending list, which every search would have to scan.
+    for index_name in (COMPLEX_NGRAM_INDEX, PROJECT_NGRAM_INDEX):
+        session.scalar(text(f"SELECT gin_clean_pending_list('{index_name}')"))
 
 
 def build_complex_rows(records: list[ComplexInput]) -> Iterator[dict[str, Any]]:

@@ -2,6 +2,9 @@ from sqlalchemy import Boolean, CheckConstraint, Column, Computed, Index, Intege
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field, SQLModel
 
+COMPLEX_NGRAM_INDEX = "search_entry_complex_ngrams"
+PROJECT_NGRAM_INDEX = "search_entry_project_ngrams"
+
 
 def define_largest_first_index(name: str, *expressions: str) -> Index:
     """Order the entries that agree in `expressions` as search lists equally good matches."""
@@ -17,14 +20,7 @@ def define_largest_first_index(name: str, *expressions: str) -> Index:
 
 
 def define_ngram_index(name: str, condition: str) -> Index:
-    # With fastupdate, every query would scan the pending list that an import leaves behind.
-    return Index(
-        name,
-        "ngrams",
-        postgresql_using="gin",
-        postgresql_with={"fastupdate": "off"},
-        postgresql_where=text(condition),
-    )
+    return Index(name, "ngrams", postgresql_using="gin", postgresql_where=text(condition))
 
 
 class SearchEntryRow(SQLModel, table=True):
@@ -36,8 +32,8 @@ class SearchEntryRow(SQLModel, table=True):
         define_largest_first_index("search_entry_size"),
         define_largest_first_index("search_entry_first_character", '"left"(normalized_name, 1)'),
         define_largest_first_index("search_entry_first_initial", '"left"(name_initials, 1)'),
-        define_ngram_index("search_entry_complex_ngrams", "is_complex"),
-        define_ngram_index("search_entry_project_ngrams", "NOT is_complex"),
+        define_ngram_index(COMPLEX_NGRAM_INDEX, "is_complex"),
+        define_ngram_index(PROJECT_NGRAM_INDEX, "NOT is_complex"),
     )
 
     # Within a record, its own name has the lowest IDs, then its aliases, then its nodes.

@@ -717,6 +717,5 @@ def upgrade() -> None:
             "search_entry",
             ["ngrams"],
             postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
             postgresql_where=sa.text(condition),
         )
