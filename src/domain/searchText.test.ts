@@ -32,6 +32,8 @@ describe('createMatchPattern', () => {
     ['래미아', '래미안'],
     ['램', '래미'],
     ['나루래미안', '나루 래미안'],
+    ['나루역', '나루'],
+    ['래미안아파트', '래미안'],
     ['(a', '(A'],
   ])('finds %s as %s', (searchText, expected) => {
     const [, match, ...rest] = '나루 래미안(A)'.split(createMatchPattern(searchText));

@@ -11,6 +11,9 @@ const UNIT_NUMBER_PATTERNS = [
   /\d+\s*층(?![가-힣])/g,
 ];
 
+// A result can lack this ending of a word: 삼성역 finds the station 삼성.
+const OPTIONAL_SUFFIX_PATTERN = /(?<=..)(역|동|구|아파트)$/;
+
 /** Returns the text that is sent to the server: in NFC, and without a unit number (동, 호). */
 export function prepareSearchText(input: string): string {
   return UNIT_NUMBER_PATTERNS.reduce(
@@ -25,6 +28,7 @@ export function prepareSearchText(input: string): string {
 export function createMatchPattern(searchText: string): RegExp {
   const alternatives = searchText
     .split(' ')
+    .flatMap(word => [word, word.replace(OPTIONAL_SUFFIX_PATTERN, '')])
     .map(
       word =>
         getRegExp(word, {initialSearch: true, ignoreSpace: true, nonCaptureGroup: true}).source,
