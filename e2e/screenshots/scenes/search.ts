@@ -12,6 +12,12 @@ defineScene('search-results', async ({page, t, launch}) => {
   await page.getByRole('heading', {name: t('search.group.complexes')}).waitFor();
 });
 
+defineScene('search-similar', async ({page, t, launch}) => {
+  await launch('/search');
+  await page.getByRole('searchbox').fill('세솔초등학교');
+  await page.getByText(t('search.similarResults')).waitFor();
+});
+
 defineScene('search-empty', async ({page, t, launch}) => {
   await launch('/search');
   await page.getByRole('searchbox').fill('없는이름');
