@@ -220,6 +220,10 @@ form:has([name='row_number']:checked) .when-unselected,
 form:not(:has([name='row_number']:checked)) .when-selected {
   display: none;
 }
+/* The fields of an optional source are required only together. */
+.shell .upload-form:has([data-optional-source]:checked) .when-source-accepted label::after {
+  content: none;
+}
 /* A group that holds an error stays visible, so that the editor can correct it. */
 [class^='when-']:has(.field-error) {
   display: contents !important;
