@@ -21,7 +21,7 @@ export function DataNoticeScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('notice.title')} hasDivider />
-      <ScrollView contentContainerStyle={{paddingBottom}}>
+      <ScrollView contentContainerStyle={{paddingTop: 12, paddingBottom}}>
         <Statement icon={TriangleAlert} topic="uncertainty" />
         <Statement icon={FileText} topic="facts" />
         <Statement icon={SearchX} topic="coverage" />
