@@ -9,29 +9,31 @@ export class CollisionGrid {
   private readonly boxesByCell = new Map<number, Box[]>();
 
   insertBox(box: Box): void {
-    for (const cellKey of listCellKeys(box)) {
-      const boxes = this.boxesByCell.get(cellKey);
-      if (boxes) {
-        boxes.push(box);
-      } else {
-        this.boxesByCell.set(cellKey, [box]);
+    const {left, top, right, bottom} = box;
+    for (let row = Math.floor(top / CELL_SIZE); row * CELL_SIZE <= bottom; row++) {
+      for (let column = Math.floor(left / CELL_SIZE); column * CELL_SIZE <= right; column++) {
+        const cellKey = row * ROW_STRIDE + column;
+        const boxes = this.boxesByCell.get(cellKey);
+        if (boxes) {
+          boxes.push(box);
+        } else {
+          this.boxesByCell.set(cellKey, [box]);
+        }
       }
     }
   }
 
+  /** Runs for every candidate symbol, so it builds no list of cells. */
   hasCollision(box: Box): boolean {
-    return listCellKeys(box).some(cellKey =>
-      this.boxesByCell.get(cellKey)?.some(other => intersectsBox(box, other)),
-    );
-  }
-}
-
-function listCellKeys({left, top, right, bottom}: Box): number[] {
-  const cellKeys: number[] = [];
-  for (let row = Math.floor(top / CELL_SIZE); row * CELL_SIZE <= bottom; row++) {
-    for (let column = Math.floor(left / CELL_SIZE); column * CELL_SIZE <= right; column++) {
-      cellKeys.push(row * ROW_STRIDE + column);
+    const {left, top, right, bottom} = box;
+    for (let row = Math.floor(top / CELL_SIZE); row * CELL_SIZE <= bottom; row++) {
+      for (let column = Math.floor(left / CELL_SIZE); column * CELL_SIZE <= right; column++) {
+        const boxes = this.boxesByCell.get(row * ROW_STRIDE + column);
+        if (boxes?.some(other => intersectsBox(box, other))) {
+          return true;
+        }
+      }
     }
+    return false;
   }
-  return cellKeys;
 }

@@ -104,10 +104,11 @@ export function createLineLabelSymbols(polyline: Polyline, {camera, size}: MapLa
 
   return samplePolyline(polyline, spacing)
     .filter(point => containsBox(labelArea, translateBox(box, point)))
-    .sort((first, second) => measureDistance(first, focus) - measureDistance(second, focus))
-    .map(point => {
+    .map(point => ({point, distance: measureDistance(point, focus)}))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({point}) => {
       const worldPoint = toWorldPoint(point, camera, size);
-      const key = `${groupKey}:${worldPoint.x.toFixed(7)},${worldPoint.y.toFixed(7)}`;
+      const key = `${groupKey}:${Math.round(worldPoint.x * 1e7)},${Math.round(worldPoint.y * 1e7)}`;
       return {key, groupKey, worldPoint, box, content: {kind: 'lineLabel', line, text}};
     });
 }

@@ -6,7 +6,7 @@ import {memoizeByIdentity} from '../memoizeByIdentity';
 import {getMarkerBox} from '../symbols/symbolMetrics';
 import {measureLabel, truncateText} from '../symbols/textMetrics';
 import type {MapSymbol, TextContent} from '../symbols/types';
-import type {MapMarker} from '../types';
+import type {ComplexMarker, MapMarker} from '../types';
 import {createOffsetSymbols} from './offsetSymbols';
 
 /** A complex shares its point with its own renewal project, so it can move aside when zoomed in. */
@@ -25,10 +25,11 @@ export const getMarkerSymbol = memoizeByIdentity((marker: MapMarker): MapSymbol 
 });
 
 /** Returns the positions that a complex can take at any zoom, best first. */
-export const getComplexSymbols = memoizeByIdentity((marker: MapMarker): MapSymbol[] => {
+export const getComplexSymbols = memoizeByIdentity((marker: ComplexMarker): MapSymbol[] => {
   const symbol = getMarkerSymbol(marker);
-  const isLarge = marker.kind === 'complex' && marker.isLarge;
-  return isLarge ? [symbol, ...createOffsetSymbols(symbol, LARGE_COMPLEX_OFFSETS)] : [symbol];
+  return marker.isLarge
+    ? [symbol, ...createOffsetSymbols(symbol, LARGE_COMPLEX_OFFSETS)]
+    : [symbol];
 });
 
 export const getOffsetComplexSymbols = memoizeByIdentity((marker: MapMarker) =>

@@ -93,10 +93,10 @@ function createShapeGrid(
   {camera, size}: MapLayout,
 ): CollisionGrid {
   const grid = new CollisionGrid();
-  for (const {x, y} of polylines.flatMap(polyline =>
-    samplePolyline(polyline, LINE_SAMPLE_SPACING),
-  )) {
-    grid.insertBox(createCenteredBox(LINE_SAMPLE_SIZE, LINE_SAMPLE_SIZE, x, y));
+  for (const polyline of polylines) {
+    for (const {x, y} of samplePolyline(polyline, LINE_SAMPLE_SPACING)) {
+      grid.insertBox(createCenteredBox(LINE_SAMPLE_SIZE, LINE_SAMPLE_SIZE, x, y));
+    }
   }
   for (const dot of markers.filter(marker => marker.kind === 'dot').map(getMarkerSymbol)) {
     grid.insertBox(translateBox(dot.box, toScreenPoint(dot.worldPoint, camera, size)));

@@ -6,7 +6,7 @@ import type {Polyline} from '../overlays/projectLines';
 import type {MapSymbol} from '../symbols/types';
 import {isLabelVisible} from '../tiles/labelZooms';
 import type {TileLabel, TileLabelKind} from '../tiles/types';
-import type {MapCircle, MapMarker} from '../types';
+import type {ComplexMarker, MapCircle, MapMarker} from '../types';
 import {createLineLabelSymbols, getBaseLabelSymbols, getRingLabelSymbols} from './labelSymbols';
 import {
   getCaptionSymbols,
@@ -51,7 +51,10 @@ export interface SymbolTier {
 export function createSymbolTiers(input: PlacementInput, layout: MapLayout): SymbolTier[] {
   const zoom = getZoom(layout.camera.resolution);
   const bounds = getVisibleBounds(layout.camera, layout.size, layout.margin);
-  const markers = input.markers.filter(marker => containsCoordinate(bounds, marker.coordinate));
+  const allMarkers = input.markers.filter(marker => containsCoordinate(bounds, marker.coordinate));
+  // Most markers are complexes, so the selections below leave them out.
+  const complexes = allMarkers.filter(marker => marker.kind === 'complex');
+  const markers = allMarkers.filter(marker => marker.kind !== 'complex');
   const tileLabels = input.tileLabels.filter(
     label => isLabelVisible(label, zoom) && containsCoordinate(bounds, label),
   );
@@ -77,7 +80,7 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
     },
     {symbols: lineNodes.flatMap(getCaptionSymbols), avoids: 'symbolsAndShapes'},
     {symbols: input.circles.flatMap(getRingLabelSymbols), avoids: 'symbols'},
-    ...createComplexTiers(selectMarkers('complex'), zoom),
+    ...createComplexTiers(complexes, zoom),
     ...BASE_LABEL_PRIORITY.map((kind): SymbolTier => ({
       symbols: tileLabels.filter(label => label.kind === kind).flatMap(getBaseLabelSymbols),
       avoids: 'symbolsAndShapes',
@@ -86,7 +89,7 @@ export function createSymbolTiers(input: PlacementInput, layout: MapLayout): Sym
   ];
 }
 
-function createComplexTiers(complexes: MapMarker[], zoom: number): SymbolTier[] {
+function createComplexTiers(complexes: ComplexMarker[], zoom: number): SymbolTier[] {
   const symbols = complexes.flatMap(getComplexSymbols);
   if (zoom < DENSE_COMPLEX_ZOOM) {
     return [{symbols, avoids: 'symbols', spacing: 2, peerSpacing: SPARSE_COMPLEX_SPACING}];
