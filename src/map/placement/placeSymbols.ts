@@ -9,7 +9,8 @@ import {
   expandBox,
   translateBox,
 } from '../geometry';
-import {samplePolyline} from '../overlays/projectLines';
+import {memoizeByIdentity} from '../memoizeByIdentity';
+import {type Polyline, samplePolyline} from '../overlays/projectLines';
 import type {MapSymbol} from '../symbols/types';
 import {CollisionGrid} from './CollisionGrid';
 import {getMarkerSymbol} from './markerSymbols';
@@ -34,7 +35,8 @@ export function placeSymbols(
 ): MapSymbol[] {
   const {camera, size} = layout;
   const symbolGrid = new CollisionGrid();
-  const shapeGrid = createShapeGrid(input, layout);
+  const lineGrid = getLineGrid(input.polylines);
+  const dotGrid = createDotGrid(input, layout);
   const symbolsByGroup = new Map<string, MapSymbol>();
 
   // No gesture can reveal the rest of a label on a static map.
@@ -50,7 +52,7 @@ export function placeSymbols(
 
   const isObstructed = (box: Box, {avoids, spacing = 0}: SymbolTier): boolean =>
     symbolGrid.hasCollision(expandBox(box, spacing)) ||
-    (avoids === 'symbolsAndShapes' && shapeGrid.hasCollision(box)) ||
+    (avoids === 'symbolsAndShapes' && (lineGrid.hasCollision(box) || dotGrid.hasCollision(box))) ||
     (isStatic && !containsBox(viewportBox, box));
 
   for (const tier of createSymbolTiers(input, layout)) {
@@ -88,16 +90,18 @@ export function createStablePlacer(): (input: PlacementInput, layout: MapLayout)
   };
 }
 
-function createShapeGrid(
-  {polylines, markers}: PlacementInput,
-  {camera, size}: MapLayout,
-): CollisionGrid {
+const getLineGrid = memoizeByIdentity((polylines: readonly Polyline[]): CollisionGrid => {
   const grid = new CollisionGrid();
   for (const polyline of polylines) {
     for (const {x, y} of samplePolyline(polyline, LINE_SAMPLE_SPACING)) {
       grid.insertBox(createCenteredBox(LINE_SAMPLE_SIZE, LINE_SAMPLE_SIZE, x, y));
     }
   }
+  return grid;
+});
+
+function createDotGrid({markers}: PlacementInput, {camera, size}: MapLayout): CollisionGrid {
+  const grid = new CollisionGrid();
   for (const dot of markers.filter(marker => marker.kind === 'dot').map(getMarkerSymbol)) {
     grid.insertBox(translateBox(dot.box, toScreenPoint(dot.worldPoint, camera, size)));
   }

@@ -36,15 +36,19 @@ export function useLineOverlays(
       })),
     [hasLabels, lines, t],
   );
+  // A string compares by value, so a filter change that keeps the same lines keeps the result.
+  const shownLineIds = overlays
+    .filter(({line}) => line.id === selectedLineId || matchesLine(filters, line))
+    .map(({line}) => line.id)
+    .join(',');
   return useMemo(() => {
-    const shownOverlays = overlays.filter(
-      ({line}) => line.id === selectedLineId || matchesLine(filters, line),
-    );
+    const lineIds = new Set(shownLineIds.split(','));
+    const shownOverlays = overlays.filter(({line}) => lineIds.has(line.id));
     return {
       lines: shownOverlays.map(({mapLine}) => mapLine),
       markers: shownOverlays
         .filter(({line}) => !isOverview || line.id === selectedLineId)
         .flatMap(({nodeMarkers}) => nodeMarkers),
     };
-  }, [filters, isOverview, overlays, selectedLineId]);
+  }, [isOverview, overlays, selectedLineId, shownLineIds]);
 }
